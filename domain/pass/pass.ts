@@ -1,0 +1,13 @@
+import { DAY_MS, type Instant } from '../time';
+
+export const PASS_LIFETIME_MS = DAY_MS;
+
+export interface Pass {
+  /** Equals `childId`. */
+  id: string;
+  childId: string;
+  parentId: string;
+  token: string;
+  issuedAt: Instant;
+  expiresAt: Instant;
+}
