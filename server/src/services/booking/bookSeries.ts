@@ -1,0 +1,194 @@
+import { union } from 'es-toolkit';
+import type { ChildRecord } from '../../../../domain/booking/eligibility';
+import {
+  getDefaultSeriesEnd,
+  getMaxSeriesEnd,
+  getSeriesContinuationStart,
+  getSeriesId,
+  planSeries,
+  type Series,
+} from '../../../../domain/booking/series';
+import type {
+  FunctionInput,
+  FunctionOutput,
+} from '../../../../domain/contract';
+import { Refusal } from '../../../../domain/refusal';
+import type { ClassSession } from '../../../../domain/schedule/session';
+import {
+  formatCenterTime,
+  getCenterDay,
+  getWeekday,
+  type Day,
+} from '../../../../domain/time';
+import type { Context } from '../../context';
+import { readDocument, readQuery } from '../../database/reads';
+import { requireFamilyDocument, type Caller } from '../auth/access';
+import { runWithChildLock } from '../crmQueue/childLock';
+import { flushQueue } from '../crmQueue/flushQueue';
+import { requireFamilyChild } from '../family/childAccess';
+import { requestSeriesBookings } from './seriesRequests';
+
+type WeeklyClass = Pick<
+  Series,
+  'sessionSeriesId' | 'title' | 'weekday' | 'time' | 'roomId' | 'programId'
+>;
+
+interface SeriesRequest {
+  childId: string;
+  weeklyClass: WeeklyClass;
+  from: Day;
+  until?: Day | null;
+}
+
+function getWeeklyClass({
+  seriesId,
+  title,
+  day,
+  start,
+  roomId,
+  programId,
+}: ClassSession): WeeklyClass {
+  return {
+    sessionSeriesId: seriesId,
+    title,
+    weekday: getWeekday(day),
+    time: formatCenterTime(start),
+    roomId,
+    programId,
+  };
+}
+
+function resolveEndDate(
+  { from, until }: SeriesRequest,
+  record: ChildRecord,
+): Day {
+  const endDate = until ?? getDefaultSeriesEnd(record.memberships, from);
+  if (endDate < from || endDate > getMaxSeriesEnd(from))
+    throw new Refusal('invalid_end_date');
+  return endDate;
+}
+
+/** A request for a series that is still active widens it and never shortens it. */
+function mergeSeries(requested: Series, existing: Series | undefined): Series {
+  if (existing?.status !== 'active') return requested;
+  return {
+    ...requested,
+    from: existing.from < requested.from ? existing.from : requested.from,
+    until: existing.until > requested.until ? existing.until : requested.until,
+    checkedSessionIds: union(
+      existing.checkedSessionIds,
+      requested.checkedSessionIds,
+    ),
+  };
+}
+
+async function bookWeeks(
+  context: Context,
+  request: SeriesRequest,
+  caller: Caller,
+): Promise<FunctionOutput<'bookSeries'>> {
+  const { childId, weeklyClass, from } = request;
+  const seriesId = getSeriesId(childId, weeklyClass.sessionSeriesId);
+
+  const { result, queue } = await runWithChildLock(
+    context,
+    childId,
+    async lock => {
+      const { parentId } = await requireFamilyChild(
+        context,
+        caller,
+        lock.record.child,
+      );
+      const until = resolveEndDate(request, lock.record);
+      const [existing, sessions] = await Promise.all([
+        readDocument(context.db.collection('series').doc(seriesId)),
+        readQuery(
+          context.db
+            .collection('sessions')
+            .where('seriesId', '==', weeklyClass.sessionSeriesId)
+            .where('day', '>=', from)
+            .where('day', '<=', until),
+        ),
+      ]);
+
+      const plan = planSeries(lock.record, sessions, lock.now);
+      const [firstSkipped] = plan.skipped;
+      if (plan.booked.length === 0 && firstSkipped)
+        throw new Refusal(firstSkipped.reason);
+
+      const series = mergeSeries(
+        {
+          ...weeklyClass,
+          id: seriesId,
+          childId,
+          parentId,
+          from,
+          until,
+          status: 'active',
+          checkedSessionIds: [],
+        },
+        existing,
+      );
+      return {
+        lock,
+        sessions,
+        references: requestSeriesBookings(context, lock, series, plan),
+      };
+    },
+  );
+
+  const { isConfirmed, refusals } = await flushQueue(
+    context,
+    queue,
+    result.references,
+  );
+  const { booked, skipped } = planSeries(
+    result.lock.record,
+    result.sessions,
+    result.lock.now,
+    refusals,
+  );
+  return { seriesId, isConfirmed, booked, skipped };
+}
+
+export async function bookSeries(
+  context: Context,
+  { childId, sessionId, until }: FunctionInput<'bookSeries'>,
+  caller: Caller,
+) {
+  const session = await readDocument(
+    context.db.collection('sessions').doc(sessionId),
+  );
+  if (!session) throw new Refusal('class_not_found');
+  return bookWeeks(
+    context,
+    { childId, weeklyClass: getWeeklyClass(session), from: session.day, until },
+    caller,
+  );
+}
+
+/** Extends a series from its end date to the end of the child's latest membership. */
+export async function continueSeries(
+  context: Context,
+  { seriesId }: FunctionInput<'continueSeries'>,
+  caller: Caller,
+) {
+  const stored = await readDocument(
+    context.db.collection('series').doc(seriesId),
+  );
+  const series = await requireFamilyDocument(
+    context,
+    caller,
+    stored,
+    'series_not_found',
+  );
+  const from = getSeriesContinuationStart(
+    series,
+    getCenterDay(context.getNow()),
+  );
+  return bookWeeks(
+    context,
+    { childId: series.childId, weeklyClass: series, from },
+    caller,
+  );
+}

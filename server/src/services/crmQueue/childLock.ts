@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import type { DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
+import { getBookingWindowStart } from '../../../../domain/booking/booking';
+import type { ChildRecord } from '../../../../domain/booking/eligibility';
+import type { Child } from '../../../../domain/family/child';
+import { getMembershipWindowStart } from '../../../../domain/membership/membership';
+import { Refusal } from '../../../../domain/refusal';
+import type { Instant } from '../../../../domain/time';
+import type { Context } from '../../context';
+import { toTimestamp } from '../../database/converter';
+import {
+  ConflictError,
+  retryOnConflict,
+} from '../../database/optimisticWrites';
+import type {
+  CrmQueue,
+  CrmRequest,
+  CrmWrite,
+} from '../../database/serverCollections';
+import { commitQueue, type QueueVersion } from './queueStore';
+
+/** One child's state, and the means to change it atomically. */
+export interface ChildLock {
+  record: ChildRecord;
+  now: Instant;
+  /** Writes that earlier requests queued and the CRM has not confirmed. */
+  queuedWrites: readonly CrmWrite[];
+  batch: WriteBatch;
+  /** Queues a CRM write in the same commit as `batch`. Returns its reference. */
+  enqueueWrite(request: CrmRequest): string;
+}
+
+async function readChildState({ db }: Context, childId: string, now: Instant) {
+  const [snapshots, memberships, bookings] = await Promise.all([
+    db.getAll(
+      db.collection('children').doc(childId),
+      db.collection('crmQueues').doc(childId),
+    ),
+    db
+      .collection('memberships')
+      .where('childId', '==', childId)
+      .where('validTo', '>=', getMembershipWindowStart(now))
+      .get(),
+    db
+      .collection('bookings')
+      .where('childId', '==', childId)
+      .where('start', '>=', toTimestamp(getBookingWindowStart(now)))
+      .get(),
+  ]);
+  const [childSnapshot, queueSnapshot] = snapshots as [
+    DocumentSnapshot<Child>,
+    DocumentSnapshot<CrmQueue>,
+  ];
+  const child = childSnapshot.data();
+  if (!child) throw new Refusal('child_not_found');
+
+  // The reads ran in parallel, so a query may predate the commit that the queue read saw.
+  const { updateTime } = queueSnapshot;
+  if (
+    updateTime &&
+    (memberships.readTime < updateTime || bookings.readTime < updateTime)
+  ) {
+    throw new ConflictError(`Stale query for childId=${childId}`);
+  }
+
+  const record: ChildRecord = {
+    child,
+    memberships: memberships.docs.map(snapshot => snapshot.data()),
+    bookings: bookings.docs.map(snapshot => snapshot.data()),
+  };
+  return { record, queueSnapshot };
+}
+
+/**
+ * Runs `plan` on a consistent view of one child and commits what it adds to the lock's batch.
+ * `plan` runs again if another request changed the child first, so it must have no other effects.
+ * Pass the returned queue to `flushQueue` to send the queued writes.
+ */
+export function runWithChildLock<T>(
+  context: Context,
+  childId: string,
+  plan: (lock: ChildLock) => T | Promise<T>,
+): Promise<{ result: T; queue: QueueVersion }> {
+  return retryOnConflict(async () => {
+    const now = context.getNow();
+    const { record, queueSnapshot } = await readChildState(
+      context,
+      childId,
+      now,
+    );
+    const { writes: queuedWrites = [], revision = 0 } =
+      queueSnapshot.data() ?? {};
+    const writes = [...queuedWrites];
+    const batch = context.db.batch();
+
+    const result = await plan({
+      record,
+      now,
+      queuedWrites,
+      batch,
+      enqueueWrite(request) {
+        const reference = randomUUID();
+        writes.push({ ...request, reference });
+        return reference;
+      },
+    });
+
+    const { parentId, crmId = null } = record.child;
+    const queue = await commitQueue(context, batch, {
+      id: childId,
+      parentId,
+      crmChildId: crmId,
+      writes,
+      revision,
+      updateTime: queueSnapshot.updateTime,
+    });
+    return { result, queue };
+  });
+}

@@ -1,0 +1,129 @@
+import { forEachAsync } from 'es-toolkit';
+import type { SessionRefusals } from '../../../../domain/booking/series';
+import type { Context } from '../../context';
+import {
+  ConflictError,
+  retryOnConflict,
+} from '../../database/optimisticWrites';
+import type { CrmWrite } from '../../database/serverCollections';
+import { catchGatewayError, GatewayError } from '../../gateways/gatewayError';
+import { deliverBookings, deliverCancellations } from '../booking/deliveries';
+import { ensureChildInCrm } from '../family/pushFamily';
+import { addSyncMark } from '../sync/syncMarks';
+import type { Settlement } from './delivery';
+import { commitQueue, toQueueVersion, type QueueVersion } from './queueStore';
+
+const FLUSH_CONCURRENCY = 3;
+
+export interface FlushResult {
+  /** False if the CRM did not answer. The remaining writes stay queued for the next flush. */
+  isConfirmed: boolean;
+  /** The classes that the CRM refused in the awaited writes. */
+  refusals: SessionRefusals;
+}
+
+async function deliverWrite(
+  context: Context,
+  queue: QueueVersion,
+  write: CrmWrite,
+  isDeferred: boolean,
+): Promise<Settlement> {
+  const crmChildId =
+    queue.crmChildId ?? (await ensureChildInCrm(context, queue.id));
+  const delivery = {
+    childId: queue.id,
+    parentId: queue.parentId,
+    crmChildId,
+    isDeferred,
+  };
+  switch (write.kind) {
+    case 'book':
+      return deliverBookings(context, { ...delivery, write });
+    case 'cancel':
+      return deliverCancellations(context, { ...delivery, write });
+  }
+}
+
+/** Stores `settlement` and dequeues `write` in one commit, unless a concurrent flush already has. */
+function settleWrite(
+  context: Context,
+  initialQueue: QueueVersion,
+  write: CrmWrite,
+  settlement: Settlement,
+): Promise<QueueVersion> {
+  let queue = initialQueue;
+  return retryOnConflict(async () => {
+    const [head, ...remainingWrites] = queue.writes;
+    if (head?.reference !== write.reference) return queue;
+
+    const batch = context.db.batch();
+    addSyncMark(context, batch, settlement.addWrites(batch));
+    try {
+      return await commitQueue(context, batch, {
+        ...queue,
+        writes: remainingWrites,
+      });
+    } catch (error) {
+      if (error instanceof ConflictError) {
+        const snapshot = await context.db
+          .collection('crmQueues')
+          .doc(queue.id)
+          .get();
+        queue = toQueueVersion(snapshot) ?? { ...queue, writes: [] };
+      }
+      throw error;
+    }
+  });
+}
+
+/**
+ * Sends a child's queued writes in order and settles each. Concurrent flushes are safe,
+ * because the CRM answers a repeated reference with its first outcome.
+ * `awaitedReferences` names the writes whose outcome the caller reports to the user.
+ */
+export async function flushQueue(
+  context: Context,
+  initialQueue: QueueVersion,
+  awaitedReferences: readonly string[] = [],
+): Promise<FlushResult> {
+  const refusals: SessionRefusals = {};
+  let queue = initialQueue;
+
+  for (const write of initialQueue.writes) {
+    const isAwaited = awaitedReferences.includes(write.reference);
+    const settlement = await catchGatewayError(
+      deliverWrite(context, queue, write, !isAwaited),
+    );
+    if (settlement instanceof GatewayError) {
+      context.logger.warn('crmWrite.unconfirmed', {
+        childId: queue.id,
+        kind: write.kind,
+        error: settlement.message,
+      });
+      return { isConfirmed: false, refusals };
+    }
+    if (isAwaited) Object.assign(refusals, settlement.refusals);
+    queue = await settleWrite(context, queue, write, settlement);
+  }
+  return { isConfirmed: true, refusals };
+}
+
+/** Flushes every queue that has writes, or only those of the family `parentId`. */
+export async function flushPendingQueues(
+  context: Context,
+  parentId?: string,
+): Promise<void> {
+  const pending = context.db
+    .collection('crmQueues')
+    .where('hasWrites', '==', true);
+  const { docs } = await (
+    parentId ? pending.where('parentId', '==', parentId) : pending
+  ).get();
+  await forEachAsync(
+    docs.flatMap(snapshot => toQueueVersion(snapshot) ?? []),
+    async queue => {
+      await flushQueue(context, queue);
+    },
+    { concurrency: FLUSH_CONCURRENCY },
+  );
+}

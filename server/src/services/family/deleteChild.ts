@@ -1,0 +1,27 @@
+import { isUpcoming } from '../../../../domain/booking/booking';
+import type { FunctionInput } from '../../../../domain/contract';
+import { Refusal } from '../../../../domain/refusal';
+import type { Context } from '../../context';
+import { encodeFields } from '../../database/converter';
+import type { Caller } from '../auth/access';
+import { runWithChildLock } from '../crmQueue/childLock';
+
+/** Archives the child. The document keeps its `crmId`, which stops sync from importing it again. */
+export async function deleteChild(
+  context: Context,
+  { childId }: FunctionInput<'deleteChild'>,
+  caller: Caller,
+) {
+  await runWithChildLock(context, childId, ({ record, now, batch }) => {
+    if (record.child.parentId !== caller.uid)
+      throw new Refusal('child_not_found');
+    if (record.bookings.some(booking => isUpcoming(booking, now)))
+      throw new Refusal('child_has_bookings');
+
+    batch.update(
+      context.db.collection('children').doc(childId),
+      encodeFields({ isArchived: true, areNotesShared: false }),
+    );
+    batch.delete(context.db.collection('passes').doc(childId));
+  });
+}

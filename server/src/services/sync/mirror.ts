@@ -1,0 +1,188 @@
+import { chunk, forEachAsync, isEqual } from 'es-toolkit';
+import type {
+  CollectionReference,
+  DocumentSnapshot,
+  Query,
+  Timestamp,
+} from 'firebase-admin/firestore';
+import type { Context } from '../../context';
+import { addNotice, type NoticeDraft } from '../notice/notices';
+import {
+  computeFingerprint,
+  MISSING_FINGERPRINT,
+  STALE_FINGERPRINT,
+  type Fingerprints,
+} from './fingerprints';
+import type { OpenSyncIndex } from './syncIndex';
+import { addSyncMark } from './syncMarks';
+
+const DOCUMENTS_PER_TRANSACTION = 200;
+const TRANSACTION_CONCURRENCY = 4;
+
+interface Identified {
+  id: string;
+}
+
+/** How one Firestore collection follows the CRM's rows. */
+export interface Mirror<Row extends Identified, Document extends Identified> {
+  collection: CollectionReference<Document>;
+  /** Returns the document to store. */
+  mergeRow(row: Row, stored: Document | undefined): Document;
+  /** Returns what to keep of a document whose row is gone. Without it, the document is deleted. */
+  retireDocument?(stored: Document): Document;
+  /** The documents that a complete pull lists. Without it, the whole collection. */
+  window?: { query: Query<Document>; includes(stored: Document): boolean };
+  /** Whether the document holds a write that the CRM has not confirmed, and must be left alone. */
+  isAwaitingCrm?(stored: Document): boolean;
+  buildNotices?(
+    stored: Document,
+    next: Document,
+    row: Row | undefined,
+  ): NoticeDraft[];
+}
+
+/** A pull of the whole center, made under the sync lease. */
+export interface CenterPull extends Pick<
+  OpenSyncIndex,
+  'index' | 'absorbedMarks'
+> {
+  /** The database time before the CRM was asked. */
+  time: Timestamp;
+  /** Compare every row and document, whatever the fingerprints say. */
+  isAudit: boolean;
+}
+
+/** A pull of one family has no index: it compares all its rows and removes nothing. */
+type Pull = Pick<CenterPull, 'time'> & Partial<CenterPull>;
+
+interface Resolution<Document> {
+  /** Undefined if the document must not exist. */
+  next: Document | undefined;
+  /** Undefined if the id leaves the index. */
+  fingerprint: string | undefined;
+}
+
+function resolveDocument<Row extends Identified, Document extends Identified>(
+  mirror: Mirror<Row, Document>,
+  pull: Pull,
+  snapshot: DocumentSnapshot<Document>,
+  row: Row | undefined,
+  previousFingerprint: string | undefined,
+): Resolution<Document> {
+  const stored = snapshot.data();
+  const isNewerThanPull =
+    snapshot.updateTime !== undefined && snapshot.updateTime > pull.time;
+  if (stored && (isNewerThanPull || mirror.isAwaitingCrm?.(stored))) {
+    return { next: stored, fingerprint: STALE_FINGERPRINT };
+  }
+  if (row)
+    return {
+      next: mirror.mergeRow(row, stored),
+      fingerprint: computeFingerprint(row),
+    };
+  if (!stored || mirror.window?.includes(stored) === false)
+    return { next: stored, fingerprint: undefined };
+  if (previousFingerprint !== MISSING_FINGERPRINT)
+    return { next: stored, fingerprint: MISSING_FINGERPRINT };
+  return { next: mirror.retireDocument?.(stored), fingerprint: undefined };
+}
+
+async function findIdsToCompare<
+  Row extends Identified,
+  Document extends Identified,
+>(
+  mirror: Mirror<Row, Document>,
+  pull: Pull,
+  rows: ReadonlyMap<string, Row>,
+  fingerprints: Fingerprints,
+): Promise<string[]> {
+  const ids = new Set(Object.keys(fingerprints).filter(id => !rows.has(id)));
+  for (const [id, row] of rows) {
+    if (fingerprints[id] !== computeFingerprint(row)) ids.add(id);
+  }
+  if (!pull.isAudit) return [...ids];
+
+  const { docs } = await (mirror.window?.query ?? mirror.collection).get();
+  const storedDocuments = new Map(
+    docs.map(snapshot => [snapshot.id, snapshot.data()]),
+  );
+  for (const id of new Set([...rows.keys(), ...storedDocuments.keys()])) {
+    const row = rows.get(id);
+    const stored = storedDocuments.get(id);
+    const expected = row
+      ? mirror.mergeRow(row, stored)
+      : stored && mirror.retireDocument?.(stored);
+    if (!isEqual(stored, expected)) ids.add(id);
+  }
+  return [...ids];
+}
+
+/**
+ * Brings a collection in line with `pulledRows`, reading only the documents whose rows changed
+ * and writing only those that differ. Returns the ids that it compared.
+ */
+export async function applyMirror<
+  Row extends Identified,
+  Document extends Identified,
+>(
+  context: Context,
+  mirror: Mirror<Row, Document>,
+  pulledRows: readonly Row[],
+  pull: Pull,
+): Promise<Set<string>> {
+  const rows = new Map(pulledRows.map(row => [row.id, row]));
+  const fingerprints = pull.index
+    ? (pull.index.fingerprints[mirror.collection.id] ??= {})
+    : {};
+  const ids = await findIdsToCompare(mirror, pull, rows, fingerprints);
+
+  async function applyChunk(chunkIds: string[]): Promise<void> {
+    const committed = await context.db.runTransaction(async transaction => {
+      const snapshots = await transaction.getAll(
+        ...chunkIds.map(id => mirror.collection.doc(id)),
+      );
+      const resolutions = snapshots.map(snapshot => ({
+        reference: snapshot.ref,
+        stored: snapshot.data(),
+        ...resolveDocument(
+          mirror,
+          pull,
+          snapshot,
+          rows.get(snapshot.id),
+          fingerprints[snapshot.id],
+        ),
+      }));
+
+      const changes = resolutions.filter(
+        ({ stored, next }) => !isEqual(stored, next),
+      );
+      for (const { reference, stored, next } of changes) {
+        if (next) transaction.set(reference, next);
+        else transaction.delete(reference);
+        const notices =
+          stored &&
+          next &&
+          mirror.buildNotices?.(stored, next, rows.get(reference.id));
+        notices?.forEach(notice => addNotice(context, transaction, notice));
+      }
+      // The index is saved only at the end of a sync, so an interrupted one must leave a trace.
+      const references = changes.map(({ reference }) => reference);
+      return {
+        resolutions,
+        mark:
+          changes.length > 0 && addSyncMark(context, transaction, references),
+      };
+    });
+
+    if (committed.mark) pull.absorbedMarks?.push(committed.mark);
+    for (const { reference, fingerprint } of committed.resolutions) {
+      if (fingerprint) fingerprints[reference.id] = fingerprint;
+      else delete fingerprints[reference.id];
+    }
+  }
+
+  await forEachAsync(chunk(ids, DOCUMENTS_PER_TRANSACTION), applyChunk, {
+    concurrency: TRANSACTION_CONCURRENCY,
+  });
+  return new Set(ids);
+}

@@ -1,0 +1,78 @@
+import type { Timestamp } from 'firebase-admin/firestore';
+import { getBookingWindowStart } from '../../../../domain/booking/booking';
+import { getMembershipWindowStart } from '../../../../domain/membership/membership';
+import { getCenterDay } from '../../../../domain/time';
+import type { Context } from '../../context';
+import { encodeFields } from '../../database/converter';
+import type { CrmFamily } from '../../gateways/crm/schemas';
+import { pushFamilyEdits } from '../family/pushFamily';
+import { reconcileFamily, type LinkedFamily } from '../family/reconcileFamily';
+import { toBookingRows, toMemberships, type LinkedChildren } from './crmRows';
+import { readDatabaseTime } from './databaseTime';
+import { applyMirror } from './mirror';
+import { createBookingMirror, createMembershipMirror } from './mirrors';
+import { readEmployeeUids } from './syncEmployees';
+
+export function getLinkedChildren({ children }: LinkedFamily): LinkedChildren {
+  return new Map(
+    children.flatMap(({ id, parentId, crmId }) =>
+      crmId ? [[crmId, { childId: id, parentId }]] : [],
+    ),
+  );
+}
+
+/** Copies one family's bookings and memberships; the first time, its whole history. */
+export async function pullFamilyActivity(
+  context: Context,
+  family: LinkedFamily,
+): Promise<void> {
+  const { crm, db } = context;
+  const { id: familyId, hasHistory } = family.link;
+  const now = context.getNow();
+  const pull = { time: await readDatabaseTime(context) };
+  const from = hasHistory
+    ? getCenterDay(getBookingWindowStart(now))
+    : undefined;
+
+  const [memberships, bookings, classes, employeeUids] = await Promise.all([
+    crm.listAll('listMemberships', {
+      familyId,
+      from: hasHistory ? getMembershipWindowStart(now) : undefined,
+    }),
+    crm.listAll('listBookings', { familyId, from }),
+    crm.listAll('listClasses', { familyId, from }),
+    readEmployeeUids(context),
+  ]);
+
+  const children = getLinkedChildren(family);
+  await applyMirror(
+    context,
+    createBookingMirror(context, now),
+    toBookingRows(bookings, classes, children, employeeUids),
+    pull,
+  );
+  await applyMirror(
+    context,
+    createMembershipMirror(context, now),
+    toMemberships(memberships, children),
+    pull,
+  );
+  if (!hasHistory)
+    await db
+      .collection('familyLinks')
+      .doc(familyId)
+      .update(encodeFields({ hasHistory: true }));
+}
+
+/** Brings one family up to date in both directions, for its signed-in member `userId`. */
+export async function pullFamily(
+  context: Context,
+  crmFamily: CrmFamily,
+  userId: string,
+  pullTime: Timestamp,
+): Promise<void> {
+  const family = await reconcileFamily(context, crmFamily, [userId], pullTime);
+  if (!family) return;
+  await pullFamilyActivity(context, family);
+  await pushFamilyEdits(context, family);
+}

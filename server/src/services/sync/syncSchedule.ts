@@ -1,0 +1,86 @@
+import { allKeyed } from 'es-toolkit';
+import { getBookingWindowStart } from '../../../../domain/booking/booking';
+import type { ClassSession } from '../../../../domain/schedule/session';
+import { getCenterDay, type Instant } from '../../../../domain/time';
+import type { Context } from '../../context';
+import type {
+  CrmCatalog,
+  CrmClass,
+  CrmEmployee,
+} from '../../gateways/crm/schemas';
+import { extendSeries } from '../booking/extendSeries';
+import { toSessions, type EmployeeUids } from './crmRows';
+import { applyMirror, type CenterPull } from './mirror';
+import { createCopyMirror, createSessionMirror } from './mirrors';
+import { syncEmployees } from './syncEmployees';
+
+export interface CrmSchedule {
+  catalog: CrmCatalog;
+  employees: CrmEmployee[];
+  classes: CrmClass[];
+}
+
+export interface SyncedSchedule extends CrmSchedule {
+  employeeUids: EmployeeUids;
+  sessions: ClassSession[];
+}
+
+export function fetchSchedule(
+  { crm }: Context,
+  now: Instant,
+): Promise<CrmSchedule> {
+  return allKeyed({
+    catalog: crm.call('getCatalog', {}),
+    employees: crm.listAll('listEmployees', {}),
+    classes: crm.listAll('listClasses', {
+      from: getCenterDay(getBookingWindowStart(now)),
+    }),
+  });
+}
+
+export async function applySchedule(
+  context: Context,
+  schedule: CrmSchedule,
+  pull: CenterPull,
+  now: Instant,
+): Promise<SyncedSchedule> {
+  const { db } = context;
+  const { catalog } = schedule;
+  const employeeUids = await syncEmployees(context, schedule.employees);
+  const sessions = toSessions(schedule.classes, catalog, employeeUids);
+  const rooms = catalog.rooms.map((room, sortIndex) => ({
+    ...room,
+    sortIndex,
+  }));
+
+  await applyMirror(
+    context,
+    createCopyMirror(db.collection('rooms')),
+    rooms,
+    pull,
+  );
+  await applyMirror(
+    context,
+    createCopyMirror(db.collection('ageLevels')),
+    catalog.ageLevels,
+    pull,
+  );
+  await applyMirror(
+    context,
+    createCopyMirror(db.collection('packages')),
+    catalog.packages,
+    pull,
+  );
+  const comparedIds = await applyMirror(
+    context,
+    createSessionMirror(context, now),
+    sessions,
+    pull,
+  );
+  await extendSeries(
+    context,
+    pull.isAudit ? sessions : sessions.filter(({ id }) => comparedIds.has(id)),
+  );
+
+  return { ...schedule, employeeUids, sessions };
+}
