@@ -1,0 +1,41 @@
+import type { Notice } from '../../../domain/notice/notice';
+import type { Localization } from '../../hooks/useLocalization';
+import type { Tone } from '../../theme';
+import type { IconName } from '../ui';
+
+export const NOTICE_STYLES: Record<
+  Notice['kind'],
+  { icon: IconName; tone: Tone }
+> = {
+  reminder: { icon: 'alarm', tone: 'brand' },
+  class_cancelled: { icon: 'calendar-remove-outline', tone: 'danger' },
+  booking_cancelled: { icon: 'calendar-remove-outline', tone: 'danger' },
+  booking_refused: { icon: 'calendar-alert-outline', tone: 'danger' },
+  booking_released: { icon: 'calendar-remove-outline', tone: 'warning' },
+  class_moved: { icon: 'calendar-arrow-right', tone: 'info' },
+  teacher_changed: { icon: 'account-switch-outline', tone: 'info' },
+  week_skipped: { icon: 'calendar-minus-outline', tone: 'warning' },
+  renewal_needed: { icon: 'autorenew', tone: 'warning' },
+  membership_low: { icon: 'ticket-confirmation-outline', tone: 'warning' },
+  membership_ending: { icon: 'timer-sand', tone: 'warning' },
+};
+
+/** Returns the sentence that follows a notice's title. */
+export function describeNotice(
+  notice: Notice,
+  { t, formatDate }: Localization,
+): string {
+  switch (notice.kind) {
+    case 'booking_refused':
+    case 'week_skipped':
+      return t(`booking.ineligibility.${notice.reason}`);
+    case 'teacher_changed':
+      return t('notice.details.teacher_changed', { name: notice.teacherName });
+    case 'membership_low':
+      return t('membership.classesLeft', { count: notice.remaining });
+    case 'membership_ending':
+      return t('membership.validUntil', { date: formatDate(notice.validTo) });
+    default:
+      return t(`notice.details.${notice.kind}`);
+  }
+}

@@ -1,0 +1,29 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useAppStore } from '../../../hooks/useAppSelector';
+import { selectNow } from '../../../store/selectors/device';
+import { HOUR_HEIGHT } from './gridGeometry';
+import type { GridLayout } from './gridLayout';
+import type { GridViewport } from './useGridViewport';
+
+/** Opens today at its first class that has not ended, and leaves today for the top of the next day. */
+export function useScrollToNow(
+  { tiles }: GridLayout,
+  { requestedY, layoutZoom }: GridViewport,
+  isToday: boolean,
+): void {
+  const isShowingToday = isToday && tiles.length > 0;
+  const store = useAppStore();
+  const findScrollY = useEffectEvent(() => {
+    const now = selectNow(store.getState());
+    const currentRows = tiles
+      .filter(({ session }) => session.end > now)
+      .map(({ top }) => Math.floor(top));
+    return currentRows.length > 0
+      ? Math.min(...currentRows) * HOUR_HEIGHT * layoutZoom
+      : 0;
+  });
+
+  useEffect(() => {
+    requestedY.set(isShowingToday ? findScrollY() : 0);
+  }, [isShowingToday, requestedY]);
+}

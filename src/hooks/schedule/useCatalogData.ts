@@ -1,0 +1,13 @@
+import {
+  ageLevelsListener,
+  roomsListener,
+  syncStatusListener,
+} from '../../store/slices/scheduleSlice';
+import { useListener } from '../useListener';
+
+/** Keeps the small center-wide data that every role needs. */
+export function useCatalogData(): void {
+  useListener(roomsListener);
+  useListener(ageLevelsListener);
+  useListener(syncStatusListener);
+}

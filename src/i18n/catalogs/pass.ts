@@ -1,0 +1,25 @@
+import { defineCatalog } from '../defineCatalog';
+
+export const pass = defineCatalog({
+  en: {
+    title: 'Pass',
+    hint: 'Show it at the front desk',
+    codeLabel: 'QR pass for {{name}}',
+    worksOfflineUntil: 'Works offline. Valid until: {{time}}',
+    connectToRefresh: 'Connect to refresh pass',
+  },
+  ru: {
+    title: 'Пропуск',
+    hint: 'Покажите его администратору',
+    codeLabel: 'QR-пропуск: {{name}}',
+    worksOfflineUntil: 'Работает без интернета. Срок: {{time}}',
+    connectToRefresh: 'Подключитесь, чтобы обновить пропуск',
+  },
+  uz: {
+    title: 'Ruxsatnoma',
+    hint: 'Administratorga koʻrsating',
+    codeLabel: '{{name}} uchun QR ruxsatnoma',
+    worksOfflineUntil: 'Internetsiz ishlaydi. Muddati: {{time}}',
+    connectToRefresh: 'Yangilash uchun internetga ulaning',
+  },
+});

@@ -1,0 +1,22 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { LANGUAGES, type Language } from '../../domain/language';
+import { collectTexts } from './resources';
+
+export function createTranslator(initialLanguage: Language) {
+  const translator = createInstance({
+    lng: initialLanguage,
+    resources: Object.fromEntries(
+      LANGUAGES.map(language => [
+        language,
+        { translation: collectTexts(language) },
+      ]),
+    ),
+    // React Native renders strings as text, so HTML escaping would only corrupt names such as G'ayrat.
+    interpolation: { escapeValue: false },
+    initAsync: false,
+  });
+  void translator.init();
+  return translator;
+}

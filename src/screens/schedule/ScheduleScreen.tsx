@@ -1,0 +1,103 @@
+import { clamp } from 'es-toolkit';
+import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { addDays, countDaysBetween } from '../../../domain/time';
+import { NextClassBanner } from '../../components/booking/NextClassBanner';
+import { DayStrip } from '../../components/schedule/DayStrip';
+import { EmptyDay } from '../../components/schedule/EmptyDay';
+import { ScheduleGrid } from '../../components/schedule/grid/ScheduleGrid';
+import { ScheduleActions } from '../../components/schedule/ScheduleActions';
+import { ScheduleFilterBar } from '../../components/schedule/ScheduleFilterBar';
+import { ScheduleList } from '../../components/schedule/ScheduleList';
+import { Column, FailureMessage, Page } from '../../components/ui';
+import { useDaySessions } from '../../hooks/schedule/useDaySessions';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useRefresh } from '../../hooks/useRefresh';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectToday } from '../../store/selectors/device';
+import { space } from '../../theme';
+
+const DAY_COUNT = 26 * 7;
+
+export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
+  const filter = route.params ?? {};
+  const { childId } = filter;
+  const { t, formatWeekday, formatDate } = useLocalization();
+  const today = useAppSelector(selectToday);
+  const rooms = useAppSelector(state => state.schedule.rooms);
+  const layout = useAppSelector(state => state.preferences.scheduleLayout);
+  const [chosenDay, setChosenDay] = useState(today);
+  // Also moves the selection forward when the app stays open past midnight.
+  const day = addDays(
+    today,
+    clamp(countDaysBetween(today, chosenDay), 0, DAY_COUNT - 1),
+  );
+  const sessions = useDaySessions(day, filter);
+  const refresh = useRefresh();
+
+  const openSession = useCallback(
+    (sessionId: string) =>
+      navigation.navigate('ClassDetail', { sessionId, childId }),
+    [navigation, childId],
+  );
+  const clearFilter = Object.values(filter).some(Boolean)
+    ? () => navigation.replaceParams({})
+    : undefined;
+  const emptyContent = (
+    <EmptyDay
+      isLoading={!sessions || !rooms}
+      onClearFilter={clearFilter}
+      onNextDay={() => setChosenDay(addDays(day, 1))}
+    />
+  );
+  const dayProps = {
+    sessions: sessions ?? [],
+    refresh,
+    emptyContent,
+    onOpenSession: openSession,
+  };
+
+  return (
+    <Page
+      title={t('schedule.title')}
+      subtitle={`${formatWeekday(day)}, ${formatDate(day)}`}
+      headerActions={
+        <ScheduleActions
+          onToday={day === today ? undefined : () => setChosenDay(today)}
+        />
+      }
+      isScrollable={false}
+    >
+      <NextClassBanner />
+      <DayStrip
+        firstDay={today}
+        dayCount={DAY_COUNT}
+        selectedDay={day}
+        onSelect={setChosenDay}
+      />
+      <Column gap="xs" style={styles.filters}>
+        <ScheduleFilterBar
+          filter={filter}
+          onChange={changes => navigation.setParams(changes)}
+          onClear={clearFilter}
+        />
+        <FailureMessage failure={refresh.failure} />
+      </Column>
+      {layout === 'grid' ? (
+        <ScheduleGrid
+          {...dayProps}
+          rooms={rooms ?? []}
+          isToday={day === today}
+          onSwipe={direction => setChosenDay(addDays(day, direction))}
+        />
+      ) : (
+        <ScheduleList {...dayProps} />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+});

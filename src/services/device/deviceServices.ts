@@ -1,0 +1,33 @@
+import type { ComponentType } from 'react';
+import type { Language } from '../../../domain/language';
+import type { Day } from '../../../domain/time';
+import type { Unsubscribe } from '../watch';
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface DatePickerProps {
+  label: string;
+  value: Day;
+  minDay?: Day;
+  maxDay?: Day;
+  language: Language;
+  onChange: (day: Day) => void;
+  /** Called by a picker that is a dialog when it closes. An inline picker never calls it. */
+  onClose: () => void;
+}
+
+/** What the app needs from the device that it runs on. */
+export interface DeviceServices {
+  storage: KeyValueStorage;
+  /** BCP 47 tags, most preferred first. */
+  getLanguageTags(): string[];
+  watchConnectivity(onChange: (hasNetwork: boolean) => void): Unsubscribe;
+  /** Resolves to a function that restores the previous brightness. */
+  maximizeBrightness(): Promise<() => void>;
+  /** Rendered while the picker is open. */
+  DatePicker: ComponentType<DatePickerProps>;
+}

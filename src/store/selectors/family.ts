@@ -1,0 +1,40 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { isFamilyOwner } from '../../../domain/auth/user';
+import {
+  pickAppearance,
+  type Child,
+  type ChildAppearance,
+} from '../../../domain/family/child';
+import type { RootState } from '../rootState';
+
+/** A child whose avatar and colour are filled in. */
+export type FamilyChild = Child & ChildAppearance;
+
+export const selectProfile = (state: RootState) => state.family.profile;
+
+export const selectFamilyId = (state: RootState) =>
+  state.family.profile?.familyId ?? null;
+
+export const selectIsFamilyOwner = ({ family }: RootState) =>
+  family.profile !== null && isFamilyOwner(family.profile);
+
+/** Oldest first. Null until loaded. */
+export const selectChildren = createSelector(
+  [(state: RootState) => state.family.children],
+  children => {
+    if (!children) return null;
+    const completed: FamilyChild[] = [];
+    for (const child of [...children].sort((a, b) =>
+      a.birthDate.localeCompare(b.birthDate),
+    )) {
+      completed.push({
+        ...pickAppearance([...children, ...completed]),
+        ...child,
+      });
+    }
+    return completed;
+  },
+);
+
+export const selectChild = (state: RootState, childId: string | undefined) =>
+  selectChildren(state)?.find(child => child.id === childId);

@@ -1,0 +1,31 @@
+import type { User } from '../../../domain/auth/user';
+import type { Child } from '../../../domain/family/child';
+import { defineSlice } from '../defineSlice';
+import { defineListener } from '../listener';
+
+interface FamilyState {
+  profile: User | null;
+  children: Child[] | null;
+  /** The child whom the Pass and Membership tabs show. */
+  selectedChildId: string | null;
+}
+
+export const familySlice = defineSlice<FamilyState>({
+  name: 'family',
+  owner: 'user',
+  initialState: { profile: null, children: null, selectedChildId: null },
+  savedFields: ['profile', 'children'],
+});
+
+export const profileListener = defineListener(
+  (backend, uid: string) => backend.watchProfile(uid),
+  profile => familySlice.setFields({ profile }),
+);
+
+export const childrenListener = defineListener(
+  (backend, familyId: string) => backend.watchChildren(familyId),
+  children =>
+    familySlice.setFields({
+      children: children.filter(child => !child.isArchived),
+    }),
+);
