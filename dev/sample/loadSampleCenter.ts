@@ -1,0 +1,17 @@
+import type { Context } from '../../server/src/context';
+import { prepareAccount } from '../../server/src/services/auth/prepareAccount';
+import { runSync } from '../../server/src/services/sync/runSync';
+import type { CrmStore } from '../crm/crmStore';
+import { SAMPLE_LOGINS } from './logins';
+import { addSampleCenter } from './sampleCenter';
+
+/** Fills the fake CRM and copies it into Firestore through the real sync. */
+export async function loadSampleCenter(
+  context: Context,
+  store: CrmStore,
+): Promise<void> {
+  addSampleCenter(store, context.getNow());
+  await runSync(context, 'full');
+  // Signs the sample parent in once, so that she and not her family's second number owns the family.
+  await prepareAccount(context, SAMPLE_LOGINS.parent.phone, 'en');
+}
