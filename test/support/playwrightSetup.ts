@@ -1,0 +1,3 @@
+import { startTestStack } from './testStack';
+
+export default () => startTestStack();
