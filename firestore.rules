@@ -22,6 +22,29 @@ service cloud.firestore {
       return isUser(parentId) || (isSignedIn() && getCaller().familyId == parentId);
     }
 
+    // The owner or a co-parent, but not a carer.
+    function isParentIn(parentId) {
+      return isUser(parentId) || (isInFamily(parentId) && !getCaller().get('isCarer', false));
+    }
+
+    // A token keeps its claim for up to an hour after a demotion, so the document must agree.
+    function hasRole(role) {
+      return isSignedIn() && request.auth.token.role == role && getCaller().role == role;
+    }
+
+    // Staff who teach a class have a teacher's rights in it.
+    function isTeacher(teacherId) {
+      return isUser(teacherId) && (hasRole('teacher') || hasRole('staff'));
+    }
+
+    function getSession(sessionId) {
+      return get(/databases/$(database)/documents/sessions/$(sessionId)).data;
+    }
+
+    function runsClass(sessionId) {
+      return hasRole('staff') || (hasRole('teacher') && isUser(getSession(sessionId).teacherId));
+    }
+
     function changesOnly(fields) {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
@@ -39,14 +62,15 @@ service cloud.firestore {
         return (user.name == resource.data.name || isTrimmedText(user.name, 60))
           && (user.get('email', null) == null
             || (isText(user.email, 254) && user.email.matches('[^@\\s]+@[^@\\s]+\\.[^@\\s]+')))
-          && user.language in ['uz', 'ru', 'en']
-          && user.hasSmsReminders is bool
-          && (user.noticesSeenAt == null || user.noticesSeenAt is timestamp);
+          && user.get('language', 'en') in ['uz', 'ru', 'en']
+          && user.get('hasSmsReminders', false) is bool
+          && (user.get('noticesSeenAt', null) == null || user.noticesSeenAt is timestamp)
+          && (user.get('announcementsSeenAt', null) == null || user.announcementsSeenAt is timestamp);
       }
 
       allow get: if isUser(userId);
       allow update: if isUser(userId)
-        && changesOnly(['name', 'email', 'language', 'hasSmsReminders', 'noticesSeenAt'])
+        && changesOnly(['name', 'email', 'language', 'hasSmsReminders', 'noticesSeenAt', 'announcementsSeenAt'])
         && isValidProfile(request.resource.data);
     }
 
@@ -71,7 +95,7 @@ service cloud.firestore {
           && child.get('color', 'sky') in ['coral', 'sky', 'gold', 'violet', 'mint', 'rose', 'peach', 'teal'];
       }
 
-      allow read: if isInFamily(resource.data.parentId);
+      allow read: if isParentIn(resource.data.parentId);
       // Ids that begin with "crm-" are reserved for imported children.
       allow create: if isUser(request.resource.data.parentId)
         && childId.matches('[A-Za-z0-9][A-Za-z0-9-]{0,39}') && !childId.matches('crm-.*')
@@ -83,16 +107,112 @@ service cloud.firestore {
         && isValidChild(request.resource.data);
     }
 
+    // The id is the booking's, which allows one review per visit.
+    match /reviews/{bookingId} {
+      function isStars(value) {
+        return value is int && value >= 1 && value <= 5;
+      }
+
+      function isValidReview(review) {
+        return isStars(review.teacherStars) && isStars(review.lessonStars)
+          && isText(review.get('comment', ''), 500);
+      }
+
+      function describesOwnVisit(review) {
+        let booking = get(/databases/$(database)/documents/bookings/$(bookingId)).data;
+        return booking.status == 'attended'
+          && review.bookingId == bookingId
+          && review.parentId == booking.parentId
+          && review.teacherId == booking.teacherId
+          && review.get('title', booking.title) == booking.title
+          && review.get('start', booking.start) == booking.start;
+      }
+
+      allow read: if isParentIn(resource.data.parentId) || isTeacher(resource.data.teacherId) || hasRole('staff');
+      allow create: if isUser(request.resource.data.parentId)
+        && request.resource.data.keys().hasOnly(
+          ['bookingId', 'parentId', 'teacherId', 'title', 'start', 'teacherStars', 'lessonStars', 'comment', 'createdAt'])
+        && request.resource.data.createdAt == request.time
+        && isValidReview(request.resource.data)
+        && describesOwnVisit(request.resource.data);
+      allow update: if isUser(resource.data.parentId)
+        && request.time <= resource.data.createdAt + duration.value(24, 'h')
+        && changesOnly(['teacherStars', 'lessonStars', 'comment'])
+        && isValidReview(request.resource.data);
+    }
+
+    // Clients add links. A file's document is written by the upload function.
+    match /materials/{materialId} {
+      function isOnRoster(sessionId) {
+        return isSignedIn() && !getCaller().get('isCarer', false) && getCaller().familyId
+          in get(/databases/$(database)/documents/rosters/$(sessionId)).data.parentIds.values();
+      }
+
+      function isValidLink(material) {
+        return material.keys().hasOnly(['sessionId', 'authorId', 'title', 'url', 'createdAt', 'deletedAt', 'deletedBy'])
+          && isTrimmedText(material.title, 100)
+          && isText(material.url, 2000) && material.url.matches('https://[^\\s/]+\\S*')
+          && material.createdAt == request.time
+          && material.deletedAt == null && material.deletedBy == null
+          && getSession(material.sessionId) != null;
+      }
+
+      allow read: if hasRole('staff')
+        || (resource.data.deletedAt == null
+          && (runsClass(resource.data.sessionId) || isOnRoster(resource.data.sessionId)));
+      allow create: if isUser(request.resource.data.authorId)
+        && materialId.matches('[A-Za-z0-9][A-Za-z0-9-]{0,39}')
+        && runsClass(request.resource.data.sessionId)
+        && isValidLink(request.resource.data);
+      allow update: if isTeacher(resource.data.authorId)
+        && resource.data.deletedAt == null
+        && changesOnly(['deletedAt', 'deletedBy'])
+        && request.resource.data.deletedAt == request.time
+        && isUser(request.resource.data.deletedBy);
+    }
+
+    // A thread without a teacher is with the front desk.
+    function isInThread(data) {
+      return isParentIn(data.parentId) || isTeacher(data.teacherId)
+        || (data.teacherId == null && hasRole('staff'));
+    }
+
+    match /threads/{id} { allow read: if isInThread(resource.data); }
+    match /messages/{id} { allow read: if isInThread(resource.data); }
+    match /messageReports/{id} { allow read: if hasRole('staff'); }
+
     match /ageLevels/{id} { allow read: if isSignedIn(); }
     match /rooms/{id} { allow read: if isSignedIn(); }
     match /sessions/{id} { allow read: if isSignedIn(); }
     match /packages/{id} { allow read: if isSignedIn(); }
     match /syncStatus/{id} { allow read: if isSignedIn(); }
+    match /programs/{id} { allow read: if isSignedIn(); }
+    match /content/{id} { allow read: if isSignedIn(); }
+    match /centerInfo/{id} { allow read: if isSignedIn(); }
+    match /announcements/{id} { allow read: if isSignedIn(); }
 
-    match /bookings/{id} { allow read: if isInFamily(resource.data.parentId); }
-    match /series/{id} { allow read: if isInFamily(resource.data.parentId); }
-    match /memberships/{id} { allow read: if isInFamily(resource.data.parentId); }
+    match /series/{id} { allow read: if isParentIn(resource.data.parentId); }
+    match /memberships/{id} { allow read: if isParentIn(resource.data.parentId); }
+    match /notices/{id} { allow read: if isParentIn(resource.data.parentId); }
+    match /waitlistEntries/{id} { allow read: if isParentIn(resource.data.parentId); }
     match /passes/{id} { allow read: if isInFamily(resource.data.parentId); }
-    match /notices/{id} { allow read: if isInFamily(resource.data.parentId); }
+    match /calendarLinks/{userId} { allow get: if isUser(userId); }
+
+    // A carer's query starts at the center's midnight; the extra hour allows for a slow clock.
+    match /bookings/{id} {
+      allow read: if isParentIn(resource.data.parentId)
+        || (isInFamily(resource.data.parentId) && resource.data.start >= request.time - duration.value(25, 'h'));
+    }
+
+    match /familyAdults/{id} {
+      allow read: if isUser(resource.data.parentId) || (isSignedIn() && resource.data.phone == getCaller().phone);
+    }
+
+    match /invoices/{id} { allow read: if isParentIn(resource.data.parentId) || hasRole('staff'); }
+    match /purchaseRequests/{id} { allow read: if isParentIn(resource.data.parentId) || hasRole('staff'); }
+
+    match /rosters/{sessionId} { allow read: if runsClass(sessionId); }
+    match /accruals/{id} { allow read: if isTeacher(resource.data.teacherId); }
+    match /teacherSummaries/{teacherId} { allow get: if isTeacher(teacherId); }
   }
 }

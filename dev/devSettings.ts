@@ -10,6 +10,7 @@ export function createDevEnvironment(urls: {
     SIGNING_KEY: 'dev-signing-key-0123456789abcdef',
     CRM_URL: `${urls.devServerUrl}/crm`,
     CRM_TOKEN: DEV_CRM_TOKEN,
+    PUBLIC_URL: urls.functionsUrl,
     SMS_URL: `${urls.devServerUrl}/sms`,
     SMS_TOKEN: DEV_SMS_TOKEN,
   };

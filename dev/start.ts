@@ -116,6 +116,7 @@ async function startStack(): Promise<void> {
   await loadSampleCenter(
     { ...context, logger: { ...context.logger, info: () => {} } },
     fakes.crm,
+    urls.appUrl,
   );
 
   for (const { name, intervalMs } of SCHEDULED_FUNCTIONS) {

@@ -1,12 +1,27 @@
 import type { User } from './auth/user';
 import type { Booking } from './booking/booking';
 import type { Series } from './booking/series';
+import type { CalendarLink } from './calendar/calendarLink';
+import type { CenterInfo } from './center/centerInfo';
+import type { Content, Program } from './center/content';
 import type { AgeLevel } from './family/age';
 import type { Child } from './family/child';
+import type { Material } from './material/material';
 import type { Membership, Package } from './membership/membership';
+import type {
+  Announcement,
+  Message,
+  MessageReport,
+  Thread,
+} from './message/message';
 import type { Notice } from './notice/notice';
 import type { Pass } from './pass/pass';
+import type { Invoice } from './payment/invoice';
+import type { PurchaseRequest } from './payment/purchaseRequest';
+import type { Review } from './review/review';
 import type { ClassSession, Room, SyncStatus } from './schedule/session';
+import type { Accrual, TeacherSummary } from './teacher/earnings';
+import type { Roster } from './teacher/roster';
 
 /** The Firestore collections that clients can read, and their document types. */
 export interface ClientCollections {
@@ -22,6 +37,21 @@ export interface ClientCollections {
   series: Series;
   passes: Pass;
   notices: Notice;
+  invoices: Invoice;
+  purchaseRequests: PurchaseRequest;
+  rosters: Roster;
+  reviews: Review;
+  accruals: Accrual;
+  teacherSummaries: TeacherSummary;
+  materials: Material;
+  programs: Program;
+  content: Content;
+  centerInfo: CenterInfo;
+  calendarLinks: CalendarLink;
+  threads: Thread;
+  messages: Message;
+  announcements: Announcement;
+  messageReports: MessageReport;
 }
 
 /**

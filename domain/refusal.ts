@@ -1,6 +1,10 @@
 import type { AuthRefusalReason } from './auth/signInCode';
 import type { BookingRefusalReason } from './booking/booking';
+import type { CenterRefusalReason } from './center/content';
 import type { FamilyRefusalReason } from './family/child';
+import type { MaterialRefusalReason } from './material/material';
+import type { MessageRefusalReason } from './message/message';
+import type { PaymentRefusalReason } from './payment/invoice';
 
 export type CommonRefusalReason =
   | 'signed_out'
@@ -15,7 +19,11 @@ export type RefusalReason =
   | CommonRefusalReason
   | AuthRefusalReason
   | FamilyRefusalReason
-  | BookingRefusalReason;
+  | BookingRefusalReason
+  | PaymentRefusalReason
+  | CenterRefusalReason
+  | MaterialRefusalReason
+  | MessageRefusalReason;
 
 /** The `details` of the `HttpsError` that carries a refusal. */
 export interface RefusalDetails {

@@ -1,5 +1,11 @@
 import type { DeviceServices } from '../../src/services/device/deviceServices';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { pickFile } from './browserFilePicker';
+import { BrowserMapPin } from './BrowserMapPin';
+import { getPosition } from './browserPosition';
+import { BrowserQrScanner } from './BrowserQrScanner';
+import { shareText } from './browserShare';
+import { BrowserVideoPlayer } from './BrowserVideoPlayer';
 
 export const browserServices: DeviceServices = {
   storage: {
@@ -27,5 +33,16 @@ export const browserServices: DeviceServices = {
     return () => delete document.body.dataset.brightness;
   },
 
+  async openUrl(url) {
+    document.body.dataset.openedUrl = url;
+    if (url.startsWith('http')) window.open(url, '_blank', 'noopener');
+  },
+
+  shareText,
+  pickFile,
+  getPosition,
   DatePicker: BrowserDatePicker,
+  MapPin: BrowserMapPin,
+  VideoPlayer: BrowserVideoPlayer,
+  QrScanner: BrowserQrScanner,
 };

@@ -23,9 +23,8 @@ function createPreviewApp() {
     firestore: getFirestore(app),
     functions: getFunctions(app, DEV_FIREBASE_SETTINGS.region),
   };
-  connectEmulators(firebase, stackAddress);
   return createApp({
-    backend: createBackend(firebase),
+    backend: createBackend(connectEmulators(firebase, stackAddress)),
     device: browserServices,
     notifier: browserNotifier,
   });

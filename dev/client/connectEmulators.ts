@@ -16,12 +16,14 @@ export const DEV_FIREBASE_SETTINGS = {
 };
 
 export function connectEmulators(
-  { auth, firestore, functions }: FirebaseConnection,
+  { auth, firestore, functions }: Omit<FirebaseConnection, 'functionsUrl'>,
   address: StackAddress,
-): void {
-  connectAuthEmulator(auth, getStackUrls(address).authUrl, {
+): FirebaseConnection {
+  const { authUrl, functionsUrl } = getStackUrls(address);
+  connectAuthEmulator(auth, authUrl, {
     disableWarnings: true,
   });
   connectFirestoreEmulator(firestore, address.host, address.ports.firestore);
   connectFunctionsEmulator(functions, address.host, address.ports.functions);
+  return { auth, firestore, functions, functionsUrl };
 }

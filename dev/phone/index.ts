@@ -19,14 +19,14 @@ const firebase = connectFirebaseOnPhone(
   DEV_FIREBASE_SETTINGS,
   phoneServices.storage,
 );
-connectEmulators(firebase, {
+const connection = connectEmulators(firebase, {
   host: new URL(scriptURL).hostname,
   ports: DEV_PORTS,
 });
 
 AppRegistry.registerComponent(appName, () =>
   createApp({
-    backend: createBackend(firebase),
+    backend: createBackend(connection),
     device: phoneServices,
     notifier: notifeeNotifier,
   }),

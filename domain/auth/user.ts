@@ -17,6 +17,8 @@ export interface User {
   email: string | null;
   /** The `parentId` of the family this user sees: their own id, or the owner's for a second adult. */
   familyId: string;
+  /** A second adult who sees only the family's passes and upcoming classes. */
+  isCarer: boolean;
   /** The CRM family that this user owns. */
   crmId: string | null;
   /** The CRM employee with this phone number. */
@@ -24,6 +26,7 @@ export interface User {
   language: Language;
   hasSmsReminders: boolean;
   noticesSeenAt: Instant | null;
+  announcementsSeenAt: Instant | null;
   /** Null for an employee whom sync created and who has not opened the app. */
   firstSignInAt: Instant | null;
   createdAt: Instant;
@@ -33,7 +36,12 @@ export interface User {
 export type ProfileChanges = Partial<
   Pick<
     User,
-    'name' | 'email' | 'language' | 'hasSmsReminders' | 'noticesSeenAt'
+    | 'name'
+    | 'email'
+    | 'language'
+    | 'hasSmsReminders'
+    | 'noticesSeenAt'
+    | 'announcementsSeenAt'
   >
 >;
 

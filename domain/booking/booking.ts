@@ -19,6 +19,7 @@ export interface Booking extends ClassSummary {
   /** A request that the CRM has not confirmed yet. */
   pendingAction: 'book' | 'cancel' | null;
   isReminded: boolean;
+  isRunningLate?: boolean;
   createdAt: Instant;
 }
 
@@ -47,6 +48,8 @@ export type BookingRefusalReason =
   | 'booking_not_found'
   | 'series_not_found'
   | 'invalid_end_date'
+  | 'class_not_today'
+  | 'register_closed'
   | 'cancellation_became_late';
 
 export function getBookingId(childId: string, sessionId: string): string {
@@ -64,6 +67,16 @@ export function isUpcoming(
   now: Instant,
 ): boolean {
   return booking.status === 'booked' && booking.start > now;
+}
+
+export function canReportRunningLate(booking: Booking, now: Instant): boolean {
+  const isToday = getCenterDay(booking.start) === getCenterDay(now);
+  return (
+    booking.status === 'booked' &&
+    !booking.pendingAction &&
+    isToday &&
+    now < booking.end
+  );
 }
 
 /** Whether buying a package would remove the refusal. */

@@ -26,6 +26,15 @@ export type MembershipNoticeEvent =
   | { kind: 'membership_low'; remaining: number }
   | { kind: 'membership_ending'; validTo: Day };
 
+export type PaymentNoticeEvent =
+  | {
+      kind: 'payment_received' | 'payment_refunded';
+      invoiceId: string;
+      packageTitle: string;
+      amount: number;
+    }
+  | { kind: 'request_answered'; packageTitle: string; staffNote: string };
+
 /** An inbox entry. It holds facts only; the app words it in the reader's language. */
 export type Notice = {
   /** Derived from the event, so that reporting an event twice leaves one notice. */
@@ -33,4 +42,6 @@ export type Notice = {
   parentId: string;
   childId: string;
   createdAt: Instant;
-} & ((NoticeClass & ClassNoticeEvent) | MembershipNoticeEvent);
+} & (
+  (NoticeClass & ClassNoticeEvent) | MembershipNoticeEvent | PaymentNoticeEvent
+);

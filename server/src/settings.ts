@@ -13,6 +13,7 @@ const secretsSchema = z.object({
 });
 
 const settingsSchema = secretsSchema.extend({
+  PUBLIC_URL: urlSchema,
   CRM_URL: urlSchema,
   CRM_TIMEOUT_MS: countSchema.min(1).default(8000),
   SCHEDULE_PULL_REUSE_MS: countSchema.default(30_000),

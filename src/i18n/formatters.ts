@@ -90,6 +90,10 @@ export function createFormatters(t: TFunction, language: Language, today: Day) {
     formatWeekday: (day: Day) => upperFirst(formatPattern(day, 'EEEE')),
     formatMonth: (month: Month) =>
       upperFirst(formatPattern(`${month}-01`, 'LLLL yyyy')),
+    formatShortMonth: (month: Month) =>
+      upperFirst(formatPattern(`${month}-01`, 'LLL')),
+    formatDecimal: (value: number) =>
+      value.toFixed(1).replace('.', language === 'en' ? '.' : ','),
     formatDayAndTime: (instant: Instant) =>
       `${formatDay(getCenterDay(instant))}, ${formatCenterTime(instant)}`,
     formatTimeRange: ({ start, end }: { start: Instant; end: Instant }) =>

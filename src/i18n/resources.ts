@@ -2,13 +2,21 @@ import type { Language } from '../../domain/language';
 import type { RefusalReason } from '../../domain/refusal';
 import { auth } from './catalogs/auth';
 import { booking } from './catalogs/booking';
+import { calendar } from './catalogs/calendar';
+import { center } from './catalogs/center';
 import { common } from './catalogs/common';
 import { family } from './catalogs/family';
+import { material } from './catalogs/material';
 import { membership } from './catalogs/membership';
+import { message } from './catalogs/message';
 import { more } from './catalogs/more';
 import { notice } from './catalogs/notice';
 import { pass } from './catalogs/pass';
+import { payment } from './catalogs/payment';
+import { review } from './catalogs/review';
 import { schedule } from './catalogs/schedule';
+import { staff } from './catalogs/staff';
+import { teacher } from './catalogs/teacher';
 
 export function collectTexts<L extends Language>(language: L) {
   return {
@@ -20,6 +28,14 @@ export function collectTexts<L extends Language>(language: L) {
     membership: membership[language],
     pass: pass[language],
     notice: notice[language],
+    payment: payment[language],
+    center: center[language],
+    material: material[language],
+    calendar: calendar[language],
+    message: message[language],
+    teacher: teacher[language],
+    review: review[language],
+    staff: staff[language],
     more: more[language],
     refusal: {
       ...common[language].refusals,
@@ -27,6 +43,10 @@ export function collectTexts<L extends Language>(language: L) {
       ...family[language].refusals,
       ...booking[language].ineligibility,
       ...booking[language].refusals,
+      ...payment[language].refusals,
+      ...center[language].refusals,
+      ...material[language].refusals,
+      ...message[language].refusals,
     } satisfies Record<RefusalReason, string>,
   };
 }

@@ -1,29 +1,38 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useProfileSync } from '../hooks/auth/useProfileSync';
 import { useFamilyData } from '../hooks/family/useFamilyData';
+import { useMessageData } from '../hooks/message/useMessageData';
 import { useCatalogData } from '../hooks/schedule/useCatalogData';
+import type { AppView } from '../store/selectors/role';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
-import { PARENT_TABS } from './tabSets';
+import { TAB_SETS } from './tabSets';
 import { TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-export function SignedInTabs() {
-  useProfileSync();
+/** A component of its own, so that its updates do not render the navigator again. */
+function BackgroundListeners() {
   useCatalogData();
   useFamilyData();
+  useMessageData();
+  return null;
+}
 
+export function SignedInTabs({ view }: { view: AppView }) {
+  const tabs = TAB_SETS[view];
   return (
-    <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={props => <TabBar {...props} tabs={PARENT_TABS} />}
-    >
-      {PARENT_TABS.map(({ name, rootScreen }) => (
-        <Tabs.Screen key={name} name={name}>
-          {() => <TabStack rootScreen={rootScreen} />}
-        </Tabs.Screen>
-      ))}
-    </Tabs.Navigator>
+    <>
+      <BackgroundListeners />
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={props => <TabBar {...props} tabs={tabs} />}
+      >
+        {tabs.map(({ name, rootScreen }) => (
+          <Tabs.Screen key={name} name={name}>
+            {() => <TabStack rootScreen={rootScreen} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+    </>
   );
 }

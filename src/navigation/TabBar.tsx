@@ -1,7 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, Touchable } from '../components/ui';
+import { BadgedIcon, Text, Touchable } from '../components/ui';
+import { useAppSelector } from '../hooks/useAppSelector';
 import { useLocalization } from '../hooks/useLocalization';
+import { selectUnreadMessageCount } from '../store/selectors/message';
 import { colors, sizes, space } from '../theme';
 import type { TabDefinition } from './tabSets';
 
@@ -13,6 +15,11 @@ export function TabBar({
   insets,
 }: BottomTabBarProps & { tabs: readonly TabDefinition[] }) {
   const { t } = useLocalization();
+
+  const unreadCount = useAppSelector(selectUnreadMessageCount);
+  const messagesTabName = tabs.some(tab => tab.name === 'MessagesTab')
+    ? 'MessagesTab'
+    : 'MoreTab';
 
   function openTab({ name }: TabDefinition) {
     // On this event the focused tab's stack returns to its first screen.
@@ -38,10 +45,10 @@ export function TabBar({
             onPress={() => openTab(tab)}
             style={styles.tab}
           >
-            <Icon
-              name={isFocused ? tab.focusedIcon : tab.icon}
-              size={24}
+            <BadgedIcon
+              name={tab.icons[isFocused ? 1 : 0]}
               color={color}
+              badgeCount={tab.name === messagesTabName ? unreadCount : 0}
             />
             <Text
               preset="small"

@@ -6,6 +6,7 @@ import {
 import { mapValues } from 'es-toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import type { KeyValueStorage } from '../services/device/deviceServices';
+import { clearOnAccessChange } from './clearOnAccessChange';
 import { slices, type RootState } from './rootState';
 
 /** The version of the saved format. Changing the shape of a saved field needs a new version and a migration. */
@@ -32,7 +33,10 @@ export function createStore(storage: KeyValueStorage) {
     reducer: combineReducers(reducers) as Reducer<RootState>,
     // redux-persist's actions carry functions, and walking the whole state on each action is slow.
     middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({ serializableCheck: false, immutableCheck: false }),
+      getDefaultMiddleware({
+        serializableCheck: false,
+        immutableCheck: false,
+      }).concat(clearOnAccessChange),
   });
   return { store, persistor: persistStore(store) };
 }

@@ -20,6 +20,7 @@ export const colors = {
   success: palette.greenInk,
   warning: palette.amberInk,
   danger: palette.redInk,
+  star: '#D9930D',
   scrim: `${palette.gray800}80`,
 } as const;
 

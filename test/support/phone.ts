@@ -134,6 +134,13 @@ export class Phone {
     await this.page.reload();
   }
 
+  /** Waits for the app to open the share sheet, and returns the text that it shared. */
+  async readSharedText() {
+    const body = this.page.locator('body');
+    await expect(body).toHaveAttribute('data-shared-text');
+    return body.getAttribute('data-shared-text');
+  }
+
   readStorage() {
     return this.page.evaluate(() => ({ ...localStorage }));
   }

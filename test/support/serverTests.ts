@@ -39,6 +39,7 @@ async function mergeDocument(center, collectionName, id, fields) {
 export async function saveChild(center, childId, fields) {
   await handleChildEdit(
     center.context,
+    childId,
     ...(await mergeDocument(center, 'children', childId, fields)),
   );
 }

@@ -13,6 +13,7 @@ import { prepareAccount } from '../../server/src/services/auth/prepareAccount';
 import { runSync } from '../../server/src/services/sync/runSync';
 import { readSettings } from '../../server/src/settings';
 import { CrmDesk } from './crmDesk';
+import { createHttpFunctionsRouter } from './httpFunctions';
 
 /**
  * The real services in this process, on the emulators and on a fake CRM and SMS sender over HTTP.
@@ -41,6 +42,10 @@ export class TestCenter {
     const getNow = () => this.now ?? Date.now();
     Object.assign(this, createFakeServices(getNow));
     this.desk = new CrmDesk(this.crm, getNow);
+    this.app.use(
+      '/functions',
+      createHttpFunctionsRouter(() => this.context),
+    );
     this.server = await startHttpServer(this.app, LOOPBACK_HOST, port);
 
     const urls = {

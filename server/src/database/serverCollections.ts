@@ -1,8 +1,17 @@
 import type { Booking } from '../../../domain/booking/booking';
 import type { Language } from '../../../domain/language';
 import type { NoticeClass } from '../../../domain/notice/notice';
+import type {
+  AttendanceStatus,
+  Attendee,
+} from '../../../domain/teacher/roster';
 import type { Instant } from '../../../domain/time';
 import type { CrmFamily } from '../gateways/crm/schemas';
+import type { MaterialCollections } from './materialCollections';
+import type {
+  PaymentCollections,
+  PaymentCrmRequest,
+} from './paymentCollections';
 
 /** Keyed by a keyed hash of the phone number. */
 export interface SignInCode {
@@ -34,13 +43,29 @@ export interface FamilyLink {
   base: CrmFamily;
 }
 
+export interface BookingItem extends NoticeClass {
+  attendee: Omit<Attendee, 'childId'>;
+  /** Restored if the CRM refuses. */
+  previous: Booking | null;
+}
+
+export interface CancellationItem {
+  sessionId: string;
+  start: Instant;
+  isLate: boolean;
+}
+
 export type CrmRequest =
+  | { kind: 'book'; items: BookingItem[]; isFromWaitlist?: boolean }
+  | { kind: 'cancel'; items: CancellationItem[] }
+  | { kind: 'move'; from: CancellationItem; to: BookingItem }
   | {
-      kind: 'book';
-      /** `previous` is restored if the CRM refuses. */
-      items: (NoticeClass & { previous: Booking | null })[];
+      kind: 'attendance';
+      sessionId: string;
+      start: Instant;
+      status: AttendanceStatus;
     }
-  | { kind: 'cancel'; items: { sessionId: string; isLate: boolean }[] };
+  | PaymentCrmRequest;
 
 /** `reference` is the idempotency key. */
 export type CrmWrite = CrmRequest & { reference: string };
@@ -48,6 +73,7 @@ export type CrmWrite = CrmRequest & { reference: string };
 /** One child's unconfirmed CRM writes, oldest first. Also that child's lock. Keyed by child id. */
 export interface CrmQueue {
   id: string;
+  /** Empty for an attendee whose family does not use the app. */
   parentId: string;
   crmChildId: string | null;
   writes: CrmWrite[];
@@ -71,7 +97,8 @@ export interface SyncIndexChunk {
 }
 
 /** Collections that the rules close to every client. */
-export interface ServerCollections {
+export interface ServerCollections
+  extends PaymentCollections, MaterialCollections {
   signInCodes: SignInCode;
   rateLimits: RateLimitState;
   familyLinks: FamilyLink;

@@ -3,7 +3,7 @@ import {
   onDocumentUpdated,
   onDocumentWritten,
 } from 'firebase-functions/firestore';
-import { onCall } from 'firebase-functions/https';
+import { onCall, onRequest } from 'firebase-functions/https';
 import {
   setGlobalOptions,
   type GlobalOptions,
@@ -16,8 +16,12 @@ import {
   handleProfileEdit,
 } from '../services/family/clientEdits';
 import { sendReminders } from '../services/notice/sendReminders';
+import { handleInvoiceChange } from '../services/payment/invoiceChanges';
+import { retryReversals } from '../services/payment/reversals';
 import { runSync, SYNC_TIMEOUT_SECONDS } from '../services/sync/runSync';
+import { recomputeFeedback } from '../services/teacher/feedbackSummary';
 import { handleCall } from './handleCall';
+import { httpHandlers } from './httpHandlers';
 
 const MAX_INSTANCES = 10;
 
@@ -43,6 +47,15 @@ export function createFunctions(
       onCall(request => handleCall(getContext(), name, request)),
     ),
 
+    ...mapValues(httpHandlers, handler =>
+      onRequest((request, response) =>
+        handler(getContext(), request, response),
+      ),
+    ),
+
+    retryClickReversals: onSchedule('*/10 * * * *', () =>
+      retryReversals(getContext()),
+    ),
     syncCrmPeriodically: onSchedule(
       { ...SYNC_OPTIONS, schedule: '*/10 * * * *' },
       () => runSync(getContext(), 'full'),
@@ -53,8 +66,33 @@ export function createFunctions(
     ),
     sendReminders: onSchedule('*/5 * * * *', () => sendReminders(getContext())),
 
-    onChildWritten: onDocumentWritten('children/{childId}', ({ data }) =>
-      handleChildEdit(getContext(), data?.before.data(), data?.after.data()),
+    onChildWritten: onDocumentWritten(
+      'children/{childId}',
+      ({ data, params }) =>
+        handleChildEdit(
+          getContext(),
+          params.childId,
+          data?.before.data(),
+          data?.after.data(),
+        ),
+    ),
+    onReviewWritten: onDocumentWritten(
+      { document: 'reviews/{reviewId}', retry: true },
+      ({ data }) =>
+        recomputeFeedback(
+          getContext(),
+          data?.after.data() ?? data?.before.data(),
+        ),
+    ),
+    onInvoiceUpdated: onDocumentUpdated(
+      'invoices/{invoiceId}',
+      ({ data, params }) =>
+        handleInvoiceChange(
+          getContext(),
+          params.invoiceId,
+          data?.before.data(),
+          data?.after.data(),
+        ),
     ),
     onUserUpdated: onDocumentUpdated('users/{userId}', ({ data, params }) =>
       handleProfileEdit(

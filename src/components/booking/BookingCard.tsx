@@ -6,6 +6,7 @@ import { ChildBadge } from '../family/ChildBadge';
 import { ClassHeading } from '../schedule/ClassHeading';
 import { Badge, Card, Row, Touchable } from '../ui';
 import { BookingActions } from './BookingActions';
+import { RunningLateButton } from './RunningLateButton';
 
 interface Props {
   booking: FamilyBooking;
@@ -55,6 +56,7 @@ export function BookingCard({ booking, showsDay }: Props) {
           />
         )}
       </Row>
+      <RunningLateButton booking={booking} />
       <BookingActions booking={booking} />
     </Card>
   );

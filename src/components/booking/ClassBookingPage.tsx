@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { isSolvedByPurchase } from '../../../domain/booking/booking';
+import { findBooking } from '../../../domain/booking/eligibility';
 import type { ClassSession } from '../../../domain/schedule/session';
 import { useBookingForm } from '../../hooks/booking/useBookingForm';
 import { useBookingSubmission } from '../../hooks/booking/useBookingSubmission';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { FamilyRecord } from '../../store/selectors/booking';
 import { NoChildrenMessage } from '../family/NoChildrenMessage';
+import { MaterialsSection } from '../material/MaterialsSection';
 import { ListGroup, Page, SegmentedControl, SubmitButton } from '../ui';
 import { BookingResultSheet } from './BookingResultSheet';
 import { BuyPackageButton } from './BuyPackageButton';
@@ -34,6 +36,10 @@ export function ClassBookingPage({
   );
   const { candidates, selected } = form;
 
+  const isOnRoster = records.some(record => {
+    const booking = findBooking(record, session.id);
+    return booking && booking.status !== 'cancelled' && !booking.pendingAction;
+  });
   const canBook =
     submission.isRunning || candidates.some(candidate => candidate.isBookable);
   const mainPurchase = canBook
@@ -97,6 +103,7 @@ export function ClassBookingPage({
         ) : (
           <CancellationTerms start={session.start} />
         ))}
+      {isOnRoster && <MaterialsSection sessionId={session.id} />}
       {outcomes && (
         <BookingResultSheet
           session={session}

@@ -1,32 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import type { Booking } from '../../../domain/booking/booking';
 import { useLocalization } from '../../hooks/useLocalization';
-import { space, tones } from '../../theme';
+import { colors, space, tones } from '../../theme';
+import { RateVisitButton } from '../review/RateVisitButton';
 import { ProgramDisc } from '../schedule/ProgramDisc';
-import { Badge, Column, Row, Text } from '../ui';
+import { Badge, Column, Icon, Row, Text, Touchable } from '../ui';
+
+export function VisitBadge({ visit }: { visit: Booking }) {
+  const { t } = useLocalization();
+  if (visit.status === 'attended')
+    return <Badge label={t('membership.attended')} colorSet={tones.success} />;
+  return (
+    <Badge
+      label={t(
+        visit.isCancelledLate
+          ? 'membership.cancelledLate'
+          : 'membership.missed',
+      )}
+      colorSet={tones.neutral}
+    />
+  );
+}
 
 export function VisitRow({ visit }: { visit: Booking }) {
   const { t, formatDayAndTime } = useLocalization();
-  const absenceLabel = t(
-    visit.isCancelledLate ? 'membership.cancelledLate' : 'membership.missed',
+  const navigation = useNavigation();
+  const time = formatDayAndTime(visit.start);
+  const status = t(
+    visit.status === 'attended' ? 'membership.attended' : 'membership.missed',
   );
+
   return (
-    <Row style={styles.row}>
-      <ProgramDisc programId={visit.programId} />
-      <Column gap="xxs" isFlexible>
-        <Text preset="cardTitle">{visit.title}</Text>
-        <Row gap="sm" isWrapping>
-          <Text preset="detail" isMuted>
-            {formatDayAndTime(visit.start)}
-          </Text>
-          {visit.status === 'attended' ? (
-            <Badge label={t('membership.attended')} colorSet={tones.success} />
-          ) : (
-            <Badge label={absenceLabel} colorSet={tones.neutral} />
-          )}
+    <Column gap="sm" style={styles.row}>
+      <Touchable
+        label={[visit.title, time, status].join(', ')}
+        onPress={() => navigation.navigate('Visit', { bookingId: visit.id })}
+      >
+        <Row>
+          <ProgramDisc programId={visit.programId} />
+          <Column gap="xxs" isFlexible>
+            <Text preset="cardTitle">{visit.title}</Text>
+            <Row gap="sm" isWrapping>
+              <Text preset="detail" isMuted>
+                {time}
+              </Text>
+              <VisitBadge visit={visit} />
+            </Row>
+          </Column>
+          <Icon name="chevron-right" color={colors.control} />
         </Row>
-      </Column>
-    </Row>
+      </Touchable>
+      <RateVisitButton visit={visit} />
+    </Column>
   );
 }
 

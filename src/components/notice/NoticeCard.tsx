@@ -30,6 +30,10 @@ export function NoticeCard({ notice, isNew }: Props) {
         sessionId: notice.sessionId,
         childId,
       });
+    } else if ('invoiceId' in notice) {
+      navigation.navigate('Invoice', { invoiceId: notice.invoiceId });
+    } else if (notice.kind === 'request_answered') {
+      navigation.navigate('PaymentHistory');
     } else {
       navigation.navigate('BuyPackage', { childId });
     }

@@ -18,12 +18,15 @@ export const NOTICE_STYLES: Record<
   renewal_needed: { icon: 'autorenew', tone: 'warning' },
   membership_low: { icon: 'ticket-confirmation-outline', tone: 'warning' },
   membership_ending: { icon: 'timer-sand', tone: 'warning' },
+  payment_received: { icon: 'cash-check', tone: 'success' },
+  payment_refunded: { icon: 'cash-refund', tone: 'info' },
+  request_answered: { icon: 'face-agent', tone: 'info' },
 };
 
 /** Returns the sentence that follows a notice's title. */
 export function describeNotice(
   notice: Notice,
-  { t, formatDate }: Localization,
+  { t, formatDate, formatMoney }: Localization,
 ): string {
   switch (notice.kind) {
     case 'booking_refused':
@@ -35,6 +38,11 @@ export function describeNotice(
       return t('membership.classesLeft', { count: notice.remaining });
     case 'membership_ending':
       return t('membership.validUntil', { date: formatDate(notice.validTo) });
+    case 'payment_received':
+    case 'payment_refunded':
+      return `${notice.packageTitle} · ${formatMoney(notice.amount)}`;
+    case 'request_answered':
+      return notice.staffNote || notice.packageTitle;
     default:
       return t(`notice.details.${notice.kind}`);
   }

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, radii, shadows, sizes, space } from '../../theme';
 import { Icon } from './Icon';
 import { Column } from './Layout';
@@ -8,6 +8,9 @@ import { Touchable } from './Touchable';
 
 const MAX_FONT_SCALE = 1.4;
 
+/** Leaves the icon of a second banner in view. */
+const PEEK_WIDTH = 68;
+
 interface Props {
   leading: ReactNode;
   title: string;
@@ -15,13 +18,13 @@ interface Props {
   onPress: () => void;
 }
 
-/** A slim card that stands above a screen's scrolling content. It brings its own gutter. */
 export function Banner({ leading, title, subtitle, onPress }: Props) {
+  const { width } = useWindowDimensions();
   return (
     <Touchable
       label={`${title}, ${subtitle}`}
       onPress={onPress}
-      style={styles.banner}
+      style={[styles.banner, { width: width - PEEK_WIDTH }]}
     >
       {leading}
       <Column gap="none" isFlexible>
@@ -46,17 +49,34 @@ export function Banner({ leading, title, subtitle, onPress }: Props) {
   );
 }
 
+/** Holds banners side by side, so that any number takes the height of one. It brings its own gutter. */
+export function BannerRow({ children }: PropsWithChildren) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
   banner: {
+    flexGrow: 1,
     minHeight: sizes.touchTarget + space.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    marginHorizontal: space.lg,
-    marginVertical: space.xs,
+    marginTop: space.xs,
+    marginBottom: 6,
     paddingHorizontal: space.sm,
     borderRadius: radii.control,
     backgroundColor: colors.surface,
     ...shadows.card,
   },
+  row: { flexGrow: 0, flexShrink: 0 },
+  rowContent: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
 });

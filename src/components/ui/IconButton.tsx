@@ -1,10 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, space } from '../../theme';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { StyleSheet } from 'react-native';
+import { colors, sizes } from '../../theme';
+import { BadgedIcon } from './BadgedIcon';
+import type { IconName } from './Icon';
 import { Touchable } from './Touchable';
-
-const MAX_BADGE_COUNT = 9;
 
 interface Props {
   icon: IconName;
@@ -28,23 +26,11 @@ export function IconButton({
       disabled={isDisabled}
       style={styles.button}
     >
-      <Icon
+      <BadgedIcon
         name={icon}
-        size={24}
         color={isDisabled ? colors.border : colors.text}
+        badgeCount={badgeCount}
       />
-      {badgeCount > 0 && (
-        <View style={styles.badge}>
-          <Text
-            preset="small"
-            color={colors.onBrand}
-            allowFontScaling={false}
-            isCentered
-          >
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-          </Text>
-        </View>
-      )}
     </Touchable>
   );
 }
@@ -55,15 +41,5 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-  },
-  badge: {
-    position: 'absolute',
-    top: space.xs,
-    right: space.xxs,
-    minWidth: 18,
-    paddingHorizontal: space.xs,
-    paddingVertical: space.xxs,
-    borderRadius: radii.round,
-    backgroundColor: colors.brand,
   },
 });

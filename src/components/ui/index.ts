@@ -1,5 +1,6 @@
 export { Badge } from './Badge';
-export { Banner } from './Banner';
+export { BadgedIcon } from './BadgedIcon';
+export { Banner, BannerRow } from './Banner';
 export { Button } from './Button';
 export { Callout } from './Callout';
 export { Card } from './Card';
@@ -25,6 +26,7 @@ export { ItemList } from './ScrollArea';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
+export { ShowEarlierButton } from './ShowEarlierButton';
 export { SubmitButton } from './SubmitButton';
 export { Text } from './Text';
 export { Touchable } from './Touchable';

@@ -8,6 +8,7 @@ import { childrenListener } from '../../store/slices/familySlice';
 import { membershipsListener } from '../../store/slices/membershipSlice';
 import { noticesListener } from '../../store/slices/noticeSlice';
 import { passesListener } from '../../store/slices/passSlice';
+import { recentReviewsListener } from '../../store/slices/reviewSlice';
 import { usePassRefresh } from '../pass/usePassRefresh';
 import { useAppSelector } from '../useAppSelector';
 import { useListener } from '../useListener';
@@ -24,6 +25,7 @@ export function useFamilyData(): void {
   useListener(membershipsListener, familyWindow);
   useListener(bookingsListener, familyWindow);
   useListener(seriesListener, familyWindow);
+  useListener(recentReviewsListener, familyWindow);
   useListener(noticesListener, familyId ? { familyId, maxCount } : null);
   usePassRefresh();
 }

@@ -77,7 +77,12 @@ export const booking = defineCatalog({
       invalid_end_date: 'Choose an end date within a year of the first class.',
       cancellation_became_late:
         'Free cancellation has just ended, so nothing was cancelled.',
+      class_not_today: 'This works only on the day of the class.',
+      register_closed:
+        'Attendance is marked on the day of the class and for 14 days after.',
     },
+    runningLate: 'Running 10 minutes late',
+    runningLateSent: 'The teacher can see that you are running late.',
   },
   ru: {
     class: 'Занятие',
@@ -159,7 +164,12 @@ export const booking = defineCatalog({
       invalid_end_date: 'Выберите дату в пределах года от первого занятия.',
       cancellation_became_late:
         'Срок бесплатной отмены только что истёк, запись не отменена.',
+      class_not_today: 'Это возможно только в день занятия.',
+      register_closed:
+        'Посещаемость отмечают в день занятия и ещё 14 дней после.',
     },
+    runningLate: 'Опаздываем на 10 минут',
+    runningLateSent: 'Педагог видит, что вы опаздываете.',
   },
   uz: {
     class: 'Dars',
@@ -237,6 +247,11 @@ export const booking = defineCatalog({
         'Birinchi darsdan keyingi bir yil ichidagi sanani tanlang.',
       cancellation_became_late:
         'Bepul bekor qilish muddati hozirgina tugadi, yozuv bekor qilinmadi.',
+      class_not_today: 'Bu faqat dars kuni mumkin.',
+      register_closed:
+        'Davomat dars kuni va undan keyingi 14 kun ichida belgilanadi.',
     },
+    runningLate: '10 daqiqa kechikamiz',
+    runningLateSent: 'Oʻqituvchi kechikayotganingizni koʻradi.',
   },
 });

@@ -23,6 +23,7 @@ export const membership = defineCatalog({
     missed: 'Missed',
     cancelledLate: 'Cancelled late',
     noVisits: 'No visits in this month',
+    visit: 'Visit',
   },
   ru: {
     title: 'Абонемент',
@@ -48,6 +49,7 @@ export const membership = defineCatalog({
     missed: 'Пропуск',
     cancelledLate: 'Поздняя отмена',
     noVisits: 'В этом месяце посещений нет',
+    visit: 'Посещение',
   },
   uz: {
     title: 'Abonement',
@@ -71,5 +73,6 @@ export const membership = defineCatalog({
     missed: 'Qoldirilgan',
     cancelledLate: 'Kech bekor qilingan',
     noVisits: 'Bu oyda tashriflar yoʻq',
+    visit: 'Tashrif',
   },
 });

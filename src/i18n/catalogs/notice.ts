@@ -22,6 +22,9 @@ export const notice = defineCatalog({
       renewal_needed: 'Renew to keep this place',
       membership_low: 'The package is running out',
       membership_ending: 'The package ends soon',
+      payment_received: 'Payment received',
+      payment_refunded: 'Payment refunded',
+      request_answered: 'A manager answered your request',
     },
     details: {
       reminder: 'Your pass is ready. See you soon!',
@@ -55,6 +58,9 @@ export const notice = defineCatalog({
       renewal_needed: 'Продлите, чтобы сохранить место',
       membership_low: 'Абонемент заканчивается',
       membership_ending: 'Срок абонемента истекает',
+      payment_received: 'Оплата получена',
+      payment_refunded: 'Оплата возвращена',
+      request_answered: 'Менеджер ответил на заявку',
     },
     details: {
       reminder: 'Пропуск готов. До встречи!',
@@ -87,6 +93,9 @@ export const notice = defineCatalog({
       renewal_needed: 'Joyni saqlash uchun uzaytiring',
       membership_low: 'Abonement tugayapti',
       membership_ending: 'Abonement muddati tugayapti',
+      payment_received: 'Toʻlov qabul qilindi',
+      payment_refunded: 'Toʻlov qaytarildi',
+      request_answered: 'Menejer soʻrovingizga javob berdi',
     },
     details: {
       reminder: 'Ruxsatnoma tayyor. Koʻrishguncha!',

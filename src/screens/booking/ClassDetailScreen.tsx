@@ -1,19 +1,16 @@
 import { ClassBookingPage } from '../../components/booking/ClassBookingPage';
 import { EmptyMessage, LoadingState, Page } from '../../components/ui';
+import { useSession } from '../../hooks/schedule/useSession';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useListener } from '../../hooks/useListener';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectChildRecords } from '../../store/selectors/booking';
-import { selectSession } from '../../store/selectors/schedule';
-import { sessionListener } from '../../store/slices/scheduleSlice';
 
 export function ClassDetailScreen({ route }: ScreenProps<'ClassDetail'>) {
   const { sessionId, childId } = route.params;
   const { t } = useLocalization();
-  const session = useAppSelector(state => selectSession(state, sessionId));
+  const session = useSession(sessionId);
   const records = useAppSelector(selectChildRecords);
-  useListener(sessionListener, sessionId);
 
   if (session && records)
     return (

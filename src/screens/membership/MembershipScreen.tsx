@@ -5,6 +5,7 @@ import { SiblingSwitcher } from '../../components/family/ChildChips';
 import { NoChildrenMessage } from '../../components/family/NoChildrenMessage';
 import { AttendanceSection } from '../../components/membership/AttendanceSection';
 import { ChildMemberships } from '../../components/membership/ChildMemberships';
+import { ChildPurchases } from '../../components/payment/ChildPurchases';
 import { LoadingState, Page } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -35,6 +36,7 @@ export function MembershipScreen() {
             }
           />
           <ChildMemberships record={record} />
+          <ChildPurchases childId={record.child.id} />
           <ChildSeries childId={record.child.id} />
           <UpcomingBookings childId={record.child.id} />
           <AttendanceSection record={record} />

@@ -1,43 +1,34 @@
-import { useState } from 'react';
+import { version } from '../../../app.json';
 import { LanguageSwitch } from '../../components/auth/LanguageSwitch';
-import { ProfileRow } from '../../components/family/ProfileRow';
-import { SmsReminderRow } from '../../components/notice/SmsReminderRow';
-import {
-  Button,
-  Column,
-  ConfirmDialog,
-  ListGroup,
-  ListRow,
-  Page,
-  Text,
-} from '../../components/ui';
+import { SignOutButton } from '../../components/auth/SignOutButton';
+import { AccountMenu } from '../../components/more/AccountMenu';
+import { FamilyMenu } from '../../components/more/FamilyMenu';
+import { Column, ListGroup, ListRow, Page, Text } from '../../components/ui';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
+import { selectAppView } from '../../store/selectors/role';
 import { colors } from '../../theme';
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>) {
   const { t } = useLocalization();
-  const { backend } = useServices();
-  const [isSigningOut, setIsSigningOut] = useState(false);
+  const view = useAppSelector(selectAppView);
 
   return (
     <Page title={t('more.title')}>
-      <ListGroup>
-        <ProfileRow />
-      </ListGroup>
-      <ListGroup title={t('more.classes')}>
+      <AccountMenu />
+      {view === 'parent' && <FamilyMenu />}
+      <ListGroup title={t('more.center')}>
         <ListRow
-          icon="calendar-check-outline"
-          title={t('booking.myBookings')}
-          onPress={() => navigation.navigate('Bookings')}
+          icon="sprout-outline"
+          title={t('more.development')}
+          onPress={() => navigation.navigate('Development')}
         />
         <ListRow
-          icon="bell-outline"
-          title={t('notice.title')}
-          onPress={() => navigation.navigate('Notices')}
+          icon="map-marker-outline"
+          title={t('more.aboutUs')}
+          onPress={() => navigation.navigate('AboutUs')}
         />
-        <SmsReminderRow />
       </ListGroup>
       <Column gap="sm">
         <Text role="heading" preset="overline" color={colors.brand}>
@@ -45,21 +36,10 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
         </Text>
         <LanguageSwitch />
       </Column>
-      <Button
-        variant="danger"
-        icon="logout"
-        label={t('more.signOut')}
-        onPress={() => setIsSigningOut(true)}
-      />
-      {isSigningOut && (
-        <ConfirmDialog
-          title={t('more.signOutTitle')}
-          message={t('more.signOutMessage')}
-          confirmLabel={t('more.signOut')}
-          onConfirm={() => void backend.signOut()}
-          onDismiss={() => setIsSigningOut(false)}
-        />
-      )}
+      <SignOutButton />
+      <Text preset="caption" isMuted isCentered>
+        {t('more.version', { version })}
+      </Text>
     </Page>
   );
 }

@@ -2,7 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { NoticeCard } from '../../components/notice/NoticeCard';
-import { Button, EmptyMessage, LoadingState, Page } from '../../components/ui';
+import {
+  EmptyMessage,
+  LoadingState,
+  Page,
+  ShowEarlierButton,
+} from '../../components/ui';
 import { useUid } from '../../hooks/auth/useUid';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -24,9 +29,11 @@ export function NoticesScreen() {
   const notices = useAppSelector(selectNotices);
   const seenAt = useAppSelector(selectNoticesSeenAt);
   const maxCount = useAppSelector(state => state.notice.maxCount);
-  const hasEarlier = useAppSelector(
-    state => state.notice.notices?.length === maxCount,
-  );
+  const loadedCount = useAppSelector(state => state.notice.notices?.length);
+  const loadMore = () =>
+    void dispatch(
+      noticeSlice.setFields({ maxCount: maxCount + NOTICE_PAGE_SIZE }),
+    );
   // Notices keep their "New" badge for as long as the screen stays open.
   const [seenAtOpening] = useState(seenAt);
   const newestAt = notices?.[0]?.createdAt ?? 0;
@@ -53,18 +60,10 @@ export function NoticesScreen() {
           isNew={notice.createdAt > seenAtOpening}
         />
       ))}
-      {hasEarlier && !isOffline && (
-        <Button
-          variant="plain"
-          isCompact
-          label={t('common.showEarlier')}
-          onPress={() =>
-            dispatch(
-              noticeSlice.setFields({ maxCount: maxCount + NOTICE_PAGE_SIZE }),
-            )
-          }
-        />
-      )}
+      <ShowEarlierButton
+        paging={{ maxCount, loadMore }}
+        loadedCount={loadedCount}
+      />
     </Page>
   );
 }

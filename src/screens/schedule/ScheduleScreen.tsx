@@ -3,13 +3,14 @@ import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { addDays, countDaysBetween } from '../../../domain/time';
 import { NextClassBanner } from '../../components/booking/NextClassBanner';
+import { RatingPrompt } from '../../components/review/RatingPrompt';
 import { DayStrip } from '../../components/schedule/DayStrip';
 import { EmptyDay } from '../../components/schedule/EmptyDay';
 import { ScheduleGrid } from '../../components/schedule/grid/ScheduleGrid';
 import { ScheduleActions } from '../../components/schedule/ScheduleActions';
 import { ScheduleFilterBar } from '../../components/schedule/ScheduleFilterBar';
 import { ScheduleList } from '../../components/schedule/ScheduleList';
-import { Column, FailureMessage, Page } from '../../components/ui';
+import { BannerRow, Column, FailureMessage, Page } from '../../components/ui';
 import { useDaySessions } from '../../hooks/schedule/useDaySessions';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -69,7 +70,10 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
       }
       isScrollable={false}
     >
-      <NextClassBanner />
+      <BannerRow>
+        <NextClassBanner />
+        <RatingPrompt />
+      </BannerRow>
       <DayStrip
         firstDay={today}
         dayCount={DAY_COUNT}
@@ -89,6 +93,7 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
           {...dayProps}
           rooms={rooms ?? []}
           isToday={day === today}
+          filterKey={Object.values(filter).join()}
           onSwipe={direction => setChosenDay(addDays(day, direction))}
         />
       ) : (

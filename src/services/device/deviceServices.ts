@@ -2,6 +2,12 @@ import type { ComponentType } from 'react';
 import type { Language } from '../../../domain/language';
 import type { Day } from '../../../domain/time';
 import type { Unsubscribe } from '../watch';
+import type {
+  GetPosition,
+  MapPinProps,
+  VideoPlayerProps,
+} from './centerServiceTypes';
+import type { PickedFile } from './pickedFile';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -20,6 +26,10 @@ export interface DatePickerProps {
   onClose: () => void;
 }
 
+export interface QrScannerProps {
+  onScan: (text: string) => void;
+}
+
 /** What the app needs from the device that it runs on. */
 export interface DeviceServices {
   storage: KeyValueStorage;
@@ -30,4 +40,14 @@ export interface DeviceServices {
   maximizeBrightness(): Promise<() => void>;
   /** Rendered while the picker is open. */
   DatePicker: ComponentType<DatePickerProps>;
+  /** Opens `url` outside the app. Rejects if nothing on the device can. */
+  openUrl(url: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+  /** Resolves to null if the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  getPosition: GetPosition;
+  MapPin: ComponentType<MapPinProps>;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
+  /** Fills its parent, and stays transparent without the camera permission. */
+  QrScanner: ComponentType<QrScannerProps>;
 }

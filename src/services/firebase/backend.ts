@@ -3,17 +3,26 @@ import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import { createAuthApi } from './authApi';
 import { createBookingApi } from './bookingApi';
+import { createCalendarApi } from './calendarApi';
+import { createCenterApi } from './centerApi';
 import { createFamilyApi } from './familyApi';
 import { createFirestoreClient } from './firestoreClient';
 import { createFunctionCaller } from './functionCaller';
+import { createMaterialApi } from './materialApi';
 import { createMembershipApi } from './membershipApi';
+import { createMessageApi } from './messageApi';
 import { createNoticeApi } from './noticeApi';
+import { createPaymentApi } from './paymentApi';
+import { createReviewApi } from './reviewApi';
 import { createScheduleApi } from './scheduleApi';
+import { createTeacherApi } from './teacherApi';
 
 export interface FirebaseConnection {
   auth: Auth;
   firestore: Firestore;
   functions: Functions;
+  /** Plus "/name", the address of an HTTP function. */
+  functionsUrl: string;
 }
 
 /** Everything that the app reads from or sends to the server. */
@@ -21,6 +30,7 @@ export function createBackend({
   auth,
   firestore,
   functions,
+  functionsUrl,
 }: FirebaseConnection) {
   const client = createFirestoreClient(firestore);
   return {
@@ -33,6 +43,13 @@ export function createBackend({
     ...createBookingApi(client),
     ...createMembershipApi(client),
     ...createNoticeApi(client),
+    ...createReviewApi(client),
+    ...createTeacherApi(client),
+    ...createMessageApi(client),
+    ...createCalendarApi(client),
+    ...createMaterialApi(client, auth, functionsUrl),
+    ...createCenterApi(client),
+    ...createPaymentApi(client),
   };
 }
 

@@ -22,5 +22,6 @@ export function connectFirebaseOnPhone(
     }),
     firestore: getFirestore(app),
     functions: getFunctions(app, region),
+    functionsUrl: `https://${region}-${options.projectId}.cloudfunctions.net`,
   };
 }

@@ -52,6 +52,16 @@ export const selectChildRecord = (
   childId: string | undefined,
 ) => selectChildRecords(state)?.find(record => record.child.id === childId);
 
+/** Looks among the recent bookings, then in the loaded history. */
+export function selectStoredBooking(
+  { booking }: RootState,
+  bookingId: string,
+): Booking | undefined {
+  return [booking.bookings ?? [], ...Object.values(booking.bookingsByMonth)]
+    .flat()
+    .find(stored => stored?.id === bookingId);
+}
+
 /** Booked and attended classes of every child, by start. */
 const selectHeldBookings = createSelector(
   [selectChildRecords],

@@ -8,13 +8,20 @@ interface FamilyState {
   children: Child[] | null;
   /** The child whom the Pass and Membership tabs show. */
   selectedChildId: string | null;
+  /** Whether a teacher or staff member has switched to their own family. */
+  isFamilyViewChosen: boolean;
 }
 
 export const familySlice = defineSlice<FamilyState>({
   name: 'family',
   owner: 'user',
-  initialState: { profile: null, children: null, selectedChildId: null },
-  savedFields: ['profile', 'children'],
+  initialState: {
+    profile: null,
+    children: null,
+    selectedChildId: null,
+    isFamilyViewChosen: false,
+  },
+  savedFields: ['profile', 'children', 'isFamilyViewChosen'],
 });
 
 export const profileListener = defineListener(

@@ -5,11 +5,16 @@ interface PreferencesState {
   /** Null follows the phone's language. */
   language: Language | null;
   scheduleLayout: 'grid' | 'list';
+  passReader: 'camera' | 'scanner';
 }
 
 export const preferencesSlice = defineSlice<PreferencesState>({
   name: 'preferences',
   owner: 'device',
-  initialState: { language: null, scheduleLayout: 'grid' },
-  savedFields: ['language', 'scheduleLayout'],
+  initialState: {
+    language: null,
+    scheduleLayout: 'grid',
+    passReader: 'camera',
+  },
+  savedFields: ['language', 'scheduleLayout', 'passReader'],
 });

@@ -44,7 +44,7 @@ export async function readCallerUser(
 }
 
 /**
- * Returns `document` if the caller may act for the family that owns it. Another family's
+ * Returns `document` if the caller is its family's owner or co-parent. Another family's
  * document gets the same `notFoundReason` as a missing one, so ids cannot be probed.
  */
 export async function requireFamilyDocument<T extends { parentId: string }>(
@@ -58,6 +58,7 @@ export async function requireFamilyDocument<T extends { parentId: string }>(
   const user = await readDocument(
     context.db.collection('users').doc(caller.uid),
   );
-  if (user?.familyId !== document.parentId) throw new Refusal(notFoundReason);
+  if (user?.familyId !== document.parentId || user.isCarer)
+    throw new Refusal(notFoundReason);
   return document;
 }

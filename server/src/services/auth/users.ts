@@ -16,11 +16,13 @@ export function buildUser(uid: string, phone: string, now: Instant): User {
     name: '',
     email: null,
     familyId: uid,
+    isCarer: false,
     crmId: null,
     staffCrmId: null,
     language: DEFAULT_LANGUAGE,
     hasSmsReminders: false,
     noticesSeenAt: null,
+    announcementsSeenAt: null,
     firstSignInAt: null,
     createdAt: now,
   };

@@ -1,4 +1,4 @@
-import type { WriteBatch } from 'firebase-admin/firestore';
+import type { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 import { getBookingId } from '../../../../domain/booking/booking';
 import type { Context } from '../../context';
 import { encodeFields } from '../../database/converter';
@@ -6,6 +6,7 @@ import { GatewayError } from '../../gateways/gatewayError';
 import type { Delivery, Settlement } from '../crmQueue/delivery';
 import { addNotice, buildClassNotice } from '../notice/notices';
 import { toBookingStatus } from '../sync/crmRows';
+import { addToRoster, removeFromRoster } from '../teacher/rosterWrites';
 
 interface ClassResult {
   classId: string;
@@ -31,25 +32,29 @@ function pairResults<
   });
 }
 
-/** Stores the CRM's count of taken places. Returns the class and booking documents of `result`. */
+function getBookingReference(
+  { db }: Context,
+  childId: string,
+  sessionId: string,
+) {
+  return db.collection('bookings').doc(getBookingId(childId, sessionId));
+}
+
 function storeBookedCount(
   { db }: Context,
   batch: WriteBatch,
-  childId: string,
   { classId, booked }: ClassResult,
-) {
+): DocumentReference<unknown> {
   const session = db.collection('sessions').doc(classId);
   if (booked !== null) batch.update(session, encodeFields({ booked }));
-  return {
-    session,
-    booking: db.collection('bookings').doc(getBookingId(childId, classId)),
-  };
+  return session;
 }
 
 export async function deliverBookings(
   context: Context,
-  { write, childId, parentId, crmChildId, isDeferred }: Delivery<'book'>,
+  delivery: Delivery<'book'>,
 ): Promise<Settlement> {
+  const { write, childId, parentId, crmChildId, isDeferred } = delivery;
   const { results } = await context.crm.call('bookClasses', {
     reference: write.reference,
     childId: crmChildId,
@@ -63,18 +68,20 @@ export async function deliverBookings(
     ),
     addWrites: batch =>
       pairs.flatMap(({ item, result }) => {
-        const { session, booking } = storeBookedCount(
-          context,
-          batch,
-          childId,
-          result,
-        );
-        if (!result.refusal)
+        const session = storeBookedCount(context, batch, result);
+        const booking = getBookingReference(context, childId, item.sessionId);
+        if (!result.refusal) {
           batch.update(booking, encodeFields({ pendingAction: null }));
-        else if (item.previous) batch.set(booking, item.previous);
-        else batch.delete(booking);
+          return [
+            session,
+            booking,
+            addToRoster(context, batch, item, delivery, item.attendee),
+          ];
+        }
 
-        if (result.refusal && isDeferred) {
+        if (item.previous) batch.set(booking, item.previous);
+        else batch.delete(booking);
+        if (isDeferred && !write.isFromWaitlist) {
           const event = {
             kind: 'booking_refused',
             reason: result.refusal,
@@ -92,8 +99,9 @@ export async function deliverBookings(
 
 export async function deliverCancellations(
   context: Context,
-  { write, childId, crmChildId }: Delivery<'cancel'>,
+  delivery: Delivery<'cancel'>,
 ): Promise<Settlement> {
+  const { write, childId, crmChildId } = delivery;
   const { results } = await context.crm.call('cancelBookings', {
     reference: write.reference,
     childId: crmChildId,
@@ -106,21 +114,58 @@ export async function deliverCancellations(
 
   return {
     addWrites: batch =>
-      pairs.flatMap(({ result }) => {
-        const { session, booking } = storeBookedCount(
-          context,
-          batch,
-          childId,
-          result,
-        );
+      pairs.flatMap(({ item, result }) => {
+        const bookingStatus = toBookingStatus(result.status);
+        const booking = getBookingReference(context, childId, item.sessionId);
         batch.update(
           booking,
-          encodeFields({
-            ...toBookingStatus(result.status),
-            pendingAction: null,
-          }),
+          encodeFields({ ...bookingStatus, pendingAction: null }),
         );
-        return [session, booking];
+        const roster =
+          bookingStatus.status === 'cancelled'
+            ? [removeFromRoster(context, batch, item, delivery)]
+            : [];
+        return [storeBookedCount(context, batch, result), booking, ...roster];
       }),
+  };
+}
+
+/** Books first and cancels second. If the cancellation gets no answer, the whole write is repeated harmlessly. */
+export async function deliverMove(
+  context: Context,
+  delivery: Delivery<'move'>,
+): Promise<Settlement> {
+  const { reference, from, to } = delivery.write;
+  const booking = await deliverBookings(context, {
+    ...delivery,
+    write: { kind: 'book', reference, items: [to] },
+  });
+
+  function keepOldBooking(batch: WriteBatch) {
+    const oldBooking = getBookingReference(
+      context,
+      delivery.childId,
+      from.sessionId,
+    );
+    batch.update(oldBooking, encodeFields({ pendingAction: null }));
+    return [oldBooking];
+  }
+
+  const cancellation = booking.refusals?.[to.sessionId]
+    ? { addWrites: keepOldBooking }
+    : await deliverCancellations(context, {
+        ...delivery,
+        write: {
+          kind: 'cancel',
+          reference: `${reference}-cancel`,
+          items: [from],
+        },
+      });
+  return {
+    refusals: booking.refusals,
+    addWrites: batch => [
+      ...booking.addWrites(batch),
+      ...cancellation.addWrites(batch),
+    ],
   };
 }

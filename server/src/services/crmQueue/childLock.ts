@@ -71,6 +71,17 @@ async function readChildState({ db }: Context, childId: string, now: Instant) {
   return { record, queueSnapshot };
 }
 
+export async function readChildRecord(
+  context: Context,
+  childId: string,
+): Promise<ChildRecord> {
+  return (
+    await retryOnConflict(() =>
+      readChildState(context, childId, context.getNow()),
+    )
+  ).record;
+}
+
 /**
  * Runs `plan` on a consistent view of one child and commits what it adds to the lock's batch.
  * `plan` runs again if another request changed the child first, so it must have no other effects.

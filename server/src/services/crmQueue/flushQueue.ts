@@ -7,9 +7,15 @@ import {
 } from '../../database/optimisticWrites';
 import type { CrmWrite } from '../../database/serverCollections';
 import { catchGatewayError, GatewayError } from '../../gateways/gatewayError';
-import { deliverBookings, deliverCancellations } from '../booking/deliveries';
+import {
+  deliverBookings,
+  deliverCancellations,
+  deliverMove,
+} from '../booking/deliveries';
 import { ensureChildInCrm } from '../family/pushFamily';
+import { deliverSale, deliverSaleVoid } from '../payment/deliveries';
 import { addSyncMark } from '../sync/syncMarks';
+import { deliverAttendance } from '../teacher/deliverAttendance';
 import type { Settlement } from './delivery';
 import { commitQueue, toQueueVersion, type QueueVersion } from './queueStore';
 
@@ -41,6 +47,14 @@ async function deliverWrite(
       return deliverBookings(context, { ...delivery, write });
     case 'cancel':
       return deliverCancellations(context, { ...delivery, write });
+    case 'move':
+      return deliverMove(context, { ...delivery, write });
+    case 'attendance':
+      return deliverAttendance(context, { ...delivery, write });
+    case 'sale':
+      return deliverSale(context, { ...delivery, write });
+    case 'voidSale':
+      return deliverSaleVoid(context, { ...delivery, write });
   }
 }
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type {
   DocumentSnapshot,
   Timestamp,
@@ -6,9 +7,10 @@ import type {
 import type { Context } from '../../context';
 import {
   commitOrConflict,
+  retryOnConflict,
   setIfUnchanged,
 } from '../../database/optimisticWrites';
-import type { CrmQueue } from '../../database/serverCollections';
+import type { CrmQueue, CrmRequest } from '../../database/serverCollections';
 
 /** A queue together with the `updateTime` that its next write must still find. */
 export type QueueVersion = Omit<CrmQueue, 'hasWrites'> & {
@@ -40,4 +42,32 @@ export async function commitQueue(
   );
   const results = await commitOrConflict(batch);
   return { ...nextQueue, updateTime: results.at(-1)?.writeTime };
+}
+
+export type QueueOwner = Pick<CrmQueue, 'id' | 'parentId' | 'crmChildId'>;
+
+/** Queues a `request` that depends on no booking rule, together with what `addWrites` adds to the batch. */
+export function appendToQueue(
+  context: Context,
+  owner: QueueOwner,
+  request: CrmRequest,
+  addWrites: (batch: WriteBatch) => void,
+): Promise<{ queue: QueueVersion; reference: string }> {
+  const reference = randomUUID();
+  return retryOnConflict(async () => {
+    const snapshot = await context.db
+      .collection('crmQueues')
+      .doc(owner.id)
+      .get();
+    const { writes = [], revision = 0 } = snapshot.data() ?? {};
+    const batch = context.db.batch();
+    addWrites(batch);
+    const queue = await commitQueue(context, batch, {
+      ...owner,
+      writes: [...writes, { ...request, reference }],
+      revision,
+      updateTime: snapshot.updateTime,
+    });
+    return { queue, reference };
+  });
 }

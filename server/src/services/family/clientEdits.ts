@@ -2,16 +2,24 @@ import type { User } from '../../../../domain/auth/user';
 import type { Child } from '../../../../domain/family/child';
 import type { Context } from '../../context';
 import { saveSyncMark } from '../sync/syncMarks';
+import { getSharedNotes } from '../teacher/rosterWrites';
+import { publishSharedNotes } from '../teacher/sharedNotes';
 
-// These triggers only tell the next sync where to look. The nightly audit covers a lost event.
+// These triggers tell the next sync where to look. The nightly audit covers a lost event.
 
 export async function handleChildEdit(
   context: Context,
+  childId: string,
   before: Partial<Child> = {},
   after: Partial<Child> = {},
 ): Promise<void> {
+  const areNotesEdited = getSharedNotes(before) !== getSharedNotes(after);
+  if (areNotesEdited) await publishSharedNotes(context, childId);
+
   const isEdited =
-    before.name !== after.name || before.birthDate !== after.birthDate;
+    areNotesEdited ||
+    before.name !== after.name ||
+    before.birthDate !== after.birthDate;
   if (isEdited && after.parentId) {
     await saveSyncMark(context, [
       context.db.collection('users').doc(after.parentId),

@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { encodeFields } from '../../database/converter';
 import type { Caller } from '../auth/access';
 import { runWithChildLock } from '../crmQueue/childLock';
+import { cancelChildPurchases } from '../payment/cancelInvoice';
 
 /** Archives the child. The document keeps its `crmId`, which stops sync from importing it again. */
 export async function deleteChild(
@@ -12,11 +13,13 @@ export async function deleteChild(
   { childId }: FunctionInput<'deleteChild'>,
   caller: Caller,
 ) {
-  await runWithChildLock(context, childId, ({ record, now, batch }) => {
+  await runWithChildLock(context, childId, async lock => {
+    const { record, now, batch } = lock;
     if (record.child.parentId !== caller.uid)
       throw new Refusal('child_not_found');
     if (record.bookings.some(booking => isUpcoming(booking, now)))
       throw new Refusal('child_has_bookings');
+    await cancelChildPurchases(context, lock);
 
     batch.update(
       context.db.collection('children').doc(childId),

@@ -135,7 +135,7 @@ export function toBookingRows(
 ): BookingRow[] {
   const classesById = new Map(classes.map(crmClass => [crmClass.id, crmClass]));
 
-  return deduplicateBookings(bookings).flatMap(booking => {
+  return bookings.flatMap(booking => {
     const child = children.get(booking.childId);
     const crmClass = classesById.get(booking.classId);
     if (!child || !crmClass) return [];

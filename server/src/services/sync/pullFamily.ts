@@ -7,7 +7,13 @@ import { encodeFields } from '../../database/converter';
 import type { CrmFamily } from '../../gateways/crm/schemas';
 import { pushFamilyEdits } from '../family/pushFamily';
 import { reconcileFamily, type LinkedFamily } from '../family/reconcileFamily';
-import { toBookingRows, toMemberships, type LinkedChildren } from './crmRows';
+import { getSharedNotes } from '../teacher/rosterWrites';
+import {
+  deduplicateBookings,
+  toBookingRows,
+  toMemberships,
+  type LinkedChildren,
+} from './crmRows';
 import { readDatabaseTime } from './databaseTime';
 import { applyMirror } from './mirror';
 import { createBookingMirror, createMembershipMirror } from './mirrors';
@@ -15,8 +21,19 @@ import { readEmployeeUids } from './syncEmployees';
 
 export function getLinkedChildren({ children }: LinkedFamily): LinkedChildren {
   return new Map(
-    children.flatMap(({ id, parentId, crmId }) =>
-      crmId ? [[crmId, { childId: id, parentId }]] : [],
+    children.flatMap(child =>
+      child.crmId
+        ? [
+            [
+              child.crmId,
+              {
+                childId: child.id,
+                parentId: child.parentId,
+                sharedNotes: getSharedNotes(child),
+              },
+            ],
+          ]
+        : [],
     ),
   );
 }
@@ -48,7 +65,12 @@ export async function pullFamilyActivity(
   await applyMirror(
     context,
     createBookingMirror(context, now),
-    toBookingRows(bookings, classes, children, employeeUids),
+    toBookingRows(
+      deduplicateBookings(bookings),
+      classes,
+      children,
+      employeeUids,
+    ),
     pull,
   );
   await applyMirror(

@@ -26,7 +26,11 @@ async function refreshSchedule(context: Context): Promise<void> {
   if (!isRecent) await runSync(context, 'schedule');
 }
 
-async function refreshFamily(context: Context, ownerId: string): Promise<void> {
+/** Settles one family's pending writes and pulls its records from the CRM. */
+export async function refreshFamily(
+  context: Context,
+  ownerId: string,
+): Promise<void> {
   await flushPendingQueues(context, ownerId);
   const [owner, pullTime] = await Promise.all([
     readRequiredDocument(context.db.collection('users').doc(ownerId)),

@@ -41,7 +41,7 @@ async function pullCenter(context: Context, scope: SyncScope): Promise<void> {
   // Everything is fetched before anything is stored, so a failed pull changes nothing.
   const [schedule, activity] = await Promise.all([
     fetchSchedule(context, now),
-    includesActivity ? fetchActivity(context, now) : undefined,
+    includesActivity ? fetchActivity(context, pull, now) : undefined,
   ]);
   const syncedSchedule = await applySchedule(context, schedule, pull, now);
   if (activity)

@@ -3,27 +3,32 @@ import { getMembershipWindowStart } from '../../../../domain/membership/membersh
 import { getCenterDay, type Instant } from '../../../../domain/time';
 import type { Context } from '../../context';
 import type {
+  CrmAccrual,
   CrmBooking,
   CrmFamily,
   CrmMembership,
 } from '../../gateways/crm/schemas';
 import { listUncoveredBookingTasks } from '../booking/uncoveredBookings';
 import { listMembershipNoticeTasks } from '../notice/membershipNotices';
-import { toBookingRows, toMemberships } from './crmRows';
+import { deduplicateBookings, toBookingRows, toMemberships } from './crmRows';
 import { applyMirror, type CenterPull } from './mirror';
 import { createBookingMirror, createMembershipMirror } from './mirrors';
 import { runOneTimeTasks } from './oneTimeTasks';
+import { getEarningsWindowStart, syncEarnings } from './syncEarnings';
 import { syncFamilies } from './syncFamilies';
+import { syncRosters } from './syncRosters';
 import type { SyncedSchedule } from './syncSchedule';
 
 export interface CrmActivity {
   families: CrmFamily[];
   memberships: CrmMembership[];
   bookings: CrmBooking[];
+  accruals: CrmAccrual[];
 }
 
 export async function fetchActivity(
   { crm }: Context,
+  { index }: CenterPull,
   now: Instant,
 ): Promise<CrmActivity> {
   // Memberships come before bookings. In the other order, a visit marked in between
@@ -35,7 +40,15 @@ export async function fetchActivity(
     from: getCenterDay(getBookingWindowStart(now)),
   });
   const families = await crm.listAll('listFamilies', {});
-  return { families, memberships, bookings };
+  const accruals = await crm.listAll('listAccruals', {
+    from: index.isComplete ? `${getEarningsWindowStart(now)}-01` : undefined,
+  });
+  return {
+    families,
+    memberships,
+    bookings: deduplicateBookings(bookings),
+    accruals,
+  };
 }
 
 export async function applyActivity(
@@ -61,7 +74,21 @@ export async function applyActivity(
     memberships,
     pull,
   );
+  await syncRosters(
+    context,
+    { ...activity, classes: schedule.classes, children },
+    pull,
+    now,
+  );
+  const earningsTasks = await syncEarnings(
+    context,
+    activity.accruals,
+    schedule.employeeUids,
+    pull,
+    now,
+  );
   await runOneTimeTasks(pull.index, [
+    ...earningsTasks,
     ...listUncoveredBookingTasks(context, bookings, memberships),
     ...listMembershipNoticeTasks(context, memberships),
   ]);

@@ -13,6 +13,7 @@ const CHUNK_BYTES = 900_000;
 export interface LinkedChild {
   childId: string;
   parentId: string;
+  sharedNotes?: string;
 }
 
 export interface IndexedFamily {

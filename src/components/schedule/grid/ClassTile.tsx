@@ -16,9 +16,10 @@ import {
   tones,
 } from '../../../theme';
 import { AnimalAvatar } from '../../family/AnimalAvatar';
-import { Text, Touchable } from '../../ui';
+import { Icon, Text, Touchable } from '../../ui';
 import { describePlaces } from '../describePlaces';
 import { describeSession } from '../describeSession';
+import { PROGRAM_ICONS } from '../programIcons';
 
 const TILE_MARGIN = 2;
 const SMALL_TEXT = {
@@ -34,6 +35,7 @@ const LARGE_TEXT = {
   avatarSize: 28,
 } as const;
 const MIN_SIZE_FOR_LARGE_TEXT = 130;
+const MIN_WIDTH_FOR_TIME = 105;
 
 interface Props {
   session: ClassSession;
@@ -104,7 +106,8 @@ export const ClassTile = memo(function ClassTile({
           isMuted
           style={styles.line}
         >
-          {formatCenterTime(session.start)} ·{' '}
+          {width >= MIN_WIDTH_FOR_TIME * fontScale &&
+            `${formatCenterTime(session.start)} · `}
           {localization.formatAgeRange(session)}
         </Text>
       )}
@@ -128,6 +131,13 @@ export const ClassTile = memo(function ClassTile({
           >
             {places.label}
           </Text>
+          {!bookedChildren && width >= MIN_WIDTH_FOR_TIME * fontScale && (
+            <Icon
+              name={PROGRAM_ICONS[session.programId]}
+              size={text.avatarSize}
+              color={accent}
+            />
+          )}
           {bookedChildren?.map(child => (
             <AnimalAvatar
               key={child.id}

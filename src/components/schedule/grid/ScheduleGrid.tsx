@@ -25,6 +25,8 @@ interface Props {
   sessions: readonly ClassSession[];
   rooms: readonly Room[];
   isToday: boolean;
+  /** A change scrolls back to the first class. */
+  filterKey: string;
   refresh: Action;
   /** Shown when there are no classes. The gestures work on it too. */
   emptyContent: ReactNode;
@@ -36,6 +38,7 @@ export function ScheduleGrid({
   sessions,
   rooms,
   isToday,
+  filterKey,
   refresh,
   emptyContent,
   onSwipe,
@@ -73,7 +76,7 @@ export function ScheduleGrid({
       { translateY: pullOffset.get() },
     ],
   }));
-  useScrollToNow(layout, viewport, isToday);
+  useScrollToNow(layout, viewport, isToday, filterKey);
 
   // Only the columns in view and their neighbours are rendered, so the cost does not grow with the rooms.
   const visibleColumnCount =

@@ -5,11 +5,12 @@ import { HOUR_HEIGHT } from './gridGeometry';
 import type { GridLayout } from './gridLayout';
 import type { GridViewport } from './useGridViewport';
 
-/** Opens today at its first class that has not ended, and leaves today for the top of the next day. */
+/** Scrolls today to its first class that has not ended. Other days start at the top and share their position. */
 export function useScrollToNow(
   { tiles }: GridLayout,
   { requestedY, layoutZoom }: GridViewport,
   isToday: boolean,
+  filterKey: string,
 ): void {
   const isShowingToday = isToday && tiles.length > 0;
   const store = useAppStore();
@@ -25,5 +26,5 @@ export function useScrollToNow(
 
   useEffect(() => {
     requestedY.set(isShowingToday ? findScrollY() : 0);
-  }, [isShowingToday, requestedY]);
+  }, [isShowingToday, filterKey, requestedY]);
 }

@@ -1,6 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { ScheduleFilter } from '../hooks/schedule/useDaySessions';
+import type { ScheduleFilter } from '../../hooks/schedule/useDaySessions';
+import type { CenterRoutes } from './centerRoutes';
+import type { MaterialRoutes } from './materialRoutes';
+import type { MessageRoutes } from './messageRoutes';
+import type { PaymentRoutes } from './paymentRoutes';
 
 export type SignInRoutes = {
   Phone: undefined;
@@ -18,13 +22,35 @@ export type StackRoutes = {
   ContactDetails: undefined;
   Pass: undefined;
   Membership: undefined;
-  BuyPackage: { childId: string };
   Notices: undefined;
+  Visit: { bookingId: string };
+  RateVisit: { bookingId: string };
+  Classes: undefined;
+  Roster: { sessionId: string };
+  Earnings: undefined;
+  Feedback: undefined;
+  CheckIn: undefined;
+  CalendarLink: undefined;
   More: undefined;
-};
+} & PaymentRoutes &
+  CenterRoutes &
+  MaterialRoutes &
+  MessageRoutes;
 
 export type TabName =
-  'ScheduleTab' | 'ChildrenTab' | 'PassTab' | 'MembershipTab' | 'MoreTab';
+  | 'ScheduleTab'
+  | 'ChildrenTab'
+  | 'PassTab'
+  | 'MembershipTab'
+  | 'BookingsTab'
+  | 'ClassesTab'
+  | 'EarningsTab'
+  | 'FeedbackTab'
+  | 'MessagesTab'
+  | 'RequestsTab'
+  | 'CheckInTab'
+  | 'ContentTab'
+  | 'MoreTab';
 
 export type TabRoutes = Record<
   TabName,

@@ -1,0 +1,3 @@
+export function BrowserVideoPlayer() {
+  return null;
+}

@@ -1,0 +1,1 @@
+export async function addSampleContent(..._args: unknown[]): Promise<void> {}

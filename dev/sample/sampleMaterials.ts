@@ -1,0 +1,1 @@
+export async function addSampleMaterials(..._args: unknown[]): Promise<void> {}

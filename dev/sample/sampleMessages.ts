@@ -1,0 +1,1 @@
+export async function addSampleMessages(..._args: unknown[]): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function addSamplePayments(..._args: unknown[]): Promise<void> {}

@@ -1,0 +1,5 @@
+/** Keyed by the uid of the adult who subscribes. */
+export interface CalendarLink {
+  id: string;
+  url: string;
+}

@@ -1,0 +1,6 @@
+export interface Invoice {
+  id: string;
+  parentId: string;
+}
+
+export type PaymentRefusalReason = never;

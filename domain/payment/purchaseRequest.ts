@@ -1,0 +1,4 @@
+export interface PurchaseRequest {
+  id: string;
+  parentId: string;
+}

@@ -1,0 +1,3 @@
+export interface MaterialCollections {
+  fileChunks: { bytes: Buffer };
+}

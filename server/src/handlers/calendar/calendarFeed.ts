@@ -1,0 +1,3 @@
+export async function handleCalendarFeed(..._args: unknown[]): Promise<never> {
+  throw new Error('handleCalendarFeed is not implemented');
+}

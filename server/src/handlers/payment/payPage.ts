@@ -1,0 +1,3 @@
+export async function handlePayPage(..._args: unknown[]): Promise<never> {
+  throw new Error('handlePayPage is not implemented');
+}

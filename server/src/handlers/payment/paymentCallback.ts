@@ -1,0 +1,5 @@
+export async function handlePaymentCallback(
+  ..._args: unknown[]
+): Promise<never> {
+  throw new Error('handlePaymentCallback is not implemented');
+}

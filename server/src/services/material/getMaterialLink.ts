@@ -1,0 +1,3 @@
+export async function getMaterialLink(..._args: unknown[]): Promise<never> {
+  throw new Error('getMaterialLink is not implemented');
+}

@@ -1,0 +1,1 @@
+export async function deleteUserMessages(..._args: unknown[]): Promise<void> {}

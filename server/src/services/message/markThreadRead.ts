@@ -1,0 +1,3 @@
+export async function markThreadRead(..._args: unknown[]): Promise<never> {
+  throw new Error('markThreadRead is not implemented');
+}

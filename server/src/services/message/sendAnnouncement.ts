@@ -1,0 +1,3 @@
+export async function sendAnnouncement(..._args: unknown[]): Promise<never> {
+  throw new Error('sendAnnouncement is not implemented');
+}

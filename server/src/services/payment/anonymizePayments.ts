@@ -1,0 +1,1 @@
+export async function anonymizePayments(..._args: unknown[]): Promise<void> {}

@@ -1,0 +1,3 @@
+export async function createInvoice(..._args: unknown[]): Promise<never> {
+  throw new Error('createInvoice is not implemented');
+}

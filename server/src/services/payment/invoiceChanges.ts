@@ -1,0 +1,1 @@
+export async function handleInvoiceChange(..._args: unknown[]): Promise<void> {}

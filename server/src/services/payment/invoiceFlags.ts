@@ -1,0 +1,3 @@
+export async function resolveInvoiceFlag(..._args: unknown[]): Promise<never> {
+  throw new Error('resolveInvoiceFlag is not implemented');
+}

@@ -1,0 +1,1 @@
+export async function retryReversals(..._args: unknown[]): Promise<void> {}

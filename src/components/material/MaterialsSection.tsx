@@ -1,0 +1,3 @@
+export function MaterialsSection(_props: { sessionId: string }) {
+  return null;
+}

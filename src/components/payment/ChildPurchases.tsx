@@ -1,0 +1,3 @@
+export function ChildPurchases(_props: { childId: string }) {
+  return null;
+}

@@ -1,0 +1,7 @@
+import { defineCatalog } from '../defineCatalog';
+
+export const message = defineCatalog({
+  en: { refusals: {} },
+  ru: { refusals: {} },
+  uz: { refusals: {} },
+});

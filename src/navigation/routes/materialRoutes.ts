@@ -1,0 +1,3 @@
+export type MaterialRoutes = {
+  MaterialForm: { sessionId: string };
+};

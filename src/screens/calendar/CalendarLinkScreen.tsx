@@ -1,0 +1,3 @@
+export function CalendarLinkScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ContentFormScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DevelopmentScreen() {
+  return null;
+}

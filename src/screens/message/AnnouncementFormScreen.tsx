@@ -1,0 +1,3 @@
+export function AnnouncementFormScreen() {
+  return null;
+}

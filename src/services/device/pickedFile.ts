@@ -1,0 +1,4 @@
+export interface PickedFile {
+  name: string;
+  size: number;
+}

@@ -1,0 +1,3 @@
+export function createCalendarApi(..._args: unknown[]) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createCenterApi(..._args: unknown[]) {
+  return {};
+}

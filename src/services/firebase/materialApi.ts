@@ -1,0 +1,3 @@
+export function createMaterialApi(..._args: unknown[]) {
+  return {};
+}

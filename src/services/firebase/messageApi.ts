@@ -1,0 +1,3 @@
+export function createMessageApi(..._args: unknown[]) {
+  return {};
+}

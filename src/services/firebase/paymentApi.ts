@@ -1,0 +1,3 @@
+export function createPaymentApi(..._args: unknown[]) {
+  return {};
+}

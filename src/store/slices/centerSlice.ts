@@ -1,0 +1,8 @@
+import { defineSlice } from '../defineSlice';
+
+export const centerSlice = defineSlice({
+  name: 'center',
+  owner: 'user',
+  initialState: {},
+  savedFields: [],
+});
