@@ -22,7 +22,11 @@ export const notifeeNotifier: Notifier = {
       {
         id: bookingId,
         ...text,
-        android: { channelId, pressAction: { id: 'default' } },
+        android: {
+          channelId,
+          smallIcon: 'doira_monochrome',
+          pressAction: { id: 'default' },
+        },
       },
       {
         type: TriggerType.TIMESTAMP,

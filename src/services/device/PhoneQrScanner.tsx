@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { Suspense, useEffect, useState } from 'react';
 import { PermissionsAndroid, Platform, StyleSheet } from 'react-native';
 import { Camera } from 'react-native-camera-kit';
 import type { QrScannerProps } from './deviceServices';
@@ -15,12 +15,15 @@ export function PhoneQrScanner({ onScan }: QrScannerProps) {
   }, []);
 
   if (!isAllowed) return null;
+  // `Camera` is a lazy component: without a boundary it would suspend the whole app.
   return (
-    <Camera
-      scanBarcode
-      allowedBarcodeTypes={['qr']}
-      onReadCode={event => onScan(event.nativeEvent.codeStringValue)}
-      style={StyleSheet.absoluteFill}
-    />
+    <Suspense>
+      <Camera
+        scanBarcode
+        allowedBarcodeTypes={['qr']}
+        onReadCode={event => onScan(event.nativeEvent.codeStringValue)}
+        style={StyleSheet.absoluteFill}
+      />
+    </Suspense>
   );
 }
