@@ -1,4 +1,8 @@
-import axios, { type AxiosError } from 'axios';
+import axios, {
+  type AxiosError,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+} from 'axios';
 import axiosRetry, { exponentialDelay } from 'axios-retry';
 import type { Settings } from '../../settings';
 import { GatewayError } from '../gatewayError';
@@ -15,7 +19,12 @@ const MAX_RETRIES = 3;
 const MAX_PAGES = 2000;
 const MAX_RESPONSE_BYTES = 20 * 1024 * 1024;
 
-type CrmItems<Name extends CrmListName> = CrmOutput<Name>['items'];
+export type CrmSettings = Pick<
+  Settings,
+  'CRM_URL' | 'CRM_TOKEN' | 'CRM_TIMEOUT_MS'
+>;
+
+export type CrmItems<Name extends CrmListName> = CrmOutput<Name>['items'];
 
 /** Both methods reject with `GatewayError`, which means "unknown", never "refused". */
 export interface CrmGateway {
@@ -38,9 +47,7 @@ function isRetryable({ response }: AxiosError): boolean {
   );
 }
 
-export function createCrmGateway(
-  settings: Pick<Settings, 'CRM_URL' | 'CRM_TOKEN' | 'CRM_TIMEOUT_MS'>,
-): CrmGateway {
+export function createCrmClient(settings: CrmSettings): AxiosInstance {
   const client = axios.create({
     baseURL: settings.CRM_URL,
     headers: { Authorization: `Bearer ${settings.CRM_TOKEN}` },
@@ -53,16 +60,28 @@ export function createCrmGateway(
     retryCondition: isRetryable,
     retryDelay: exponentialDelay,
   });
+  return client;
+}
+
+export function toCrmRequest(
+  name: CrmOperationName,
+  input: object,
+): AxiosRequestConfig {
+  const { method, path } = crmOperations[name];
+  const payload = method === 'GET' ? { params: input } : { data: input };
+  return { method, url: path, ...payload };
+}
+
+export function createCrmGateway(settings: CrmSettings): CrmGateway {
+  const client = createCrmClient(settings);
 
   async function sendRequest<Name extends CrmOperationName>(
     name: Name,
     input: object,
   ) {
-    const { method, path, output } = crmOperations[name];
     try {
-      const payload = method === 'GET' ? { params: input } : { data: input };
-      const response = await client.request({ method, url: path, ...payload });
-      return output.parse(response.data) as CrmOutput<Name>;
+      const response = await client.request(toCrmRequest(name, input));
+      return crmOperations[name].output.parse(response.data) as CrmOutput<Name>;
     } catch (error) {
       throw new GatewayError(`crm.${name}`, error);
     }

@@ -14,7 +14,7 @@ import {
 
 export const CRM_PAGE_SIZE = 500;
 
-interface CrmOperation {
+export interface CrmOperation {
   /** `input` is the query string of a GET and the JSON body of a POST. */
   method: 'GET' | 'POST';
   path: string;
@@ -53,7 +53,9 @@ function defineList<Item extends z.ZodType, Filters extends z.ZodRawShape>(
   } as const;
 }
 
-const familyId = crmIdSchema.optional().describe("Only this family's rows.");
+const familyId = crmIdSchema
+  .optional()
+  .describe("Only this family's rows. An unknown id gives an empty list.");
 const from = crmDaySchema
   .optional()
   .describe('Inclusive. Without it, all history.');
