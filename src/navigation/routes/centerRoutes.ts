@@ -5,7 +5,8 @@ export type CenterRoutes = {
   Program: { programId: ProgramKind };
   AboutUs: undefined;
   ContentMenu: undefined;
-  ContentForm: undefined;
+  /** Without `ageLevelId` it edits the philosophy. */
+  ContentForm: { ageLevelId: string } | undefined;
   ProgramForm: { programId: ProgramKind };
   CenterInfoForm: undefined;
 };
