@@ -1,6 +1,9 @@
+import type { ThreadKey } from '../../../domain/message/message';
+
 export type MessageRoutes = {
   Threads: undefined;
-  Thread: { parentId: string; teacherId: string | null };
+  /** The heading is a parameter, because a thread has no document before its first message. */
+  Thread: ThreadKey & { title: string; subtitle?: string };
   Announcements: undefined;
   /** Without `sessionId`, the announcement goes to everyone. */
   AnnouncementForm: { sessionId?: string };

@@ -1,0 +1,18 @@
+import { takeWhile } from 'es-toolkit';
+
+const MAX_LIST_BYTES = 12_000;
+
+/** redux-persist serializes a value twice. Percent-encoding gives one escape for each UTF-8 byte. */
+function countStoredBytes(item: unknown): number {
+  const text = JSON.stringify(JSON.stringify(item));
+  return encodeURI(text).replace(/%../g, '_').length;
+}
+
+/** Returns the leading `items` that fit in `MAX_LIST_BYTES` of storage. */
+export function truncateForStorage<Item>(items: readonly Item[]): Item[] {
+  let byteCount = 0;
+  return takeWhile(items, item => {
+    byteCount += countStoredBytes(item);
+    return byteCount <= MAX_LIST_BYTES;
+  });
+}
