@@ -1,3 +1,8 @@
-export function createCalendarApi(..._args: unknown[]) {
-  return {};
+import type { FirestoreClient } from './firestoreClient';
+
+export function createCalendarApi(client: FirestoreClient) {
+  return {
+    watchCalendarLink: (uid: string) =>
+      client.watchDocument('calendarLinks', uid),
+  };
 }

@@ -1,8 +1,15 @@
 import { defineSlice } from '../defineSlice';
+import { defineListener } from '../listener';
 
-export const calendarSlice = defineSlice({
+// The link itself is a credential, so it stays out of the store and off the phone's disk.
+export const calendarSlice = defineSlice<{ hasLink: boolean | null }>({
   name: 'calendar',
   owner: 'user',
-  initialState: {},
-  savedFields: [],
+  initialState: { hasLink: null },
+  savedFields: ['hasLink'],
 });
+
+export const calendarLinkListener = defineListener(
+  (backend, uid: string) => backend.watchCalendarLink(uid),
+  link => calendarSlice.setFields({ hasLink: link !== null }),
+);
