@@ -1,3 +1,8 @@
+/** Keyed by `<SHA-256 of the file>_<chunk index>`. */
+export interface FileChunk {
+  bytes: Buffer;
+}
+
 export interface MaterialCollections {
-  fileChunks: { bytes: Buffer };
+  fileChunks: FileChunk;
 }
