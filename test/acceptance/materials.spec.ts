@@ -16,6 +16,7 @@ async function publishClassWithMaterial(center) {
 
 async function openClass(openPhone, phoneNumber) {
   const phone = await openPhone(phoneNumber);
+  await phone.tap(/^(Schedule|Classes|My classes)/, 'tab');
   await phone.tap('Tomorrow', 'radio');
   await phone.tap(/^Doira Rhythms, 10:00/);
   return phone;
@@ -51,6 +52,7 @@ test('check 11: cancelling keeps a material, and confirming removes it', async (
   await phone.tap('Delete Song sheet');
   await phone.tapInDialog('Delete');
 
+  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
   await expect(phone.getByText('No materials yet')).toBeVisible();
   expect((await readMaterial()).deletedBy).toBe(teacher.uid);
 });
@@ -63,6 +65,7 @@ test("staff delete a teacher's material", async ({ center, openPhone }) => {
   await phone.tap('Delete Song sheet');
   await phone.tapInDialog('Delete');
 
+  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
   await expect(phone.getByText('No materials yet')).toBeVisible();
   const material = await center.readDocument('materials', materialId);
   expect(material.deletedBy).toBe(staff.uid);

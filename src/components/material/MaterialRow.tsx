@@ -12,18 +12,24 @@ import {
   Column,
   FailureMessage,
   Icon,
+  IconButton,
   IconDisc,
   Row,
   Text,
   Touchable,
 } from '../ui';
-import { DeleteMaterialButton } from './DeleteMaterialButton';
 import { describeMaterial } from './describeMaterial';
 
 const DISC_SIZE = 36;
 
-export function MaterialRow({ material }: { material: Material }) {
+interface Props {
+  material: Material;
+  onDelete: () => void;
+}
+
+export function MaterialRow({ material, onDelete }: Props) {
   const localization = useLocalization();
+  const { t } = localization;
   const { backend, device } = useServices();
   const uid = useUid();
   const view = useAppSelector(selectAppView);
@@ -72,7 +78,13 @@ export function MaterialRow({ material }: { material: Material }) {
             <Icon name={material.file ? 'tray-arrow-down' : 'open-in-new'} />
           )}
         </Touchable>
-        {canDelete && <DeleteMaterialButton material={material} />}
+        {canDelete && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('material.deleteLabel', { title: material.title })}
+            onPress={onDelete}
+          />
+        )}
       </Row>
       <FailureMessage failure={opening.failure} />
     </Column>

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import type { Material } from '../../../domain/material/material';
 import { useMaterials } from '../../hooks/material/useMaterials';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -5,6 +7,7 @@ import { selectIsOffline } from '../../store/selectors/device';
 import { selectAppView } from '../../store/selectors/role';
 import { Callout, Card, ListGroup, LoadingState, Section, Text } from '../ui';
 import { AddMaterialButton } from './AddMaterialButton';
+import { DeleteMaterialDialog } from './DeleteMaterialDialog';
 import { MaterialRow } from './MaterialRow';
 
 /** Teachers and staff manage the list. A family only reads it, and sees nothing while it is empty. */
@@ -13,6 +16,9 @@ export function MaterialsSection({ sessionId }: { sessionId: string }) {
   const view = useAppSelector(selectAppView);
   const isOffline = useAppSelector(selectIsOffline);
   const materials = useMaterials(sessionId);
+  const [materialToDelete, setMaterialToDelete] = useState<Material | null>(
+    null,
+  );
   const canManage = view === 'teacher' || view === 'staff';
 
   if (!canManage && !materials?.length) return null;
@@ -33,7 +39,11 @@ export function MaterialsSection({ sessionId }: { sessionId: string }) {
       ) : (
         <ListGroup>
           {materials.map(material => (
-            <MaterialRow key={material.id} material={material} />
+            <MaterialRow
+              key={material.id}
+              material={material}
+              onDelete={() => setMaterialToDelete(material)}
+            />
           ))}
         </ListGroup>
       )}
@@ -42,6 +52,12 @@ export function MaterialsSection({ sessionId }: { sessionId: string }) {
         <AddMaterialButton
           sessionId={sessionId}
           materialCount={materials.length}
+        />
+      )}
+      {materialToDelete && (
+        <DeleteMaterialDialog
+          material={materialToDelete}
+          onClose={() => setMaterialToDelete(null)}
         />
       )}
     </Section>
