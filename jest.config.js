@@ -32,12 +32,14 @@ module.exports = {
     ...['unit', 'rules', 'server'].map(name => ({
       ...nodeProject,
       displayName: name,
-      roots: [`<rootDir>/test/${name}`],
+      roots: ['<rootDir>/test'],
+      testMatch: [`**/test/${name}/**/*.test.ts`],
     })),
     {
       displayName: 'screens',
       preset: '@react-native/jest-preset',
-      roots: ['<rootDir>/test/screens'],
+      roots: ['<rootDir>/test'],
+      testMatch: ['**/test/screens/**/*.test.ts?(x)'],
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       transformIgnorePatterns: [

@@ -1,11 +1,13 @@
 import type { User } from './auth/user';
 import type { Booking } from './booking/booking';
 import type { Series } from './booking/series';
+import type { WaitlistEntry } from './booking/waitlist';
 import type { CalendarLink } from './calendar/calendarLink';
 import type { CenterInfo } from './center/centerInfo';
 import type { Content, Program } from './center/content';
 import type { AgeLevel } from './family/age';
 import type { Child } from './family/child';
+import type { FamilyAdult } from './family/familyAdult';
 import type { Material } from './material/material';
 import type { Membership, Package } from './membership/membership';
 import type {
@@ -35,6 +37,8 @@ export interface ClientCollections {
   memberships: Membership;
   bookings: Booking;
   series: Series;
+  waitlistEntries: WaitlistEntry;
+  familyAdults: FamilyAdult;
   passes: Pass;
   notices: Notice;
   invoices: Invoice;

@@ -27,7 +27,7 @@ export interface User {
   hasSmsReminders: boolean;
   noticesSeenAt: Instant | null;
   announcementsSeenAt: Instant | null;
-  /** Null for an employee whom sync created and who has not opened the app. */
+  /** Also the time of consent, without which the app sends no code. Null for an employee whom sync created and who has not opened the app. */
   firstSignInAt: Instant | null;
   createdAt: Instant;
 }

@@ -48,6 +48,10 @@ export type BookingRefusalReason =
   | 'booking_not_found'
   | 'series_not_found'
   | 'invalid_end_date'
+  | 'already_booked'
+  | 'too_late_to_move'
+  | 'class_has_places'
+  | 'waitlist_full'
   | 'class_not_today'
   | 'register_closed'
   | 'cancellation_became_late';

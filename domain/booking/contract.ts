@@ -14,22 +14,40 @@ const seriesOutputSchema = confirmationSchema.extend({
   skipped: z.custom<SeriesResult['skipped']>(),
 });
 
+const childAndClassSchema = z.object({
+  childId: idSchema,
+  sessionId: idSchema,
+});
+
+const bookingOutputSchema = confirmationSchema.extend({
+  bookingId: idSchema,
+  needsRenewal: z.boolean(),
+});
+
 export const bookingContract = {
   bookClass: {
     access: 'signedIn',
-    input: z.object({ childId: idSchema, sessionId: idSchema }),
-    output: confirmationSchema.extend({
-      bookingId: idSchema,
-      needsRenewal: z.boolean(),
-    }),
+    input: childAndClassSchema,
+    output: bookingOutputSchema,
+  },
+  moveBooking: {
+    access: 'signedIn',
+    input: z.object({ bookingId: idSchema, sessionId: idSchema }),
+    output: bookingOutputSchema,
+  },
+  joinWaitlist: {
+    access: 'signedIn',
+    input: childAndClassSchema,
+    output: z.void(),
+  },
+  leaveWaitlist: {
+    access: 'signedIn',
+    input: childAndClassSchema,
+    output: z.void(),
   },
   bookSeries: {
     access: 'signedIn',
-    input: z.object({
-      childId: idSchema,
-      sessionId: idSchema,
-      until: daySchema.nullish(),
-    }),
+    input: childAndClassSchema.extend({ until: daySchema.nullish() }),
     output: seriesOutputSchema,
   },
   continueSeries: {

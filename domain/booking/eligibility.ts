@@ -87,7 +87,9 @@ function findClassRefusal(
 
   // A late cancellation does not return the place, so the same child can take it again.
   const hasOwnPlace = findBooking(record, session.id)?.isCancelledLate;
-  return countFreePlaces(session) > 0 || hasOwnPlace ? undefined : 'class_full';
+  return countFreePlaces(session, now) > 0 || hasOwnPlace
+    ? undefined
+    : 'class_full';
 }
 
 function findMembershipRefusal(

@@ -29,6 +29,11 @@ export interface ChildAppearance {
   color: ChildColorName;
 }
 
+/** What a pass, and the desk that scans it, shows of a child. */
+export interface ChildIdentity extends ChildAppearance {
+  name: string;
+}
+
 export interface Child extends Partial<ChildAppearance> {
   id: string;
   parentId: string;
@@ -46,7 +51,14 @@ export type ChildDraft = Required<
   Omit<Child, 'id' | 'parentId' | 'crmId' | 'isArchived'>
 >;
 
-export type FamilyRefusalReason = 'child_not_found' | 'child_has_bookings';
+export type FamilyRefusalReason =
+  | 'child_not_found'
+  | 'child_has_bookings'
+  | 'already_in_family'
+  | 'too_many_adults'
+  | 'invitation_not_found'
+  | 'invitation_expired'
+  | 'has_own_family';
 
 function pickLeastUsed<Option>(
   options: readonly [Option, ...Option[]],

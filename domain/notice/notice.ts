@@ -17,10 +17,15 @@ export type ClassNoticeEvent =
         | 'booking_cancelled'
         | 'class_moved'
         | 'renewal_needed'
-        | 'booking_released';
+        | 'booking_released'
+        | 'waitlist_booked'
+        | 'place_open';
     }
   | { kind: 'teacher_changed'; teacherName: string }
-  | { kind: 'booking_refused' | 'week_skipped'; reason: IneligibilityReason };
+  | {
+      kind: 'booking_refused' | 'week_skipped' | 'waitlist_removed';
+      reason: IneligibilityReason;
+    };
 
 export type MembershipNoticeEvent =
   | { kind: 'membership_low'; remaining: number }

@@ -1,4 +1,4 @@
-import type { ChildAppearance } from '../family/child';
+import type { ChildIdentity } from '../family/child';
 import type { Membership } from '../membership/membership';
 import type { ClassSummary } from '../schedule/session';
 
@@ -14,7 +14,7 @@ export type PassCheck =
   | { verdict: 'forged' | 'expired' }
   | {
       verdict: 'nothing_booked' | 'already_checked_in' | 'ready';
-      child: ChildAppearance & { name: string };
+      child: ChildIdentity;
       memberships: readonly Membership[];
       visits: TodayVisit[];
     };

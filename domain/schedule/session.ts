@@ -1,5 +1,10 @@
 import type { AgeRange } from '../family/age';
-import type { Day, Instant } from '../time';
+import { HOUR_MS, type Day, type Instant } from '../time';
+
+/** How far ahead the app lets a family browse. */
+export const SCHEDULE_DAY_COUNT = 26 * 7;
+
+const WAITLIST_AUTO_BOOKING_LEAD_MS = 12 * HOUR_MS;
 
 /** A program's id is its kind. */
 export const PROGRAM_KINDS = ['play', 'music', 'art'] as const;
@@ -35,6 +40,8 @@ export interface ClassSession extends ClassSummary, AgeRange {
   /** Shared by the weekly occurrences of one class. */
   seriesId: string;
   isCancelled: boolean;
+  /** One random value per waiting child, first in line first. */
+  waitlistTickets?: string[];
 }
 
 export const SYNC_STATUS_ID = 'current';
@@ -47,9 +54,19 @@ export interface SyncStatus {
   scheduleSyncedAt: Instant;
 }
 
-export function countFreePlaces(
-  session: Pick<ClassSession, 'capacity' | 'booked'>,
-): number {
+/** Whether a freed place is booked for the waitlist. Closer to the start it is open to all, so that nobody is charged by surprise. */
+export function isReservedForWaitlist(
+  { waitlistTickets = [], start }: ClassSession,
+  now: Instant,
+): boolean {
+  return (
+    waitlistTickets.length > 0 && start - now >= WAITLIST_AUTO_BOOKING_LEAD_MS
+  );
+}
+
+/** Returns the number of places that any family can book. */
+export function countFreePlaces(session: ClassSession, now: Instant): number {
+  if (isReservedForWaitlist(session, now)) return 0;
   return Math.max(0, session.capacity - session.booked);
 }
 

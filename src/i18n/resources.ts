@@ -1,5 +1,6 @@
 import type { Language } from '../../domain/language';
 import type { RefusalReason } from '../../domain/refusal';
+import { adults } from './catalogs/adults';
 import { auth } from './catalogs/auth';
 import { booking } from './catalogs/booking';
 import { calendar } from './catalogs/calendar';
@@ -13,6 +14,7 @@ import { more } from './catalogs/more';
 import { notice } from './catalogs/notice';
 import { pass } from './catalogs/pass';
 import { payment } from './catalogs/payment';
+import { privacy } from './catalogs/privacy';
 import { review } from './catalogs/review';
 import { schedule } from './catalogs/schedule';
 import { staff } from './catalogs/staff';
@@ -36,11 +38,14 @@ export function collectTexts<L extends Language>(language: L) {
     teacher: teacher[language],
     review: review[language],
     staff: staff[language],
+    adults: adults[language],
+    privacy: privacy[language],
     more: more[language],
     refusal: {
       ...common[language].refusals,
       ...auth[language].refusals,
       ...family[language].refusals,
+      ...adults[language].refusals,
       ...booking[language].ineligibility,
       ...booking[language].refusals,
       ...payment[language].refusals,

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { CodeScreen } from '../screens/auth/CodeScreen';
 import { PhoneScreen } from '../screens/auth/PhoneScreen';
+import { PrivacyScreen } from '../screens/more/PrivacyScreen';
 import { colors } from '../theme';
 import type { SignInRoutes } from './routes';
 import { STACK_OPTIONS } from './stackOptions';
@@ -16,6 +17,7 @@ export function SignInStack() {
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Phone" component={PhoneScreen} />
         <Stack.Screen name="Code" component={CodeScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
     </SafeAreaView>
   );

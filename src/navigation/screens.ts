@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { BookingsScreen } from '../screens/booking/BookingsScreen';
 import { ClassDetailScreen } from '../screens/booking/ClassDetailScreen';
+import { MoveBookingScreen } from '../screens/booking/MoveBookingScreen';
 import { CalendarLinkScreen } from '../screens/calendar/CalendarLinkScreen';
 import { AboutUsScreen } from '../screens/center/AboutUsScreen';
 import { CenterInfoFormScreen } from '../screens/center/CenterInfoFormScreen';
@@ -9,10 +10,12 @@ import { ContentMenuScreen } from '../screens/center/ContentMenuScreen';
 import { DevelopmentScreen } from '../screens/center/DevelopmentScreen';
 import { ProgramFormScreen } from '../screens/center/ProgramFormScreen';
 import { ProgramScreen } from '../screens/center/ProgramScreen';
+import { AdultsScreen } from '../screens/family/AdultsScreen';
 import { ChildCardScreen } from '../screens/family/ChildCardScreen';
 import { ChildFormScreen } from '../screens/family/ChildFormScreen';
 import { ContactDetailsScreen } from '../screens/family/ContactDetailsScreen';
 import { FamilyScreen } from '../screens/family/FamilyScreen';
+import { InviteAdultScreen } from '../screens/family/InviteAdultScreen';
 import { MaterialFormScreen } from '../screens/material/MaterialFormScreen';
 import { MembershipScreen } from '../screens/membership/MembershipScreen';
 import { VisitScreen } from '../screens/membership/VisitScreen';
@@ -22,6 +25,7 @@ import { MessageReportsScreen } from '../screens/message/MessageReportsScreen';
 import { ThreadScreen } from '../screens/message/ThreadScreen';
 import { ThreadsScreen } from '../screens/message/ThreadsScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
+import { PrivacyScreen } from '../screens/more/PrivacyScreen';
 import { NoticesScreen } from '../screens/notice/NoticesScreen';
 import { PassScreen } from '../screens/pass/PassScreen';
 import { BuyPackageScreen } from '../screens/payment/BuyPackageScreen';
@@ -75,5 +79,9 @@ export const STACK_SCREENS: {
   CheckIn: CheckInScreen,
   RateVisit: RateVisitScreen,
   Visit: VisitScreen,
+  Adults: AdultsScreen,
+  InviteAdult: InviteAdultScreen,
+  MoveBooking: MoveBookingScreen,
+  Privacy: PrivacyScreen,
   More: MoreScreen,
 };

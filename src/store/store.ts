@@ -6,6 +6,7 @@ import {
 import { mapValues } from 'es-toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import type { KeyValueStorage } from '../services/device/deviceServices';
+import { createChecksummedStorage } from './checksummedStorage';
 import { clearOnAccessChange } from './clearOnAccessChange';
 import { slices, type RootState } from './rootState';
 
@@ -13,7 +14,8 @@ import { slices, type RootState } from './rootState';
 const STORAGE_VERSION = 1;
 
 /** Each slice is saved under its own key, so no value nears Android's 2 MB limit and one cannot damage another. */
-export function createStore(storage: KeyValueStorage) {
+export function createStore(deviceStorage: KeyValueStorage) {
+  const storage = createChecksummedStorage(deviceStorage);
   const reducers = mapValues(slices, ({ reducer, savedFields }, key) =>
     savedFields.length === 0
       ? reducer

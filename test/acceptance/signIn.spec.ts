@@ -3,8 +3,7 @@ import { expect, test } from '../support/browserTests';
 const PHONE_NUMBER = '+998901234567';
 
 async function requestCode(phone, typedNumber) {
-  await phone.fill('Phone number', typedNumber);
-  await phone.tap('Get a code');
+  await phone.requestCode(typedNumber);
   await expect(
     phone.getByText('We sent a 6-digit code to +998 90 123 45 67'),
   ).toBeVisible();

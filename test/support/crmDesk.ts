@@ -92,6 +92,19 @@ export class CrmDesk {
     return family;
   }
 
+  addAccrual(fields = {}) {
+    const accrual = {
+      id: this.store.createId('accrual'),
+      teacherId: TEACHER.id,
+      title: 'Doira Rhythms',
+      amount: 150_000,
+      accruedAt: formatCenterDateTime(this.getNow()),
+      ...fields,
+    };
+    this.store.accruals.push(accrual);
+    return accrual;
+  }
+
   addMembership(crmChildId, fields = {}) {
     const membership = {
       id: this.store.createId('membership'),

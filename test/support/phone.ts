@@ -65,9 +65,14 @@ export class Phone {
     await this.tap(new RegExp(`^${label}: `));
   }
 
-  async signIn(phoneNumber) {
-    await this.fill(this.t('auth.phone'), phoneNumber);
+  async requestCode(typedNumber) {
+    await this.fill(this.t('auth.phone'), typedNumber);
     await this.tap(this.t('auth.getCode'));
+    await this.tapInDialog(this.t('privacy.agree'));
+  }
+
+  async signIn(phoneNumber) {
+    await this.requestCode(phoneNumber);
     await expect(this.getByRole('textbox', this.t('auth.code'))).toBeVisible();
     await this.fill(this.t('auth.code'), this.center.readLastCode(phoneNumber));
     await expect(this.page.getByRole('tablist')).toBeVisible();

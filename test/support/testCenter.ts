@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
 import { LOOPBACK_HOST } from '../../dev/addresses';
 import { createDevEnvironment } from '../../dev/devSettings';
 import { createFakeServices } from '../../dev/server/fakeServices';
@@ -101,6 +102,16 @@ export class TestCenter {
     return readQuery(this.context.db.collection(collectionName));
   }
 
+  /** Returns every document of every collection, by collection name. */
+  async readDatabase() {
+    const collections = await getFirestore(this.firebaseApp).listCollections();
+    return Object.fromEntries(
+      await Promise.all(
+        collections.map(async ({ id }) => [id, await this.readCollection(id)]),
+      ),
+    );
+  }
+
   readLastCode(phone) {
     return extractCode(
       this.sms.messages.findLast(message => message.to === phone).text,
@@ -128,6 +139,22 @@ export class TestCenter {
       children,
       child: children[0],
     };
+  }
+
+  /** Invites a number into `owner`'s family as a 'coparent' or a 'carer', and accepts. */
+  async addAdult(
+    owner,
+    access,
+    phone = `+99894${String(this.sms.messages.length).padStart(7, '0')}`,
+  ) {
+    const { adultId } = await this.call(
+      'inviteAdult',
+      { phone, access },
+      owner,
+    );
+    const adult = await this.signIn(phone);
+    await this.call('acceptInvitation', { adultId }, adult);
+    return { ...adult, adultId };
   }
 
   /** Adds a class to the CRM and syncs it. */

@@ -8,6 +8,7 @@ import { documentConverter } from './converter';
 import type { ServerCollections } from './serverCollections';
 
 export const MAX_BATCH_SIZE = 500;
+export const MAX_IN_FILTER_VALUES = 30;
 
 export type Collections = ClientCollections & ServerCollections;
 

@@ -6,11 +6,13 @@ import type {
 } from '../../../domain/contract';
 import type { Context } from '../context';
 import type { Caller } from '../services/auth/access';
+import { deleteAccount } from '../services/auth/deleteAccount';
 import { requestCode } from '../services/auth/requestCode';
 import { verifyCode } from '../services/auth/verifyCode';
 import { bookClass } from '../services/booking/bookClass';
 import { bookSeries, continueSeries } from '../services/booking/bookSeries';
 import { cancelBooking, cancelSeries } from '../services/booking/cancelBooking';
+import { moveBooking } from '../services/booking/moveBooking';
 import {
   createCalendarLink,
   revokeCalendarLink,
@@ -21,6 +23,11 @@ import {
   saveProgram,
 } from '../services/center/saveContent';
 import { deleteChild } from '../services/family/deleteChild';
+import {
+  acceptInvitation,
+  inviteAdult,
+  removeAdult,
+} from '../services/family/invitations';
 import { deleteMaterial } from '../services/material/deleteMaterial';
 import { getMaterialLink } from '../services/material/getMaterialLink';
 import { markThreadRead } from '../services/message/markThreadRead';
@@ -44,6 +51,10 @@ import { refundInvoice } from '../services/payment/refundInvoice';
 import { refreshForCaller } from '../services/sync/refreshForCaller';
 import { markAttendance } from '../services/teacher/markAttendance';
 import { reportRunningLate } from '../services/teacher/reportRunningLate';
+import {
+  joinWaitlist,
+  leaveWaitlist,
+} from '../services/waitlist/waitlistEntries';
 
 export type CallableService<Name extends FunctionName> = (
   context: Context,
@@ -58,12 +69,19 @@ export const callableServices: {
   requestCode,
   verifyCode,
   deleteChild,
+  inviteAdult,
+  acceptInvitation,
+  removeAdult,
+  deleteAccount,
   syncCrm: refreshForCaller,
   bookClass,
   bookSeries,
   continueSeries,
   cancelBooking,
   cancelSeries,
+  moveBooking,
+  joinWaitlist,
+  leaveWaitlist,
   issuePass,
   checkPass,
   checkIn,

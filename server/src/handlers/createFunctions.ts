@@ -10,6 +10,7 @@ import {
 } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { functionContract } from '../../../domain/contract';
+import { FILE_TRANSFER_TIMEOUT_SECONDS } from '../../../domain/material/material';
 import type { Context } from '../context';
 import {
   handleChildEdit,
@@ -47,9 +48,12 @@ export function createFunctions(
       onCall(request => handleCall(getContext(), name, request)),
     ),
 
-    ...mapValues(httpHandlers, handler =>
-      onRequest((request, response) =>
-        handler(getContext(), request, response),
+    ...mapValues(httpHandlers, (handler, name) =>
+      onRequest(
+        name === 'materialFiles'
+          ? { timeoutSeconds: FILE_TRANSFER_TIMEOUT_SECONDS }
+          : {},
+        (request, response) => handler(getContext(), request, response),
       ),
     ),
 

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { isUpcoming } from '../../../domain/booking/booking';
+import { isMovable } from '../../../domain/booking/move';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { FamilyBooking } from '../../store/selectors/booking';
@@ -16,22 +18,33 @@ export function BookingActions({ booking }: { booking: FamilyBooking }) {
     state => isUpcoming(booking, selectNow(state)) && !booking.pendingAction,
   );
   const [isCancelling, setIsCancelling] = useState(false);
+  const canMove = useAppSelector(state => isMovable(booking, selectNow(state)));
+  const navigation = useNavigation();
   if (!isChangeable) return null;
+
+  const description = `${booking.child.name}, ${formatDayAndTime(booking.start)}`;
 
   return (
     <Column gap="sm">
       <CancellationTerms start={booking.start} />
       <Row gap="sm" isWrapping>
         {booking.needsRenewal && <BuyPackageButton child={booking.child} />}
+        {canMove && (
+          <Button
+            variant="secondary"
+            isCompact
+            label={t('booking.move')}
+            spokenLabel={`${t('booking.move')}, ${description}`}
+            onPress={() =>
+              navigation.navigate('MoveBooking', { bookingId: booking.id })
+            }
+          />
+        )}
         <Button
           variant="danger"
           isCompact
           label={t('booking.cancel')}
-          spokenLabel={[
-            t('booking.cancel'),
-            booking.child.name,
-            formatDayAndTime(booking.start),
-          ].join(', ')}
+          spokenLabel={`${t('booking.cancel')}, ${description}`}
           onPress={() => setIsCancelling(true)}
         />
       </Row>

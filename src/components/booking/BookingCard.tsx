@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { FamilyBooking } from '../../store/selectors/booking';
+import { selectIsCarer } from '../../store/selectors/role';
 import { tones } from '../../theme';
 import { ChildBadge } from '../family/ChildBadge';
 import { ClassHeading } from '../schedule/ClassHeading';
@@ -16,11 +18,13 @@ interface Props {
 export function BookingCard({ booking, showsDay }: Props) {
   const { t, formatDayAndTime } = useLocalization();
   const navigation = useNavigation();
+  const isCarer = useAppSelector(selectIsCarer);
   const { sessionId, childId } = booking;
 
   return (
     <Card gap="sm">
       <Touchable
+        disabled={isCarer}
         label={`${booking.title}, ${formatDayAndTime(booking.start)}`}
         onPress={() =>
           navigation.navigate('ClassDetail', { sessionId, childId })
@@ -57,7 +61,7 @@ export function BookingCard({ booking, showsDay }: Props) {
         )}
       </Row>
       <RunningLateButton booking={booking} />
-      <BookingActions booking={booking} />
+      {!isCarer && <BookingActions booking={booking} />}
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { isSolvedByPurchase } from '../../../domain/booking/booking';
 import { findBooking } from '../../../domain/booking/eligibility';
+import type { ClassSession } from '../../../domain/schedule/session';
 import type { BookingCandidate } from '../../hooks/booking/useBookingForm';
 import { useMembershipSummary } from '../../hooks/membership/useMembershipSummary';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -9,10 +9,11 @@ import { AnimalAvatar } from '../family/AnimalAvatar';
 import { ChoiceRow, Column, Row, Text } from '../ui';
 import { BookingActions } from './BookingActions';
 import { BuyPackageButton } from './BuyPackageButton';
+import { WaitlistControl } from './WaitlistControl';
 
 interface Props {
   candidate: BookingCandidate;
-  sessionId: string;
+  session: ClassSession;
   isSelected: boolean;
   /** False if the screen's main button already offers the purchase for this child. */
   offersPurchase: boolean;
@@ -22,7 +23,7 @@ interface Props {
 /** One child on the class screen: a check box, the reason why the child cannot be booked, or the booking. */
 export function CandidateRow({
   candidate,
-  sessionId,
+  session,
   isSelected,
   offersPurchase,
   onToggle,
@@ -31,7 +32,7 @@ export function CandidateRow({
   const { record, eligibility, plan, isBookable } = candidate;
   const { child } = record;
   const membershipSummary = useMembershipSummary(record.memberships);
-  const booking = findBooking(record, sessionId);
+  const booking = findBooking(record, session.id);
 
   function getStatus(): { text: string; color: string } {
     if (booking?.pendingAction)
@@ -81,11 +82,14 @@ export function CandidateRow({
   return (
     <Column gap="sm" style={styles.row}>
       <Row>{content}</Row>
-      {offersPurchase &&
-        eligibility.outcome === 'refused' &&
-        isSolvedByPurchase(eligibility.reason) && (
-          <BuyPackageButton child={child} />
-        )}
+      {offersPurchase && candidate.needsPackage && (
+        <BuyPackageButton child={child} />
+      )}
+      <WaitlistControl
+        session={session}
+        child={child}
+        canJoin={candidate.canJoinWaitlist}
+      />
       {eligibility.outcome === 'already_booked' && booking && (
         <BookingActions
           booking={{

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { isSolvedByPurchase } from '../../../domain/booking/booking';
 import { findBooking } from '../../../domain/booking/eligibility';
 import type { ClassSession } from '../../../domain/schedule/session';
 import { useBookingForm } from '../../hooks/booking/useBookingForm';
@@ -44,11 +43,7 @@ export function ClassBookingPage({
     submission.isRunning || candidates.some(candidate => candidate.isBookable);
   const mainPurchase = canBook
     ? undefined
-    : candidates.find(
-        ({ eligibility }) =>
-          eligibility.outcome === 'refused' &&
-          isSolvedByPurchase(eligibility.reason),
-      );
+    : candidates.find(candidate => candidate.needsPackage);
   const names = selected.map(({ record }) => record.child.name).join(', ');
   const footer = canBook ? (
     <SubmitButton
@@ -88,7 +83,7 @@ export function ClassBookingPage({
               <CandidateRow
                 key={candidate.record.child.id}
                 candidate={candidate}
-                sessionId={session.id}
+                session={session}
                 isSelected={selected.includes(candidate)}
                 offersPurchase={candidate !== mainPurchase}
                 onToggle={() => form.toggleChild(candidate.record.child.id)}

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import type { ClassSession } from '../../../domain/schedule/session';
 import { Scene } from '../../assets/scenes/Scene';
+import { usePlacesLabel } from '../../hooks/schedule/usePlacesLabel';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
 import { selectRoomName } from '../../store/selectors/schedule';
 import { programColors, radii, space, tones } from '../../theme';
-import { describePlaces } from '../schedule/describePlaces';
 import { PROGRAM_ICONS } from '../schedule/programIcons';
 import { Badge, Card, Column, Fact, Row, Text } from '../ui';
 
@@ -14,6 +14,7 @@ export function ClassInfoCard({ session }: { session: ClassSession }) {
   const roomName = useAppSelector(state =>
     selectRoomName(state, session.roomId),
   );
+  const places = usePlacesLabel(session);
   const { programId } = session;
 
   return (
@@ -33,7 +34,7 @@ export function ClassInfoCard({ session }: { session: ClassSession }) {
           colorSet={programColors[programId]}
         />
         <Badge label={formatAgeRange(session)} colorSet={tones.neutral} />
-        {!session.isCancelled && <Badge {...describePlaces(session, t)} />}
+        {!session.isCancelled && <Badge {...places} />}
       </Row>
       <Column gap="xs">
         <Fact

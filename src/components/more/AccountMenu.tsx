@@ -32,6 +32,13 @@ export function AccountMenu() {
           onPress={() => navigation.navigate('Threads')}
         />
       )}
+      {!isAtWork && (
+        <ListRow
+          icon="account-multiple-outline"
+          title={t('adults.title')}
+          onPress={() => navigation.navigate('Adults')}
+        />
+      )}
       {isEmployee && (
         <ListRow
           icon="swap-horizontal"

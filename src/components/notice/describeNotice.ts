@@ -15,6 +15,9 @@ export const NOTICE_STYLES: Record<
   class_moved: { icon: 'calendar-arrow-right', tone: 'info' },
   teacher_changed: { icon: 'account-switch-outline', tone: 'info' },
   week_skipped: { icon: 'calendar-minus-outline', tone: 'warning' },
+  waitlist_booked: { icon: 'calendar-check-outline', tone: 'success' },
+  place_open: { icon: 'seat-outline', tone: 'success' },
+  waitlist_removed: { icon: 'timer-sand-empty', tone: 'warning' },
   renewal_needed: { icon: 'autorenew', tone: 'warning' },
   membership_low: { icon: 'ticket-confirmation-outline', tone: 'warning' },
   membership_ending: { icon: 'timer-sand', tone: 'warning' },
@@ -31,6 +34,7 @@ export function describeNotice(
   switch (notice.kind) {
     case 'booking_refused':
     case 'week_skipped':
+    case 'waitlist_removed':
       return t(`booking.ineligibility.${notice.reason}`);
     case 'teacher_changed':
       return t('notice.details.teacher_changed', { name: notice.teacherName });

@@ -5,6 +5,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { FamilyRecord } from '../../store/selectors/booking';
 import { selectIsOffline, selectNow } from '../../store/selectors/device';
+import { selectIsCarer } from '../../store/selectors/role';
 import { childColorSets, colors, radii, space } from '../../theme';
 import { AnimalAvatar } from '../family/AnimalAvatar';
 import { Card, Column, EmptyMessage, LoadingState, Row, Text } from '../ui';
@@ -23,6 +24,7 @@ export function PassCard({ record: { child, memberships }, codeSize }: Props) {
         childId === child.id && expiresAt > selectNow(state),
     ),
   );
+  const isCarer = useAppSelector(selectIsCarer);
   const membershipSummary = useMembershipSummary(memberships);
   const { wash, accent } = childColorSets[child.color];
 
@@ -32,7 +34,7 @@ export function PassCard({ record: { child, memberships }, codeSize }: Props) {
         <AnimalAvatar appearance={child} size={56} />
         <Column gap="none" isFlexible>
           <Text preset="section">{child.name}</Text>
-          <Text preset="detail">{membershipSummary}</Text>
+          {!isCarer && <Text preset="detail">{membershipSummary}</Text>}
         </Column>
       </Row>
       <View style={styles.window}>

@@ -14,6 +14,7 @@ function CrashMessage({ resetErrorBoundary }: FallbackProps) {
   const { t } = useLocalization();
   const dispatch = useDispatch();
 
+  // Never automatic: offline, it would take away a pass that a second try might still show.
   function reloadData() {
     dispatch(clearUserData());
     resetErrorBoundary();

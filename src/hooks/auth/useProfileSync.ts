@@ -17,7 +17,15 @@ export function useProfileSync(): void {
   const isOffline = useAppSelector(selectIsOffline);
   const role = profile?.role;
 
+  const isAccountDeleted = useAppSelector(
+    state => state.family.isAccountDeleted,
+  );
+
   useListener(profileListener, uid);
+
+  useEffect(() => {
+    if (isAccountDeleted) void backend.signOut();
+  }, [backend, isAccountDeleted]);
 
   useEffect(() => {
     if (role && !isOffline) backend.refreshRoleClaim(role).catch(console.warn);

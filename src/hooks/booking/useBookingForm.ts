@@ -1,5 +1,6 @@
 import { xor } from 'es-toolkit';
 import { useState } from 'react';
+import { isSolvedByPurchase } from '../../../domain/booking/booking';
 import {
   checkEligibility,
   type Eligibility,
@@ -9,8 +10,9 @@ import {
   planSeries,
   type SeriesResult,
 } from '../../../domain/booking/series';
+import { checkWaitlistEligibility } from '../../../domain/booking/waitlist';
 import type { ClassSession } from '../../../domain/schedule/session';
-import type { Day } from '../../../domain/time';
+import type { Day, Instant } from '../../../domain/time';
 import { readCache } from '../../store/defineSlice';
 import type { FamilyRecord } from '../../store/selectors/booking';
 import { selectNow } from '../../store/selectors/device';
@@ -27,6 +29,36 @@ export interface BookingCandidate {
   /** For every week. Undefined in single mode and until the weeks have loaded. */
   plan: SeriesResult | undefined;
   isBookable: boolean;
+  canJoinWaitlist: boolean;
+  /** Whether a package would let the child book the class or wait for it. */
+  needsPackage: boolean;
+}
+
+function buildCandidate(
+  record: FamilyRecord,
+  session: ClassSession,
+  weeks: ClassSession[] | undefined,
+  now: Instant,
+): BookingCandidate {
+  const eligibility = checkEligibility(record, session, now);
+  const isFull =
+    eligibility.outcome === 'refused' && eligibility.reason === 'class_full';
+  const ignoringCapacity = isFull
+    ? checkWaitlistEligibility(record, session, now)
+    : eligibility;
+  const plan = weeks && planSeries(record, weeks, now);
+  return {
+    record,
+    eligibility,
+    plan,
+    isBookable: plan
+      ? plan.booked.length > 0
+      : eligibility.outcome === 'eligible',
+    canJoinWaitlist: isFull && ignoringCapacity.outcome === 'eligible',
+    needsPackage:
+      ignoringCapacity.outcome === 'refused' &&
+      isSolvedByPurchase(ignoringCapacity.reason),
+  };
 }
 
 /** Applies the booking rules to each child, and tracks who and what the parent has chosen. */
@@ -51,24 +83,14 @@ export function useBookingForm(
       : undefined,
   );
 
-  const candidates = records.map((record): BookingCandidate => {
-    const eligibility = checkEligibility(record, session, now);
+  const candidates = records.map(record => {
     const until = chosenUntil ?? getDefaultSeriesEnd(record.memberships, day);
-    const plan =
-      weeklySessions &&
-      planSeries(
-        record,
-        weeklySessions.filter(week => week.day <= until),
-        now,
-      );
-    return {
+    return buildCandidate(
       record,
-      eligibility,
-      plan,
-      isBookable: plan
-        ? plan.booked.length > 0
-        : eligibility.outcome === 'eligible',
-    };
+      session,
+      weeklySessions?.filter(week => week.day <= until),
+      now,
+    );
   });
 
   // Until the parent chooses, one child is selected, so that a class is booked with a single tap.

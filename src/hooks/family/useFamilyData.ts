@@ -1,10 +1,16 @@
 import { selectToday } from '../../store/selectors/device';
 import { selectFamilyId } from '../../store/selectors/family';
+import { selectIsCarer } from '../../store/selectors/role';
 import {
   bookingsListener,
+  carerBookingsListener,
   seriesListener,
+  waitlistListener,
 } from '../../store/slices/bookingSlice';
-import { childrenListener } from '../../store/slices/familySlice';
+import {
+  childrenListener,
+  ownInvitationsListener,
+} from '../../store/slices/familySlice';
 import { membershipsListener } from '../../store/slices/membershipSlice';
 import { noticesListener } from '../../store/slices/noticeSlice';
 import { passesListener } from '../../store/slices/passSlice';
@@ -16,16 +22,24 @@ import { useListener } from '../useListener';
 /** Keeps the data that must be on the phone before it goes offline. Screens load the rest. */
 export function useFamilyData(): void {
   const familyId = useAppSelector(selectFamilyId);
+  const isCarer = useAppSelector(selectIsCarer);
+  const phone = useAppSelector(state => state.family.profile?.phone ?? null);
   const today = useAppSelector(selectToday);
   const maxCount = useAppSelector(state => state.notice.maxCount);
   const familyWindow = familyId ? { familyId, today } : null;
+  const parentWindow = isCarer ? null : familyWindow;
 
-  useListener(childrenListener, familyId);
+  useListener(ownInvitationsListener, phone);
   useListener(passesListener, familyId);
-  useListener(membershipsListener, familyWindow);
-  useListener(bookingsListener, familyWindow);
-  useListener(seriesListener, familyWindow);
-  useListener(recentReviewsListener, familyWindow);
-  useListener(noticesListener, familyId ? { familyId, maxCount } : null);
+  useListener(isCarer ? carerBookingsListener : bookingsListener, familyWindow);
+  useListener(childrenListener, isCarer ? null : familyId);
+  useListener(waitlistListener, isCarer ? null : familyId);
+  useListener(membershipsListener, parentWindow);
+  useListener(seriesListener, parentWindow);
+  useListener(recentReviewsListener, parentWindow);
+  useListener(
+    noticesListener,
+    parentWindow && { familyId: parentWindow.familyId, maxCount },
+  );
   usePassRefresh();
 }

@@ -3,6 +3,7 @@ import { shallowEqual, useDispatch } from 'react-redux';
 import { PASS_LIFETIME_MS } from '../../../domain/pass/pass';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { selectIsOffline } from '../../store/selectors/device';
+import { selectChildren } from '../../store/selectors/family';
 import { clockSlice } from '../../store/slices/clockSlice';
 import { useAppSelector } from '../useAppSelector';
 import { useIsAppActive } from '../useIsAppActive';
@@ -24,7 +25,7 @@ export function usePassRefresh(): void {
   const isAppActive = useIsAppActive();
   const isOffline = useAppSelector(selectIsOffline);
   const childIds = useAppSelector(
-    state => state.family.children?.map(child => child.id) ?? [],
+    state => selectChildren(state)?.map(child => child.id) ?? [],
     shallowEqual,
   );
 

@@ -25,6 +25,9 @@ export const notice = defineCatalog({
       payment_received: 'Payment received',
       payment_refunded: 'Payment refunded',
       request_answered: 'A manager answered your request',
+      waitlist_booked: 'A place opened, and it is yours',
+      place_open: 'A place has opened',
+      waitlist_removed: 'Taken off the waitlist',
     },
     details: {
       reminder: 'Your pass is ready. See you soon!',
@@ -35,6 +38,9 @@ export const notice = defineCatalog({
       teacher_changed: '{{name}} will teach this class.',
       renewal_needed:
         'Without a package, the place is released 48 hours before the class.',
+      waitlist_booked:
+        'We booked it from the waitlist. Cancel it if your plans have changed.',
+      place_open: 'It is open to everyone. Book it if you still want it.',
     },
   },
   ru: {
@@ -61,6 +67,9 @@ export const notice = defineCatalog({
       payment_received: 'Оплата получена',
       payment_refunded: 'Оплата возвращена',
       request_answered: 'Менеджер ответил на заявку',
+      waitlist_booked: 'Место освободилось, и оно ваше',
+      place_open: 'Освободилось место',
+      waitlist_removed: 'Вы больше не в листе ожидания',
     },
     details: {
       reminder: 'Пропуск готов. До встречи!',
@@ -70,6 +79,9 @@ export const notice = defineCatalog({
       class_moved: 'Изменилось время или зал. Запись сохранена.',
       teacher_changed: 'Занятие проведёт {{name}}.',
       renewal_needed: 'Без абонемента запись снимется за 48 часов до занятия.',
+      waitlist_booked:
+        'Мы записали вас из листа ожидания. Если планы изменились, отмените запись.',
+      place_open: 'Оно доступно всем. Запишитесь, если ещё хотите прийти.',
     },
   },
   uz: {
@@ -96,6 +108,9 @@ export const notice = defineCatalog({
       payment_received: 'Toʻlov qabul qilindi',
       payment_refunded: 'Toʻlov qaytarildi',
       request_answered: 'Menejer soʻrovingizga javob berdi',
+      waitlist_booked: 'Joy boʻshadi va u sizniki',
+      place_open: 'Joy boʻshadi',
+      waitlist_removed: 'Navbatdan chiqarildingiz',
     },
     details: {
       reminder: 'Ruxsatnoma tayyor. Koʻrishguncha!',
@@ -107,6 +122,9 @@ export const notice = defineCatalog({
       teacher_changed: 'Darsni {{name}} oʻtadi.',
       renewal_needed:
         'Abonementsiz yozuv darsdan 48 soat oldin bekor qilinadi.',
+      waitlist_booked:
+        'Sizni navbatdan yozdik. Rejangiz oʻzgargan boʻlsa, bekor qiling.',
+      place_open: 'U hamma uchun ochiq. Xohlasangiz, yoziling.',
     },
   },
 });

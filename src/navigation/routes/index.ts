@@ -8,6 +8,7 @@ import type { PaymentRoutes } from './paymentRoutes';
 
 export type SignInRoutes = {
   Phone: undefined;
+  Privacy: undefined;
   Code: { phone: string; resendAfterSeconds: number };
 };
 
@@ -23,6 +24,10 @@ export type StackRoutes = {
   Pass: undefined;
   Membership: undefined;
   Notices: undefined;
+  Adults: undefined;
+  InviteAdult: undefined;
+  MoveBooking: { bookingId: string };
+  Privacy: undefined;
   Visit: { bookingId: string };
   RateVisit: { bookingId: string };
   Classes: undefined;

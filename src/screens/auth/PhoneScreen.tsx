@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { parsePhone } from '../../../domain/auth/phone';
 import { Refusal } from '../../../domain/refusal';
 import { Scene } from '../../assets/scenes/Scene';
+import { ConsentSheet } from '../../components/auth/ConsentSheet';
 import { LanguageSwitch } from '../../components/auth/LanguageSwitch';
 import {
   Card,
@@ -23,9 +25,12 @@ export function PhoneScreen() {
   const navigation = useNavigation();
   const requestCode = useRequestCode();
   const [typedPhone, setTypedPhone] = useState('');
+  const [consent, setConsent] = useState<'missing' | 'asking' | 'given'>(
+    'missing',
+  );
+  const phone = parsePhone(typedPhone);
 
   const sending = useAction(async () => {
-    const phone = parsePhone(typedPhone);
     if (!phone) throw new Refusal('invalid_phone');
     navigation.navigate('Code', {
       phone,
@@ -34,12 +39,28 @@ export function PhoneScreen() {
   });
   const error = useFailureText(sending.failure);
 
+  // The number is personal data, so consent comes before it leaves the phone.
+  function submitPhone() {
+    if (!phone || consent === 'given') return sending.run();
+    Keyboard.dismiss();
+    setConsent('asking');
+  }
+
+  function giveConsent() {
+    setConsent('given');
+    sending.run();
+  }
+
   return (
     <Page
       footer={
         <SubmitButton
           label={t('auth.getCode')}
-          action={{ ...sending, failure: null }}
+          action={{
+            run: submitPhone,
+            isRunning: sending.isRunning,
+            failure: null,
+          }}
         />
       }
     >
@@ -67,9 +88,15 @@ export function PhoneScreen() {
             setTypedPhone(text);
             sending.clearFailure();
           }}
-          onSubmitEditing={() => sending.run()}
+          onSubmitEditing={submitPhone}
         />
       </Card>
+      {consent === 'asking' && (
+        <ConsentSheet
+          onAgree={giveConsent}
+          onClose={() => setConsent('missing')}
+        />
+      )}
     </Page>
   );
 }

@@ -4,6 +4,7 @@ import { getCenterDay } from '../../../domain/time';
 import { BookingCard } from '../../components/booking/BookingCard';
 import { FindClassButton } from '../../components/booking/FindClassButton';
 import { SeriesCard } from '../../components/booking/SeriesCard';
+import { WaitlistSection } from '../../components/booking/WaitlistSection';
 import { SiblingSwitcher } from '../../components/family/ChildChips';
 import {
   Callout,
@@ -24,6 +25,7 @@ import {
   selectChildRecords,
   selectUpcomingBookings,
 } from '../../store/selectors/booking';
+import { selectIsCarer } from '../../store/selectors/role';
 import { selectFamilySeries } from '../../store/selectors/series';
 
 export function BookingsScreen({ navigation, route }: ScreenProps<'Bookings'>) {
@@ -32,6 +34,7 @@ export function BookingsScreen({ navigation, route }: ScreenProps<'Bookings'>) {
   const refresh = useRefresh();
   const [chosenView, setChosenView] = useState<'days' | 'series'>('days');
   const isLoaded = useAppSelector(state => selectChildRecords(state) !== null);
+  const isCarer = useAppSelector(selectIsCarer);
   const isOfChild = (item: { childId: string }) =>
     !childId || item.childId === childId;
   const bookings = useAppSelector(selectUpcomingBookings).filter(isOfChild);
@@ -69,6 +72,7 @@ export function BookingsScreen({ navigation, route }: ScreenProps<'Bookings'>) {
           text={`${t('booking.someNeedRenewal')} ${t('booking.renewalRule')}`}
         />
       )}
+      {view === 'days' && <WaitlistSection childId={childId} />}
     </Column>
   );
   const emptyContent = isLoaded ? (
@@ -77,7 +81,7 @@ export function BookingsScreen({ navigation, route }: ScreenProps<'Bookings'>) {
       title={t('booking.noneUpcoming')}
       hint={t('booking.emptyHint')}
     >
-      <FindClassButton childId={childId} />
+      {!isCarer && <FindClassButton childId={childId} />}
     </EmptyMessage>
   ) : (
     <LoadingState rowHeight={150} />

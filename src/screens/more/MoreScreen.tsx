@@ -29,6 +29,11 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
           title={t('more.aboutUs')}
           onPress={() => navigation.navigate('AboutUs')}
         />
+        <ListRow
+          icon="shield-lock-outline"
+          title={t('privacy.menuTitle')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
       </ListGroup>
       <Column gap="sm">
         <Text role="heading" preset="overline" color={colors.brand}>

@@ -1,8 +1,10 @@
 import { clamp } from 'es-toolkit';
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { addDays, countDaysBetween } from '../../../domain/time';
+import { SCHEDULE_DAY_COUNT } from '../../../domain/schedule/session';
+import { addDays, countDaysBetween, type Day } from '../../../domain/time';
 import { NextClassBanner } from '../../components/booking/NextClassBanner';
+import { InvitationBanner } from '../../components/family/InvitationBanner';
 import { RatingPrompt } from '../../components/review/RatingPrompt';
 import { DayStrip } from '../../components/schedule/DayStrip';
 import { EmptyDay } from '../../components/schedule/EmptyDay';
@@ -19,8 +21,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { selectToday } from '../../store/selectors/device';
 import { space } from '../../theme';
 
-const DAY_COUNT = 26 * 7;
-
 export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
   const filter = route.params ?? {};
   const { childId } = filter;
@@ -28,11 +28,15 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
   const today = useAppSelector(selectToday);
   const rooms = useAppSelector(state => state.schedule.rooms);
   const layout = useAppSelector(state => state.preferences.scheduleLayout);
-  const [chosenDay, setChosenDay] = useState(today);
+  const [chosenDay, setChosenDay] = useState<Day | null>(null);
   // Also moves the selection forward when the app stays open past midnight.
   const day = addDays(
     today,
-    clamp(countDaysBetween(today, chosenDay), 0, DAY_COUNT - 1),
+    clamp(
+      countDaysBetween(today, chosenDay ?? today),
+      0,
+      SCHEDULE_DAY_COUNT - 1,
+    ),
   );
   const sessions = useDaySessions(day, filter);
   const refresh = useRefresh();
@@ -71,12 +75,13 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
       isScrollable={false}
     >
       <BannerRow>
+        <InvitationBanner />
         <NextClassBanner />
         <RatingPrompt />
       </BannerRow>
       <DayStrip
         firstDay={today}
-        dayCount={DAY_COUNT}
+        dayCount={SCHEDULE_DAY_COUNT}
         selectedDay={day}
         onSelect={setChosenDay}
       />

@@ -17,6 +17,8 @@ export function createBookingApi(client: FirestoreClient) {
         where('start', '>=', Timestamp.fromMillis(from)),
         where('start', '<', Timestamp.fromMillis(before)),
       ),
+    watchWaitlistEntries: (familyId: string) =>
+      client.watchQuery('waitlistEntries', where('parentId', '==', familyId)),
     watchSeries: (familyId: string, endingFrom: Day) =>
       client.watchQuery(
         'series',

@@ -10,6 +10,10 @@ export function createFamilyApi(client: FirestoreClient) {
       client.saveDocument('users', uid, changes),
     watchChildren: (familyId: string) =>
       client.watchQuery('children', where('parentId', '==', familyId)),
+    watchFamilyAdults: (ownerId: string) =>
+      client.watchQuery('familyAdults', where('parentId', '==', ownerId)),
+    watchOwnInvitations: (phone: string) =>
+      client.watchQuery('familyAdults', where('phone', '==', phone)),
     createChildId: client.createId,
     saveChild: (childId: string, parentId: string, draft: ChildDraft) =>
       client.saveDocument('children', childId, { ...draft, parentId }),

@@ -6,10 +6,12 @@ import {
   type Coverage,
 } from '../../../domain/booking/coverage';
 import type { ChildRecord } from '../../../domain/booking/eligibility';
+import type { Membership } from '../../../domain/membership/membership';
 import { getCenterDay } from '../../../domain/time';
 import type { RootState } from '../rootState';
 import { selectNow } from './device';
 import { selectChildren, type FamilyChild } from './family';
+import { selectIsCarer } from './role';
 
 export interface FamilyRecord extends ChildRecord {
   child: FamilyChild;
@@ -21,11 +23,17 @@ export interface FamilyBooking extends Booking {
   needsRenewal: boolean;
 }
 
+const NO_MEMBERSHIPS: Membership[] = [];
+
+/** A carer cannot read memberships. */
+const selectMemberships = (state: RootState) =>
+  selectIsCarer(state) ? NO_MEMBERSHIPS : state.membership.memberships;
+
 /** One record per child. Null until children, memberships and bookings have loaded. */
 export const selectChildRecords = createSelector(
   [
     selectChildren,
-    (state: RootState) => state.membership.memberships,
+    selectMemberships,
     (state: RootState) => state.booking.bookings,
   ],
   (children, allMemberships, allBookings): FamilyRecord[] | null => {
@@ -64,8 +72,8 @@ export function selectStoredBooking(
 
 /** Booked and attended classes of every child, by start. */
 const selectHeldBookings = createSelector(
-  [selectChildRecords],
-  (records): FamilyBooking[] =>
+  [selectChildRecords, selectIsCarer],
+  (records, isCarer): FamilyBooking[] =>
     (records ?? [])
       .flatMap(({ child, bookings, coverage }) =>
         bookings
@@ -73,7 +81,7 @@ const selectHeldBookings = createSelector(
           .map(booking => ({
             ...booking,
             child,
-            needsRenewal: coverage.uncoveredIds.has(booking.id),
+            needsRenewal: !isCarer && coverage.uncoveredIds.has(booking.id),
           })),
       )
       .sort((a, b) => a.start - b.start),

@@ -6,6 +6,7 @@ import {
   type ChildAppearance,
 } from '../../../domain/family/child';
 import type { RootState } from '../rootState';
+import { selectIsCarer } from './role';
 
 /** A child whose avatar and colour are filled in. */
 export type FamilyChild = Child & ChildAppearance;
@@ -18,9 +19,25 @@ export const selectFamilyId = (state: RootState) =>
 export const selectIsFamilyOwner = ({ family }: RootState) =>
   family.profile !== null && isFamilyOwner(family.profile);
 
+/** A carer cannot read the children, and knows of each only what its pass shows: no birth date. */
+const selectPassHolders = createSelector(
+  [(state: RootState) => state.pass.passes],
+  (passes): Child[] | null =>
+    passes &&
+    passes.map(({ childId, parentId, holder }) => ({
+      ...holder,
+      id: childId,
+      parentId,
+      birthDate: '',
+    })),
+);
+
 /** Oldest first. Null until loaded. */
 export const selectChildren = createSelector(
-  [(state: RootState) => state.family.children],
+  [
+    (state: RootState) =>
+      selectIsCarer(state) ? selectPassHolders(state) : state.family.children,
+  ],
   children => {
     if (!children) return null;
     const completed: FamilyChild[] = [];

@@ -3,6 +3,7 @@ import {
   type Booking,
 } from '../../../domain/booking/booking';
 import type { Series } from '../../../domain/booking/series';
+import type { WaitlistEntry } from '../../../domain/booking/waitlist';
 import {
   addDays,
   addMonths,
@@ -25,14 +26,20 @@ interface BookingState {
   /** Upcoming and recent bookings, by start. */
   bookings: Booking[] | null;
   series: Series[] | null;
+  waitlistEntries: WaitlistEntry[] | null;
   bookingsByMonth: Cache<Booking[]>;
 }
 
 export const bookingSlice = defineSlice<BookingState>({
   name: 'booking',
   owner: 'user',
-  initialState: { bookings: null, series: null, bookingsByMonth: {} },
-  savedFields: ['bookings', 'series', 'bookingsByMonth'],
+  initialState: {
+    bookings: null,
+    series: null,
+    waitlistEntries: null,
+    bookingsByMonth: {},
+  },
+  savedFields: ['bookings', 'series', 'waitlistEntries', 'bookingsByMonth'],
   cacheLimits: { bookingsByMonth: 6 },
 });
 
@@ -43,6 +50,17 @@ export const bookingsListener = defineListener(
       getBookingWindowStart(toInstant(today)),
     ),
   bookings => bookingSlice.setFields({ bookings }),
+);
+
+export const carerBookingsListener = defineListener(
+  (backend, { familyId, today }: FamilyWindow) =>
+    backend.watchBookingsFrom(familyId, toInstant(today)),
+  bookings => bookingSlice.setFields({ bookings }),
+);
+
+export const waitlistListener = defineListener(
+  (backend, familyId: string) => backend.watchWaitlistEntries(familyId),
+  waitlistEntries => bookingSlice.setFields({ waitlistEntries }),
 );
 
 export const seriesListener = defineListener(

@@ -11,24 +11,56 @@ import { readDocument } from '../../database/reads';
 import { requireFamilyDocument, type Caller } from '../auth/access';
 import { runWithChildLock, type ChildLock } from '../crmQueue/childLock';
 import { flushQueue } from '../crmQueue/flushQueue';
+import { processWaitlist } from '../waitlist/processWaitlist';
 import { requestCancellations } from './bookingRequests';
 
-function requestParentCancellations(
+/** Cancels the bookings that `selectBookings` picks under the 3-hour rule, and passes their places on. */
+export async function cancelForParent(
   context: Context,
-  lock: ChildLock,
-  bookings: readonly Booking[],
-  isFreeExpected: boolean | null | undefined,
-): void {
-  const isLate = (booking: Booking) =>
-    isLateCancellation(booking.start, lock.now);
-  if (bookings.some(booking => booking.pendingAction === 'book'))
-    throw new Refusal('confirmation_pending');
-  const uncancelled = bookings.filter(
-    booking => booking.pendingAction === null,
+  childId: string,
+  selectBookings: (lock: ChildLock) => Booking[],
+  isFreeExpected?: boolean | null,
+): Promise<{ isConfirmed: boolean }> {
+  const { result: cancelled, queue } = await runWithChildLock(
+    context,
+    childId,
+    lock => {
+      const bookings = selectBookings(lock);
+      if (bookings.some(booking => booking.pendingAction === 'book'))
+        throw new Refusal('confirmation_pending');
+      // A queued move keeps its old booking if the new one is refused, so it is no promise of a cancellation.
+      if (
+        lock.queuedWrites.some(
+          write =>
+            write.kind === 'move' &&
+            bookings.some(
+              ({ sessionId }) => sessionId === write.from.sessionId,
+            ),
+        )
+      ) {
+        throw new Refusal('confirmation_pending');
+      }
+
+      const isLate = (booking: Booking) =>
+        isLateCancellation(booking.start, lock.now);
+      const uncancelled = bookings.filter(
+        booking => booking.pendingAction === null,
+      );
+      if (isFreeExpected && uncancelled.some(isLate))
+        throw new Refusal('cancellation_became_late');
+      requestCancellations(context, lock, uncancelled, isLate);
+      return uncancelled;
+    },
   );
-  if (isFreeExpected && uncancelled.some(isLate))
-    throw new Refusal('cancellation_became_late');
-  requestCancellations(context, lock, uncancelled, isLate);
+
+  const { isConfirmed } = await flushQueue(context, queue);
+  if (isConfirmed)
+    await Promise.all(
+      cancelled.map(({ sessionId }) =>
+        processWaitlist(context, sessionId, { isPlaceFreed: true }),
+      ),
+    );
+  return { isConfirmed };
 }
 
 export async function cancelBooking(
@@ -46,15 +78,14 @@ export async function cancelBooking(
     'booking_not_found',
   );
 
-  const { queue } = await runWithChildLock(context, childId, lock => {
-    const booking = findBooking(lock.record, sessionId);
-    if (booking?.status === 'cancelled') return;
-    if (booking?.status !== 'booked' || booking.start <= lock.now)
+  function selectBooking({ record, now }: ChildLock): Booking[] {
+    const booking = findBooking(record, sessionId);
+    if (booking?.status === 'cancelled') return [];
+    if (booking?.status !== 'booked' || booking.start <= now)
       throw new Refusal('class_started');
-    requestParentCancellations(context, lock, [booking], isFreeExpected);
-  });
-  const { isConfirmed } = await flushQueue(context, queue);
-  return { isConfirmed };
+    return [booking];
+  }
+  return cancelForParent(context, childId, selectBooking, isFreeExpected);
 }
 
 export async function cancelSeries(
@@ -70,17 +101,10 @@ export async function cancelSeries(
     'series_not_found',
   );
 
-  const { queue } = await runWithChildLock(context, series.childId, lock => {
-    const bookings = findSeriesBookingsFrom(
-      lock.record.bookings,
-      seriesId,
-      from,
-      lock.now,
-    );
-    requestParentCancellations(context, lock, bookings, isFreeExpected);
+  function endSeries({ record, now, batch }: ChildLock): Booking[] {
     const until = from > series.until ? series.until : addDays(from, -1);
-    lock.batch.update(reference, encodeFields({ until, status: 'ended' }));
-  });
-  const { isConfirmed } = await flushQueue(context, queue);
-  return { isConfirmed };
+    batch.update(reference, encodeFields({ until, status: 'ended' }));
+    return findSeriesBookingsFrom(record.bookings, seriesId, from, now);
+  }
+  return cancelForParent(context, series.childId, endSeries, isFreeExpected);
 }

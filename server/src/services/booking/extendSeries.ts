@@ -4,13 +4,12 @@ import { planSeries, type Series } from '../../../../domain/booking/series';
 import type { ClassSession } from '../../../../domain/schedule/session';
 import { getCenterDay } from '../../../../domain/time';
 import type { Context } from '../../context';
+import { MAX_IN_FILTER_VALUES } from '../../database/database';
 import { readDocument, readQuery } from '../../database/reads';
 import { runWithChildLock } from '../crmQueue/childLock';
 import { flushQueue } from '../crmQueue/flushQueue';
 import { addNotice, buildClassNotice } from '../notice/notices';
 import { requestSeriesBookings } from './seriesRequests';
-
-const MAX_IN_FILTER_VALUES = 30;
 
 function findUncheckedSessions(
   series: Series,

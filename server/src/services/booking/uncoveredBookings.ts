@@ -24,15 +24,13 @@ async function handleUncoveredBooking(
   const { result, queue } = await runWithChildLock(context, childId, lock => {
     const booking = findBooking(lock.record, sessionId);
     if (booking?.source === 'desk') return true;
+    // A queued cancellation or move may be about to free a class.
+    if (lock.queuedWrites.length > 0) return false;
     const { uncoveredIds } = computeCoverage(
       lock.record.bookings,
       lock.record.memberships,
     );
-    if (
-      booking?.status !== 'booked' ||
-      booking.pendingAction ||
-      !uncoveredIds.has(booking.id)
-    )
+    if (booking?.status !== 'booked' || !uncoveredIds.has(booking.id))
       return false;
 
     if (kind === 'booking_released')

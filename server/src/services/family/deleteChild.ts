@@ -6,6 +6,7 @@ import { encodeFields } from '../../database/converter';
 import type { Caller } from '../auth/access';
 import { runWithChildLock } from '../crmQueue/childLock';
 import { cancelChildPurchases } from '../payment/cancelInvoice';
+import { removeChildFromWaitlists } from '../waitlist/waitlistEntries';
 
 /** Archives the child. The document keeps its `crmId`, which stops sync from importing it again. */
 export async function deleteChild(
@@ -19,8 +20,11 @@ export async function deleteChild(
       throw new Refusal('child_not_found');
     if (record.bookings.some(booking => isUpcoming(booking, now)))
       throw new Refusal('child_has_bookings');
-    await cancelChildPurchases(context, lock);
+    // An archived child is never saved to the CRM, so a queued sale could not be delivered afterwards.
+    if (lock.queuedWrites.length > 0) throw new Refusal('confirmation_pending');
 
+    await cancelChildPurchases(context, lock);
+    await removeChildFromWaitlists(context, lock);
     batch.update(
       context.db.collection('children').doc(childId),
       encodeFields({ isArchived: true, areNotesShared: false }),

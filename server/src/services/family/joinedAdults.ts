@@ -1,52 +1,52 @@
 import { union } from 'es-toolkit';
 import type { WriteBatch } from 'firebase-admin/firestore';
-import { isFamilyOwner, type User } from '../../../../domain/auth/user';
+import type { User } from '../../../../domain/auth/user';
+import { getFamilyAdultId } from '../../../../domain/family/familyAdult';
 import type { Context } from '../../context';
-import { encodeFields } from '../../database/converter';
-import { readByIds, readQuery } from '../../database/reads';
+import { readByIds, readDocument } from '../../database/reads';
 import type { FamilyLink } from '../../database/serverCollections';
-
-/** A user sees one family, so joining another must not hide children of their own. */
-export async function canJoinFamily(
-  context: Context,
-  user: User,
-): Promise<boolean> {
-  if (!isFamilyOwner(user)) return false;
-  const children = await readQuery(
-    context.db.collection('children').where('parentId', '==', user.id),
-  );
-  return children.every(child => child.isArchived);
-}
+import {
+  buildFamilyAdult,
+  canJoinFamily,
+  grantAccess,
+  revokeAccess,
+} from './familyAdults';
 
 /**
- * Makes the family's other numbers second adults, and removes those that the CRM no longer lists.
+ * Makes the CRM family's other numbers co-parents, and removes those that it no longer lists.
  * A user joins only once, so sync does not undo the owner's revocation. Returns the new `joinedUserIds`.
  */
 export async function updateJoinedAdults(
   context: Context,
   batch: WriteBatch,
+  owner: User,
   link: FamilyLink,
   userIds: readonly string[],
 ): Promise<string[]> {
-  const users = context.db.collection('users');
   const adultIds = union(link.joinedUserIds, userIds).filter(
-    id => id !== link.ownerId,
+    id => id !== owner.id,
   );
   const joinedUserIds: string[] = [];
 
-  for (const adult of await readByIds(users, adultIds)) {
-    const hasJoined = link.joinedUserIds.includes(adult.id);
-    if (!link.base.phones.includes(adult.phone)) {
-      if (hasJoined && adult.familyId === link.ownerId)
-        batch.update(users.doc(adult.id), encodeFields({ familyId: adult.id }));
-    } else if (hasJoined || adult.familyId === link.ownerId) {
-      joinedUserIds.push(adult.id);
-    } else if (await canJoinFamily(context, adult)) {
-      batch.update(
-        users.doc(adult.id),
-        encodeFields({ familyId: link.ownerId }),
-      );
-      joinedUserIds.push(adult.id);
+  for (const user of await readByIds(
+    context.db.collection('users'),
+    adultIds,
+  )) {
+    const hasJoined = link.joinedUserIds.includes(user.id);
+    if (!link.base.phones.includes(user.phone)) {
+      if (hasJoined) revokeAccess(context, batch, user, owner.id);
+    } else if (hasJoined || user.familyId === owner.id) {
+      joinedUserIds.push(user.id);
+    } else if (await canJoinFamily(context, user)) {
+      // An owner who has invited this number as a carer chose the narrower access.
+      const reference = context.db
+        .collection('familyAdults')
+        .doc(getFamilyAdultId(owner.id, user.phone));
+      const access = (await readDocument(reference))?.access ?? 'coparent';
+      const adult = buildFamilyAdult(owner, user.phone, access, null);
+      batch.set(reference, adult);
+      grantAccess(context, batch, user.id, adult);
+      joinedUserIds.push(user.id);
     }
   }
   return joinedUserIds;

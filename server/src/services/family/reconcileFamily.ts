@@ -75,7 +75,13 @@ async function attemptReconciliation(
     ...previousLink,
     base: remote,
   };
-  link.joinedUserIds = await updateJoinedAdults(context, batch, link, userIds);
+  link.joinedUserIds = await updateJoinedAdults(
+    context,
+    batch,
+    family.owner,
+    link,
+    userIds,
+  );
 
   const changedChildren = family.children.filter(
     (child, index) => !isEqual(child, storedChildren[index]),

@@ -15,15 +15,12 @@ export function readFamilyAdults(
 /** Sends an SMS that accompanies a notice. A failure is only logged, because the notice stands. */
 export async function sendNoticeSms(
   context: Context,
-  recipient: User,
+  phone: string,
   text: string,
 ): Promise<void> {
-  const result = await catchGatewayError(
-    context.sms.sendSms(recipient.phone, text),
-  );
+  const result = await catchGatewayError(context.sms.sendSms(phone, text));
   if (result instanceof GatewayError) {
     context.logger.warn('notice.smsFailed', {
-      uid: recipient.id,
       error: result.message,
     });
   }

@@ -72,7 +72,7 @@ async function remindFamily(
       booking.title,
       formatCenterTime(booking.start),
     );
-    await sendNoticeSms(context, recipient, text);
+    await sendNoticeSms(context, recipient.phone, text);
   }
 }
 

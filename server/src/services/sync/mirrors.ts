@@ -40,7 +40,9 @@ export function createSessionMirror(
   now: Instant,
 ): Mirror<ClassSession, ClassSession> {
   return {
-    ...createCopyMirror(db.collection('sessions')),
+    collection: db.collection('sessions'),
+    // Keeps the waitlist, which the CRM knows nothing of.
+    mergeRow: (row, stored) => ({ ...stored, ...row }),
     window: createStartWindow(db.collection('sessions'), now),
     retireDocument: stored => ({ ...stored, isCancelled: true }),
   };

@@ -7,7 +7,11 @@ import type { CenterPull } from './mirror';
 import { applyActivity, fetchActivity } from './syncActivity';
 import { openSyncIndex, reindexAllUsers } from './syncIndex';
 import { runWithSyncLease } from './syncLease';
-import { applySchedule, fetchSchedule } from './syncSchedule';
+import {
+  applySchedule,
+  fetchSchedule,
+  fillChangedClasses,
+} from './syncSchedule';
 
 /**
  * `schedule`: the catalog, employees and classes.
@@ -46,6 +50,9 @@ async function pullCenter(context: Context, scope: SyncScope): Promise<void> {
   const syncedSchedule = await applySchedule(context, schedule, pull, now);
   if (activity)
     await applyActivity(context, activity, syncedSchedule, pull, now);
+
+  // After the activity, so that the booking rules see current memberships and desk bookings.
+  await fillChangedClasses(context, syncedSchedule, pull);
 
   index.isComplete ||= isAudit;
   await saveIndex();

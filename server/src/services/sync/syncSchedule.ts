@@ -9,6 +9,7 @@ import type {
   CrmEmployee,
 } from '../../gateways/crm/schemas';
 import { extendSeries } from '../booking/extendSeries';
+import { processWaitlists } from '../waitlist/processWaitlist';
 import { toSessions, type EmployeeUids } from './crmRows';
 import { applyMirror, type CenterPull } from './mirror';
 import { createCopyMirror, createSessionMirror } from './mirrors';
@@ -23,6 +24,7 @@ export interface CrmSchedule {
 export interface SyncedSchedule extends CrmSchedule {
   employeeUids: EmployeeUids;
   sessions: ClassSession[];
+  changedSessionIds: string[];
 }
 
 export function fetchSchedule(
@@ -77,10 +79,25 @@ export async function applySchedule(
     sessions,
     pull,
   );
+
+  return {
+    ...schedule,
+    employeeUids,
+    changedSessionIds: [...comparedIds],
+    sessions,
+  };
+}
+
+/** Books waiting children and running series into the classes that changed. */
+export async function fillChangedClasses(
+  context: Context,
+  { sessions, changedSessionIds }: SyncedSchedule,
+  { isAudit }: CenterPull,
+): Promise<void> {
+  const changedIds = new Set(changedSessionIds);
+  await processWaitlists(context, isAudit ? undefined : changedSessionIds);
   await extendSeries(
     context,
-    pull.isAudit ? sessions : sessions.filter(({ id }) => comparedIds.has(id)),
+    isAudit ? sessions : sessions.filter(({ id }) => changedIds.has(id)),
   );
-
-  return { ...schedule, employeeUids, sessions };
 }

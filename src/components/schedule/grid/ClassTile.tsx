@@ -1,11 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import type { ClassSession } from '../../../../domain/schedule/session';
 import { formatCenterTime } from '../../../../domain/time';
+import { useSessionStatus } from '../../../hooks/schedule/useSessionStatus';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useLocalization } from '../../../hooks/useLocalization';
-import { selectBookedChildrenBySession } from '../../../store/selectors/booking';
 import { selectNow } from '../../../store/selectors/device';
 import {
   childColorSets,
@@ -17,8 +16,6 @@ import {
 } from '../../../theme';
 import { AnimalAvatar } from '../../family/AnimalAvatar';
 import { Icon, Text, Touchable } from '../../ui';
-import { describePlaces } from '../describePlaces';
-import { describeSession } from '../describeSession';
 import { PROGRAM_ICONS } from '../programIcons';
 
 const TILE_MARGIN = 2;
@@ -55,13 +52,10 @@ export const ClassTile = memo(function ClassTile({
   height,
   onPress,
 }: Props) {
-  const localization = useLocalization();
+  const { formatAgeRange } = useLocalization();
   const { fontScale } = useWindowDimensions();
   const hasStarted = useAppSelector(state => session.start <= selectNow(state));
-  const bookedChildren = useAppSelector(
-    state => selectBookedChildrenBySession(state)[session.id],
-    shallowEqual,
-  );
+  const { places, bookedChildren, spokenLabel } = useSessionStatus(session);
 
   const text =
     Math.min(width, height) >= MIN_SIZE_FOR_LARGE_TEXT * fontScale
@@ -73,7 +67,6 @@ export const ClassTile = memo(function ClassTile({
   const { wash, accent } = hasStarted
     ? tones.neutral
     : programColors[session.programId];
-  const places = describePlaces(session, localization.t);
   const frame = {
     left,
     top,
@@ -86,7 +79,7 @@ export const ClassTile = memo(function ClassTile({
 
   return (
     <Touchable
-      label={describeSession(session, bookedChildren, localization)}
+      label={spokenLabel}
       onPress={() => onPress(session.id)}
       style={[styles.tile, frame, { backgroundColor: wash, borderColor }]}
     >
@@ -108,7 +101,7 @@ export const ClassTile = memo(function ClassTile({
         >
           {width >= MIN_WIDTH_FOR_TIME * fontScale &&
             `${formatCenterTime(session.start)} · `}
-          {localization.formatAgeRange(session)}
+          {formatAgeRange(session)}
         </Text>
       )}
       {lineCount >= 4 && (
