@@ -4,6 +4,7 @@ import { HOUR_MS, MINUTE_MS } from '../../domain/time';
 export const SCHEDULED_FUNCTIONS = [
   { name: 'syncCrmPeriodically', intervalMs: MINUTE_MS },
   { name: 'sendReminders', intervalMs: MINUTE_MS },
+  { name: 'retryClickReversals', intervalMs: 10 * MINUTE_MS },
   { name: 'auditCrmNightly', intervalMs: HOUR_MS },
 ] as const;
 

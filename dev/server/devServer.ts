@@ -1,8 +1,11 @@
 import cors from 'cors';
+import { pick } from 'es-toolkit';
 import express, { type Express } from 'express';
 import { z } from 'zod';
 import { DEV_PROJECT_ID, getStackUrls, type StackAddress } from '../addresses';
+import { getCallbackUrl } from '../checkout/simulator';
 import { CRM_FAULTS } from '../crm/crmFaults';
+import { DEV_CLICK, DEV_PAYME } from '../devSettings';
 import { SAMPLE_LOGINS } from '../sample/logins';
 import { SCHEDULED_FUNCTIONS, type DeskAction } from './controls';
 import { applyDeskAction } from './deskActions';
@@ -40,7 +43,16 @@ export function createDevServer(
     firestoreUrl,
     functionsUrl,
     logins,
+    payme: {
+      url: getCallbackUrl(functionsUrl, 'payme'),
+      ...pick(DEV_PAYME, ['login', 'key', 'accountField']),
+    },
+    click: {
+      url: getCallbackUrl(functionsUrl, 'click'),
+      ...pick(DEV_CLICK, ['serviceId', 'secretKey']),
+    },
   };
+  fakes.connectProviders(functionsUrl);
 
   return express()
     .use(

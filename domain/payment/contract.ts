@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../contractSchemas';
+import { MAX_STAFF_NOTE_LENGTH } from './purchaseRequest';
 
 const purchaseSchema = z.object({ childId: idSchema, packageId: idSchema });
 const invoiceIdSchema = z.object({ invoiceId: idSchema });
@@ -10,8 +11,8 @@ export const paymentContract = {
     input: purchaseSchema,
     output: invoiceIdSchema.extend({
       payLink: z.string(),
-      paymeUrl: z.string(),
-      clickUrl: z.string(),
+      paymeUrl: z.string().nullable(),
+      clickUrl: z.string().nullable(),
     }),
   },
   cancelInvoice: {
@@ -36,7 +37,10 @@ export const paymentContract = {
   },
   completePurchaseRequest: {
     access: ['staff'],
-    input: z.object({ requestId: idSchema, note: z.string().max(500) }),
+    input: z.object({
+      requestId: idSchema,
+      note: z.string().trim().max(MAX_STAFF_NOTE_LENGTH),
+    }),
     output: z.void(),
   },
 } as const;

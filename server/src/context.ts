@@ -4,6 +4,10 @@ import { getFirestore } from 'firebase-admin/firestore';
 import * as functionsLogger from 'firebase-functions/logger';
 import type { Instant } from '../../domain/time';
 import { createDatabase, type Database } from './database/database';
+import {
+  createClickGateway,
+  type ClickGateway,
+} from './gateways/click/clickGateway';
 import { createCrmGateway, type CrmGateway } from './gateways/crm/crmGateway';
 import { createSmsGateway, type SmsGateway } from './gateways/smsGateway';
 import type { Settings } from './settings';
@@ -22,6 +26,7 @@ export interface Context {
   auth: Auth;
   crm: CrmGateway;
   sms: SmsGateway;
+  click: ClickGateway;
   settings: Settings;
   logger: Logger;
   getNow(): Instant;
@@ -37,6 +42,7 @@ export function createContext(
     auth: getAuth(app),
     crm: createCrmGateway(settings),
     sms: createSmsGateway(settings),
+    click: createClickGateway(settings, getNow),
     settings,
     logger: functionsLogger,
     getNow,

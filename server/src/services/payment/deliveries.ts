@@ -1,6 +1,113 @@
-export async function deliverSale(..._args: unknown[]): Promise<never> {
-  throw new Error('deliverSale is not implemented');
+import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
+import type { Context } from '../../context';
+import { encodeFields } from '../../database/converter';
+import {
+  readByIds,
+  readDocument,
+  readRequiredDocument,
+} from '../../database/reads';
+import { deliverCancellations } from '../booking/deliveries';
+import type { Delivery, Settlement } from '../crmQueue/delivery';
+import {
+  buildMembership,
+  buildMembershipTombstone,
+  getMembershipReference,
+} from './paidMembership';
+
+function decrementPendingWrites(
+  { db }: Context,
+  batch: WriteBatch,
+  invoiceId: string,
+): void {
+  batch.update(
+    db.collection('invoices').doc(invoiceId),
+    encodeFields({ pendingCrmWriteCount: FieldValue.increment(-1) }),
+  );
 }
-export async function deliverSaleVoid(..._args: unknown[]): Promise<never> {
-  throw new Error('deliverSaleVoid is not implemented');
+
+export async function deliverSale(
+  context: Context,
+  { write, crmChildId }: Delivery<'sale'>,
+): Promise<Settlement> {
+  const { reference, invoiceId } = write;
+  const invoice = await readRequiredDocument(
+    context.db.collection('invoices').doc(invoiceId),
+  );
+  const { provider, classes, amount } = invoice;
+  if (!provider)
+    throw new Error(`Invoice has no provider: invoiceId=${invoiceId}`);
+
+  const { packageId, packageTitle, validFrom, validTo } =
+    buildMembership(invoice);
+  const { membershipId } = await context.crm.call('recordSale', {
+    reference,
+    invoiceId,
+    childId: crmChildId,
+    packageId,
+    packageTitle,
+    classes,
+    validFrom,
+    validTo,
+    amount,
+    provider,
+  });
+
+  const membershipReference = getMembershipReference(context, invoiceId);
+  const membership = await readDocument(membershipReference);
+  return {
+    addWrites(batch) {
+      decrementPendingWrites(context, batch, invoiceId);
+      // A tombstone has no child, and keeps `crmId: null` until the void is delivered.
+      if (membership?.childId)
+        batch.update(
+          membershipReference,
+          encodeFields({ crmId: membershipId }),
+        );
+      return [membershipReference];
+    },
+  };
+}
+
+/** The queue is ordered, so the bookings that were pending at the refund are settled by now. */
+async function deliverDeferredCancellations(
+  context: Context,
+  delivery: Delivery<'voidSale'>,
+): Promise<Settlement> {
+  const { reference, pendingBookingIds } = delivery.write;
+  const bookings = await readByIds(
+    context.db.collection('bookings'),
+    pendingBookingIds,
+  );
+  const items = bookings
+    .filter(booking => booking.status === 'booked' && !booking.pendingAction)
+    .map(({ sessionId, start }) => ({ sessionId, start, isLate: false }));
+  if (items.length === 0) return { addWrites: () => [] };
+  return deliverCancellations(context, {
+    ...delivery,
+    write: { kind: 'cancel', reference: `${reference}-cancel`, items },
+  });
+}
+
+export async function deliverSaleVoid(
+  context: Context,
+  delivery: Delivery<'voidSale'>,
+): Promise<Settlement> {
+  const { reference, invoiceId } = delivery.write;
+  const invoice = await readRequiredDocument(
+    context.db.collection('invoices').doc(invoiceId),
+  );
+  const cancellations = await deliverDeferredCancellations(context, delivery);
+  await context.crm.call('voidSale', { reference, invoiceId });
+
+  const membershipReference = getMembershipReference(context, invoiceId);
+  return {
+    addWrites(batch) {
+      decrementPendingWrites(context, batch, invoiceId);
+      batch.set(
+        membershipReference,
+        buildMembershipTombstone(invoice, reference),
+      );
+      return [membershipReference, ...cancellations.addWrites(batch)];
+    },
+  };
 }
