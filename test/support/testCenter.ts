@@ -53,6 +53,7 @@ export class TestCenter {
       devServerUrl: this.server.url,
       functionsUrl: functionsUrl ?? `${this.server.url}/functions`,
     };
+    this.connectProviders(urls.functionsUrl);
     const recordLogEntry = (event, fields) =>
       this.logEntries.push({ event, ...fields });
     this.firebaseApp = initializeApp({ projectId }, randomUUID());
