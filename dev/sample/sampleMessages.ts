@@ -2,11 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { ThreadKey } from '../../domain/message/message';
 import { HOUR_MS } from '../../domain/time';
 import type { Context } from '../../server/src/context';
-import {
-  readQuery,
-  readRequiredDocument,
-} from '../../server/src/database/reads';
+import { readByIds, readQuery } from '../../server/src/database/reads';
 import type { Caller } from '../../server/src/services/auth/access';
+import { prepareAccount } from '../../server/src/services/auth/prepareAccount';
 import { findUserByPhone } from '../../server/src/services/auth/users';
 import { markThreadRead } from '../../server/src/services/message/markThreadRead';
 import { reportMessage } from '../../server/src/services/message/messageReports';
@@ -14,7 +12,7 @@ import { sendAnnouncement } from '../../server/src/services/message/sendAnnounce
 import { sendMessage } from '../../server/src/services/message/sendMessage';
 import { SAMPLE_LOGINS } from './logins';
 
-const MAX_BOOKING_COUNT = 100;
+const MAX_SESSION_COUNT = 20;
 
 type SampleMessage = [author: Caller, hoursAgo: number, text: string];
 
@@ -32,27 +30,50 @@ async function findCaller(
   return { uid: user.id, role: user.role };
 }
 
-/** Returns the teacher test login if the family has booked her classes, or else another of its teachers. */
 async function findFamilyTeacher(
   context: Context,
   parentId: string,
 ): Promise<Caller> {
-  const loginTeacher = await findCaller(context, 'teacher');
-  const bookings = await readQuery(
+  const [booking] = await readQuery(
     context.db
       .collection('bookings')
       .where('parentId', '==', parentId)
-      .limit(MAX_BOOKING_COUNT),
+      .limit(1),
   );
-  const booking =
-    bookings.find(({ teacherId }) => teacherId === loginTeacher.uid) ??
-    bookings[0];
   if (!booking?.teacherId)
     throw new Error(`Sample family has no teacher: parentId=${parentId}`);
-  const { id, role } = await readRequiredDocument(
-    context.db.collection('users').doc(booking.teacherId),
+  return { uid: booking.teacherId, role: 'teacher' };
+}
+
+/** Signs in a family, other than a test login, that has booked a class of `teacherId`. */
+async function signInBookedFamily(
+  context: Context,
+  teacherId: string,
+): Promise<Caller> {
+  const sessions = await readQuery(
+    context.db
+      .collection('sessions')
+      .where('teacherId', '==', teacherId)
+      .where('booked', '>', 0)
+      .limit(MAX_SESSION_COUNT),
   );
-  return { uid: id, role };
+  const rosters = await readByIds(
+    context.db.collection('rosters'),
+    sessions.map(session => session.id),
+  );
+  const attendeeIds = rosters.flatMap(roster =>
+    Object.keys(roster.attendees ?? {}),
+  );
+  const loginPhones = Object.values(SAMPLE_LOGINS).map(login => login.phone);
+  const phone = (await context.crm.listAll('listFamilies', {}))
+    .filter(family =>
+      family.children.some(child => attendeeIds.includes(child.id)),
+    )
+    .flatMap(family => family.phones)
+    .find(candidate => !loginPhones.includes(candidate));
+  if (!phone)
+    throw new Error(`Sample teacher has no family: teacherId=${teacherId}`);
+  return { uid: await prepareAccount(context, phone, 'en'), role: 'parent' };
 }
 
 /** Each author reads the thread before writing, so only the last messages stay unread. Returns the message ids. */
@@ -78,12 +99,12 @@ async function addThread(
   return messageIds;
 }
 
-/** Adds threads, an announcement and a report through the real services. */
-export async function addSampleMessages(context: Context): Promise<void> {
+async function addParentLoginThreads(
+  context: Context,
+  staff: Caller,
+): Promise<void> {
   const parent = await findCaller(context, 'parent');
-  const staff = await findCaller(context, 'staff');
   const teacher = await findFamilyTeacher(context, parent.uid);
-  const teacherThreadKey = { parentId: parent.uid, teacherId: teacher.uid };
 
   await addThread(context, { parentId: parent.uid, teacherId: null }, [
     [parent, 26, 'Hello! I think we left a yellow cardigan in the cloakroom.'],
@@ -91,31 +112,38 @@ export async function addSampleMessages(context: Context): Promise<void> {
     [staff, 25.6, 'Found it. It is waiting for you at the front desk.'],
     [parent, 2, 'Thank you! Can her grandmother pick it up?'],
   ]);
-
-  const spamMessageIds = await addThread(context, teacherThreadKey, [
-    [
-      parent,
-      73,
-      'Winter boots at half price, today only! Pass this on to ten friends.',
-    ],
-  ]);
-  for (const messageId of spamMessageIds)
-    await reportMessage(rewindClock(context, 72), { messageId }, teacher);
-
-  await addThread(context, teacherThreadKey, [
-    [parent, 49, 'Sorry, that was not meant for you!'],
-    [parent, 48.9, 'Is there anything we can practise at home?'],
-    [
-      teacher,
-      48,
-      'Ten minutes a day is plenty. Ask to be shown what we did in class: children love being the teacher.',
-    ],
+  await addThread(context, { parentId: parent.uid, teacherId: teacher.uid }, [
+    [parent, 49, 'Is there anything we can practise at home?'],
+    [teacher, 48, 'Ask to be shown what we did. Children love to teach!'],
     [parent, 24, 'We tried it, and now the whole family has homework 😊'],
     [teacher, 1, 'Wonderful! See you at the next class.'],
   ]);
+}
 
+async function addTeacherLoginThread(context: Context): Promise<void> {
+  const teacher = await findCaller(context, 'teacher');
+  const parent = await signInBookedFamily(context, teacher.uid);
+  const key = { parentId: parent.uid, teacherId: teacher.uid };
+
+  const spamMessageIds = await addThread(context, key, [
+    [parent, 28, 'Boots at half price, today only! Pass this on to a friend.'],
+  ]);
+  for (const messageId of spamMessageIds)
+    await reportMessage(rewindClock(context, 27), { messageId }, teacher);
+
+  await addThread(context, key, [
+    [parent, 3, 'Sorry, that was not meant for you!'],
+    [parent, 2.9, 'Should we bring our own drum to the next class?'],
+  ]);
+}
+
+/** Adds threads, a report and an announcement through the real services. */
+export async function addSampleMessages(context: Context): Promise<void> {
+  const staff = await findCaller(context, 'staff');
+  await addParentLoginThreads(context, staff);
+  await addTeacherLoginThread(context);
   await sendAnnouncement(
-    rewindClock(context, 5),
+    context,
     {
       text: 'Our family concert is on the last Saturday of the month at 11:00. Grandparents are welcome, and entry is free.',
       requestId: randomUUID(),
