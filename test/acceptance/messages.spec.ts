@@ -92,6 +92,43 @@ test('a lost response keeps the text, and sending again gives one message', asyn
   expect(await readMessageTexts(center)).toEqual(['Are you open today?']);
 });
 
+test('text typed during a send becomes the next draft', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone(family.phone);
+  await openInboxRow(phone, /^Front desk/);
+  await phone.page.route('**/sendMessage', async route => {
+    await phone.fill('Message', 'Hello. One more thing');
+    await route.continue();
+  });
+
+  await sendFromComposer(phone, 'Hello.');
+
+  await expect(getComposer(phone)).toHaveValue('One more thing');
+});
+
+test("a staff member sees their own family's thread only in the family view", async ({
+  center,
+  openPhone,
+}) => {
+  await sendText(
+    center,
+    staff,
+    { parentId: staff.uid, teacherId: null },
+    'My son is ill',
+  );
+  const phone = await openPhone(staff.phone);
+  await phone.tap(/^More/, 'tab');
+  await phone.tap(/^Messages/);
+  await expect(phone.getByText('No messages yet')).toBeVisible();
+  await phone.tap('Back');
+
+  await phone.tap('Switch to my family');
+  await openInboxRow(phone, /^Front desk/);
+
+  await expect(phone.getByRole('button', /^You, My son is ill/)).toBeVisible();
+});
+
 test('a text over the limit is kept and cannot be sent', async ({
   openPhone,
 }) => {

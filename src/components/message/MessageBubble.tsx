@@ -6,6 +6,7 @@ import { useUid } from '../../hooks/auth/useUid';
 import { useLocalization } from '../../hooks/useLocalization';
 import { colors, radii, shadows, sizes, space, tones } from '../../theme';
 import { Badge, Text, Touchable } from '../ui';
+import { getDisplayName } from './getDisplayName';
 
 interface Props {
   message: Message;
@@ -25,7 +26,7 @@ export function MessageBubble({
   const { t, formatDayAndTime } = useLocalization();
   const isOwn = message.authorId === useUid();
   const isDeleted = message.authorId === null;
-  const authorName = message.authorName || t(`message.unnamed.${message.side}`);
+  const authorName = getDisplayName(message.authorName, message.side, t);
   const text = isDeleted ? t('message.deleted') : message.text;
   const time = formatCenterTime(message.createdAt);
   const classLabel =

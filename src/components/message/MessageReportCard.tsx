@@ -7,6 +7,7 @@ import { useAction } from '../../hooks/useAction';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
 import { Button, Card, Column, Fact, SubmitButton, Text } from '../ui';
+import { getDisplayName } from './getDisplayName';
 
 export function MessageReportCard({ report }: { report: MessageReport }) {
   const { t, formatDayAndTime } = useLocalization();
@@ -20,7 +21,7 @@ export function MessageReportCard({ report }: { report: MessageReport }) {
     navigation.navigate('Thread', {
       parentId: report.parentId,
       teacherId: null,
-      title: report.parentName || t('message.unnamed.family'),
+      title: getDisplayName(report.parentName, 'family', t),
     });
   }
 
@@ -28,7 +29,7 @@ export function MessageReportCard({ report }: { report: MessageReport }) {
     <Card>
       <Column gap="none">
         <Text preset="cardTitle">
-          {report.authorName || t(`message.unnamed.${report.side}`)}
+          {getDisplayName(report.authorName, report.side, t)}
         </Text>
         <Text preset="caption" isMuted>
           {formatDayAndTime(report.sentAt)}
@@ -38,9 +39,11 @@ export function MessageReportCard({ report }: { report: MessageReport }) {
       <Fact
         icon="flag-outline"
         text={t('message.reportedBy', {
-          name:
-            report.reporterName ||
-            t(`message.unnamed.${getOppositeSide(report.side)}`),
+          name: getDisplayName(
+            report.reporterName,
+            getOppositeSide(report.side),
+            t,
+          ),
           time: formatDayAndTime(report.createdAt),
         })}
       />

@@ -5,6 +5,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
 import { Callout, Sheet, SubmitButton, Text } from '../ui';
+import { getDisplayName } from './getDisplayName';
 
 interface Props {
   message: Message;
@@ -44,7 +45,7 @@ export function MessageSheet({ message, isReportable, onClose }: Props) {
   const { t, formatDayAndTime } = useLocalization();
   return (
     <Sheet
-      title={message.authorName || t(`message.unnamed.${message.side}`)}
+      title={getDisplayName(message.authorName, message.side, t)}
       onClose={onClose}
       footer={
         isReportable ? <ReportAction messageId={message.id} /> : undefined

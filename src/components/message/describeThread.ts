@@ -3,6 +3,7 @@ import type { Localization } from '../../hooks/useLocalization';
 import type { InboxEntry } from '../../store/selectors/message';
 import { tones, type ColorSet } from '../../theme';
 import type { IconName } from '../ui';
+import { getDisplayName } from './getDisplayName';
 
 interface ThreadDescription {
   title: string;
@@ -19,7 +20,7 @@ export function describeThread(
 ): ThreadDescription {
   if (side === 'center' && 'parentName' in entry) {
     return {
-      title: entry.parentName || t('message.unnamed.family'),
+      title: getDisplayName(entry.parentName, 'family', t),
       subtitle: entry.childNames.join(', ') || undefined,
       icon: 'account-child-outline',
       colorSet: tones.info,

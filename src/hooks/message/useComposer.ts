@@ -26,13 +26,6 @@ export function useComposer(key: ThreadKey) {
     store.dispatch(messageSlice.setFields({ drafts }));
   }
 
-  function setText(draftText: string) {
-    storeDraft(
-      draftText,
-      getDraft()?.requestId ?? backend.createMessageRequestId(),
-    );
-  }
-
   const submission = useAction(async () => {
     const sentDraft = getDraft();
     if (!sentDraft) return;
@@ -49,6 +42,14 @@ export function useComposer(key: ThreadKey) {
       : currentText;
     storeDraft(unsentText, backend.createMessageRequestId());
   });
+
+  function setText(draftText: string) {
+    submission.clearFailure();
+    storeDraft(
+      draftText,
+      getDraft()?.requestId ?? backend.createMessageRequestId(),
+    );
+  }
 
   return { text, setText, submission };
 }
