@@ -45,6 +45,8 @@ export function createLinking(): LinkingOptions<ReactNavigation.RootParamList> {
     // A running app shows it on the current tab, so that "back" still leads to the class.
     getActionFromState: state => ({
       type: 'NAVIGATE',
+      // Overrides the default target, the tab navigator, so that the focused stack handles the action.
+      target: undefined,
       payload: { name: 'Invoice', params: findFocusedRoute(state)?.params },
     }),
   };

@@ -4,7 +4,6 @@ import {
   type Invoice,
   type InvoiceState,
 } from '../../../domain/payment/invoice';
-import { SECOND_MS } from '../../../domain/time';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -23,13 +22,13 @@ interface Props {
 
 export function InvoiceSummaryCard({ invoice, state }: Props) {
   const localization = useLocalization();
-  const { t, formatMoney, formatDuration, formatDayAndTime } = localization;
+  const { t, formatMoney, formatDayAndTime } = localization;
   const now = useAppSelector(selectNow);
   const child = useAppSelector(root => selectChild(root, invoice.childId));
   const { paidAt, validDays, provider, holdExpiresAt, expiresAt } = invoice;
   const { icon, colorSet } = INVOICE_STYLES[state];
   const providerName = provider ? PROVIDER_NAMES[provider] : '';
-  const holdSeconds = Math.ceil(((holdExpiresAt ?? now) - now) / SECOND_MS);
+  const remainingHoldMs = (holdExpiresAt ?? now) - now;
   const stateText = t(`payment.states.${state}`);
   useAnnouncement(stateText);
 
@@ -44,7 +43,7 @@ export function InvoiceSummaryCard({ invoice, state }: Props) {
         <Text preset="detail" isMuted isCentered>
           {t(`payment.hints.${state}`, {
             provider: providerName,
-            duration: formatDuration(holdSeconds),
+            duration: describeDuration(remainingHoldMs, localization),
           })}
         </Text>
       </Column>

@@ -130,7 +130,7 @@ describe('paying for a child whom the CRM does not know yet', () => {
         center.call('deleteChild', { childId: family.child.id }, family),
       );
 
-    expect(await deleteChild()).toBe('crm_unavailable');
+    expect(await deleteChild()).toBe('confirmation_pending');
     await center.sync();
     expect(await deleteChild()).toBe('accepted');
   });

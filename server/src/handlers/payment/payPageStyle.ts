@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 /** The colours and shapes of the app's theme. */
 export const PAY_PAGE_STYLE = `
 * { box-sizing: border-box; margin: 0; }
-body { min-height: 100vh; padding: 24px 16px; color: #1f2937; font: 1rem/1.4 system-ui, Roboto, sans-serif; text-align: center; overflow-wrap: anywhere;
+body { min-height: 100vh; padding: 24px 16px; color: #1f2937; font: 1rem/1.4 -apple-system, Roboto, system-ui, sans-serif; text-align: center; overflow-wrap: anywhere;
   background: linear-gradient(165deg, #fff, #fff5f8 30%, #ffe5ec 60%, #e8f4ff); }
 main { display: grid; gap: 16px; max-width: 420px; margin: auto; }
 svg { margin: auto; }

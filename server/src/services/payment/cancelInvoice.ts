@@ -48,11 +48,7 @@ export async function cancelChildPurchases(
   context: Context,
   lock: ChildLock,
 ): Promise<void> {
-  const { id: childId, crmId } = lock.record.child;
-  // A deleted child is never sent to the CRM, so its queued sale could not be recorded.
-  if (!crmId && lock.queuedWrites.some(({ kind }) => kind === 'sale'))
-    throw new Refusal('crm_unavailable');
-
+  const childId = lock.record.child.id;
   const [invoices, requests] = await Promise.all([
     readUnpaidInvoices(context, childId),
     readOpenRequests(context, childId),

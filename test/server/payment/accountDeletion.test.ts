@@ -1,8 +1,7 @@
 import { HOUR_MS } from '../../../domain/time';
-import { anonymizePayments } from '../../../server/src/services/payment/anonymizePayments';
 import { retryReversals } from '../../../server/src/services/payment/reversals';
 import { createInvoice, enrollWithInvoice } from '../../support/payments';
-import { setUpCenter } from '../../support/serverTests';
+import { getOutcome, setUpCenter } from '../../support/serverTests';
 
 const CO_PARENT_PHONE = '+998935550002';
 
@@ -15,6 +14,8 @@ beforeEach(async () => {
   }));
 });
 
+const deleteAccount = caller =>
+  center.call('deleteAccount', { isConfirmed: true }, caller);
 const requestPurchase = caller =>
   center.call(
     'requestPurchase',
@@ -25,7 +26,7 @@ const requestPurchase = caller =>
 test('a paid invoice stays without any name or number', async () => {
   await center.payme.payInvoice(invoice);
 
-  await anonymizePayments(center.context, family.uid);
+  await deleteAccount(family);
 
   const invoices = await center.readCollection('invoices');
   expect(invoices).toMatchObject([{ status: 'paid', amount: 1_200_000 }]);
@@ -36,7 +37,7 @@ test('a paid invoice stays without any name or number', async () => {
 test('requests, and invoices that no provider has seen, are deleted', async () => {
   await requestPurchase(family);
 
-  await anonymizePayments(center.context, family.uid);
+  await deleteAccount(family);
 
   expect(await center.readCollection('invoices')).toEqual([]);
   expect(await center.readCollection('purchaseRequests')).toEqual([]);
@@ -49,7 +50,7 @@ test("a co-parent's purchases stay with the family, without the co-parent", asyn
   });
   await requestPurchase(coParent);
 
-  await anonymizePayments(center.context, coParent.uid);
+  await deleteAccount(coParent);
 
   const expected = {
     parentId: family.uid,
@@ -63,11 +64,10 @@ test("a co-parent's purchases stay with the family, without the co-parent", asyn
   ]);
 });
 
-test('a Click debit that arrives after the child document is gone is reversed', async () => {
+test('a Click debit that arrives after the deletion is reversed', async () => {
   const transaction = await center.click.beginPayment(invoice);
   center.advanceTime(HOUR_MS);
-  await center.context.db.collection('children').doc(family.child.id).delete();
-  await anonymizePayments(center.context, family.uid);
+  await deleteAccount(family);
 
   await center.click.completePayment(transaction);
   await retryReversals(center.context);
@@ -75,4 +75,19 @@ test('a Click debit that arrives after the child document is gone is reversed', 
   expect(center.clickApi.reversedPaydocIds).toEqual([
     transaction.click_paydoc_id,
   ]);
+});
+
+test('a Payme refund that arrives after the deletion is refused', async () => {
+  const transactionId = await center.payme.payInvoice(invoice);
+  await deleteAccount(family);
+
+  await expect(center.payme.refundPayment(transactionId)).rejects.toMatchObject(
+    { code: -31007 },
+  );
+});
+
+test('the deletion is refused while an attempt holds an invoice', async () => {
+  await center.click.beginPayment(invoice);
+
+  expect(await getOutcome(deleteAccount(family))).toBe('payment_in_progress');
 });
