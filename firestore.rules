@@ -45,8 +45,19 @@ service cloud.firestore {
       return hasRole('staff') || (hasRole('teacher') && isUser(getSession(sessionId).teacherId));
     }
 
+    function getChangedFields() {
+      return request.resource.data.diff(resource.data).affectedKeys();
+    }
+
     function changesOnly(fields) {
-      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+      return getChangedFields().hasOnly(fields);
+    }
+
+    // Ids become keys of JavaScript objects, so the members of Object.prototype are excluded.
+    function isValidId(id) {
+      return id.matches('[A-Za-z0-9][A-Za-z0-9-]{0,39}')
+        && !(id in ['constructor', 'hasOwnProperty', 'isPrototypeOf', 'propertyIsEnumerable',
+          'toLocaleString', 'toString', 'valueOf']);
     }
 
     function isText(value, maxLength) {
@@ -54,14 +65,23 @@ service cloud.firestore {
     }
 
     function isTrimmedText(value, maxLength) {
-      return isText(value, maxLength) && value.size() > 0 && value == value.trim();
+      return isText(value, maxLength) && value.matches('(?s)\\S(.*\\S)?');
+    }
+
+    // Excludes what \s matches in JavaScript. In RE2, \s matches ASCII whitespace only.
+    function hasNoWhitespace(text) {
+      return text.matches('[^\\s\\v\\p{Z}\\x{FEFF}]*');
     }
 
     match /users/{userId} {
+      function isEmail(value) {
+        return isText(value, 254) && hasNoWhitespace(value) && value.matches('[^@]+@[^@]+\\.[^@]+');
+      }
+
+      // A name or an email copied from the CRM may be invalid, and must not block other changes.
       function isValidProfile(user) {
-        return (user.name == resource.data.name || isTrimmedText(user.name, 60))
-          && (user.get('email', null) == null
-            || (isText(user.email, 254) && user.email.matches('[^@\\s]+@[^@\\s]+\\.[^@\\s]+')))
+        return (!('name' in getChangedFields()) || isTrimmedText(user.name, 60))
+          && (!('email' in getChangedFields()) || user.get('email', null) == null || isEmail(user.email))
           && user.get('language', 'en') in ['uz', 'ru', 'en']
           && user.get('hasSmsReminders', false) is bool
           && (user.get('noticesSeenAt', null) == null || user.noticesSeenAt is timestamp)
@@ -96,9 +116,10 @@ service cloud.firestore {
       }
 
       allow read: if isParentIn(resource.data.parentId);
-      // Ids that begin with "crm-" are reserved for imported children.
+      // A second adult and a deleted account own no family. Ids that begin with "crm-" are reserved for imports.
       allow create: if isUser(request.resource.data.parentId)
-        && childId.matches('[A-Za-z0-9][A-Za-z0-9-]{0,39}') && !childId.matches('crm-.*')
+        && isUser(getCaller().familyId)
+        && isValidId(childId) && !childId.matches('crm-.*')
         && request.resource.data.keys().hasOnly(getEditableFields().concat(['parentId']))
         && isValidChild(request.resource.data);
       allow update: if isUser(resource.data.parentId)
@@ -148,10 +169,15 @@ service cloud.firestore {
           in get(/databases/$(database)/documents/rosters/$(sessionId)).data.parentIds.values();
       }
 
+      // A dotted host without credentials, then an optional port and an optional path, query or fragment.
+      function isHttpsUrl(url) {
+        return hasNoWhitespace(url) && url.matches('https://[^./\\\\?#@:]+(\\.[^./\\\\?#@:]+)+(:\\d+)?([/?#].*)?');
+      }
+
       function isValidLink(material) {
         return material.keys().hasOnly(['sessionId', 'authorId', 'title', 'url', 'createdAt', 'deletedAt', 'deletedBy'])
           && isTrimmedText(material.title, 100)
-          && isText(material.url, 2000) && material.url.matches('https://[^\\s/]+\\S*')
+          && isText(material.url, 2000) && isHttpsUrl(material.url)
           && material.createdAt == request.time
           && material.deletedAt == null && material.deletedBy == null
           && getSession(material.sessionId) != null;
@@ -161,7 +187,7 @@ service cloud.firestore {
         || (resource.data.deletedAt == null
           && (runsClass(resource.data.sessionId) || isOnRoster(resource.data.sessionId)));
       allow create: if isUser(request.resource.data.authorId)
-        && materialId.matches('[A-Za-z0-9][A-Za-z0-9-]{0,39}')
+        && isValidId(materialId)
         && runsClass(request.resource.data.sessionId)
         && isValidLink(request.resource.data);
       allow update: if isTeacher(resource.data.authorId)
