@@ -5,6 +5,8 @@ export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTES_LENGTH = 500;
 export const MAX_EMAIL_LENGTH = 254;
 
+export const EARLIEST_BIRTH_DATE = '1900-01-01';
+
 const EMAIL_PATTERN = /^[^@\s]+@[^@\s]+\.[^@\s]+$/;
 
 export type FieldError =
@@ -38,7 +40,8 @@ export function validateBirthDate(
   birthDate: string,
   today: Day,
 ): FieldError | undefined {
-  if (!isValidDay(birthDate)) return 'birth_date_required';
+  if (!isValidDay(birthDate) || birthDate < EARLIEST_BIRTH_DATE)
+    return 'birth_date_required';
   return birthDate > today ? 'birth_date_in_future' : undefined;
 }
 
