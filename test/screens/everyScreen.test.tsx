@@ -58,7 +58,11 @@ const CASES = {
   More: { text: /Dilnoza/ },
   Classes: { text: /Tiny Orchestra/, role: 'teacher' },
   Roster: { text: /Aziz/, params: CLASS, role: 'teacher' },
-  MaterialForm: { text: /Add a material/, params: CLASS, role: 'teacher' },
+  MaterialForm: {
+    text: /Any file up to 10 MB/,
+    params: CLASS,
+    role: 'teacher',
+  },
   AnnouncementForm: { text: /Doira Rhythms/, params: CLASS, role: 'teacher' },
   Earnings: { text: /150\s000/, role: 'teacher' },
   Feedback: { text: /4\.3/, role: 'teacher' },
