@@ -5,7 +5,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 const OUTPUT_DIRECTORY = 'build';
-const MAX_BUNDLE_BYTES = 7_000_000;
+const MAX_BUNDLE_BYTES = 6_000_000;
 const DEV_SOURCE_PATTERN = /^(dev|test|node_modules\/@notifee)\//;
 const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
 

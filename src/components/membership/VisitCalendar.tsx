@@ -1,100 +1,97 @@
-import { range } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
-import { Calendar, type DateData } from 'react-native-calendars';
 import type { Booking } from '../../../domain/booking/booking';
 import {
   addDays,
+  addMonths,
+  countDaysBetween,
   getCenterDay,
+  getMonth,
   getWeekStart,
+  type Day,
   type Month,
 } from '../../../domain/time';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
 import { selectToday } from '../../store/selectors/device';
 import { colors, radii } from '../../theme';
-import { Row, Text } from '../ui';
+import { Column, Row, Text } from '../ui';
 
 const DAY_SIZE = 30;
 
-function WeekdayHeader() {
-  const { formatShortWeekday } = useLocalization();
-  const monday = getWeekStart(useAppSelector(selectToday));
-  return (
-    <Row gap="none">
-      {range(7).map(offset => (
-        <Text
-          key={offset}
-          preset="caption"
-          allowFontScaling={false}
-          isMuted
-          isCentered
-          style={styles.weekday}
-        >
-          {formatShortWeekday(addDays(monday, offset))}
-        </Text>
-      ))}
-    </Row>
+/** Returns the whole weeks, Monday first, that contain a day of `month`. */
+function listWeeks(month: Month): Day[][] {
+  const firstDay = getWeekStart(`${month}-01`);
+  const weekCount = Math.ceil(
+    countDaysBetween(firstDay, `${addMonths(month, 1)}-01`) / 7,
   );
-}
-
-/** A day with an attended class is filled with `marking.color`; one with only missed classes is ringed. */
-function CalendarDay({
-  date,
-  marking,
-}: {
-  date?: DateData;
-  marking?: { color?: string };
-}) {
-  const isToday = useAppSelector(
-    state => selectToday(state) === date?.dateString,
-  );
-  const markStyle =
-    marking &&
-    (marking.color ? { backgroundColor: marking.color } : styles.missed);
-  return (
-    <View style={[styles.day, markStyle]}>
-      <Text
-        preset={marking || isToday ? 'label' : 'detail'}
-        color={isToday && !marking ? colors.brand : colors.text}
-        allowFontScaling={false}
-      >
-        {date?.day}
-      </Text>
-    </View>
+  return chunk(
+    range(weekCount * 7).map(offset => addDays(firstDay, offset)),
+    7,
   );
 }
 
 interface Props {
   month: Month;
   visits: readonly Booking[];
+  /** Fills a day with an attended class. A day with only missed ones is ringed. */
   color: string;
 }
 
-/** Hidden from screen readers, which get the same visits as a list. */
+/** Hidden from screen readers, which get the same visits as a list. react-native-calendars would put the bundle over its limit. */
 export function VisitCalendar({ month, visits, color }: Props) {
-  const attended = visits.filter(visit => visit.status === 'attended');
-  const markedDates = Object.fromEntries([
-    ...visits.map(visit => [getCenterDay(visit.start), {}] as const),
-    ...attended.map(visit => [getCenterDay(visit.start), { color }] as const),
-  ]);
+  const { formatShortWeekday } = useLocalization();
+  const today = useAppSelector(selectToday);
+  const weeks = listWeeks(month);
+
+  function renderDay(day: Day) {
+    if (getMonth(day) !== month) return <View key={day} style={styles.day} />;
+    const dayVisits = visits.filter(visit => getCenterDay(visit.start) === day);
+    const isMarked = dayVisits.length > 0;
+    const markStyle = dayVisits.some(visit => visit.status === 'attended')
+      ? { backgroundColor: color }
+      : styles.missed;
+    return (
+      <View key={day} style={[styles.day, isMarked && markStyle]}>
+        <Text
+          preset={isMarked || day === today ? 'label' : 'detail'}
+          color={day === today && !isMarked ? colors.brand : colors.text}
+          allowFontScaling={false}
+        >
+          {Number(day.slice(8))}
+        </Text>
+      </View>
+    );
+  }
+
   return (
-    <View aria-hidden>
-      <Calendar
-        key={month}
-        initialDate={`${month}-15`}
-        firstDay={1}
-        hideExtraDays
-        markedDates={markedDates}
-        customHeader={WeekdayHeader}
-        dayComponent={CalendarDay}
-        theme={{ weekVerticalMargin: 3 }}
-      />
-    </View>
+    <Column gap="xs" aria-hidden>
+      <Row gap="none">
+        {weeks[0]?.map(day => (
+          <Text
+            key={day}
+            preset="caption"
+            allowFontScaling={false}
+            isMuted
+            isCentered
+            style={styles.weekday}
+          >
+            {formatShortWeekday(day)}
+          </Text>
+        ))}
+      </Row>
+      {weeks.map(week => (
+        <Row key={week[0]} gap="none" style={styles.week}>
+          {week.map(renderDay)}
+        </Row>
+      ))}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
   weekday: { flex: 1 },
+  week: { justifyContent: 'space-around' },
   day: {
     width: DAY_SIZE,
     height: DAY_SIZE,
