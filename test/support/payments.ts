@@ -8,7 +8,6 @@ const LEDGER_COLLECTIONS = [
 
 /** Creates an invoice through the function, by default for "Regular 8", and returns its document. */
 export async function createInvoice(center, family, input = {}) {
-  center.connectProviders(center.context.settings.PUBLIC_URL);
   const { invoiceId } = await center.call(
     'createInvoice',
     { childId: family.child.id, packageId: 'package-8', ...input },

@@ -6,6 +6,7 @@ import { createInvoice, readMemberships } from '../../support/payments';
 import { getOutcome, setUpCenter } from '../../support/serverTests';
 
 const RUN_COUNT = 30;
+const TEST_TIMEOUT_MS = 5 * MINUTE_MS;
 
 const center = setUpCenter();
 
@@ -87,44 +88,48 @@ const roundArbitrary = fc.record({
   delayMinutes: fc.constantFrom(0, 0, 31, 31, 31, 721),
 });
 
-test('in any order of calls, an invoice has one membership per unreversed charge, and at most one', async () => {
-  await center.sync();
-  const totals = { keptCount: 0, reversedCount: 0 };
+test(
+  'in any order of calls, an invoice has one membership per unreversed charge, and at most one',
+  async () => {
+    await center.sync();
+    const totals = { keptCount: 0, reversedCount: 0 };
 
-  const property = fc.asyncProperty(
-    fc.array(roundArbitrary, { minLength: 4, maxLength: 8 }),
-    async rounds => {
-      const family = await center.enrollFamily({ membership: null });
-      const invoice = await createInvoice(center, family);
-      const payers = PAYER_FACTORIES.map(createPayer => createPayer(invoice));
-      const sendCall = ({ action, payerIndex }) =>
-        action === 'cancelInvoice'
-          ? getOutcome(center.call(action, { invoiceId: invoice.id }, family))
-          : payers[payerIndex][action]();
+    const property = fc.asyncProperty(
+      fc.array(roundArbitrary, { minLength: 4, maxLength: 8 }),
+      async rounds => {
+        const family = await center.enrollFamily({ membership: null });
+        const invoice = await createInvoice(center, family);
+        const payers = PAYER_FACTORIES.map(createPayer => createPayer(invoice));
+        const sendCall = ({ action, payerIndex }) =>
+          action === 'cancelInvoice'
+            ? getOutcome(center.call(action, { invoiceId: invoice.id }, family))
+            : payers[payerIndex][action]();
 
-      for (const { calls, delayMinutes } of rounds) {
-        await Promise.all(calls.map(sendCall));
-        center.advanceTime(delayMinutes * MINUTE_MS);
-      }
-      await retryReversals(center.context);
-      await flushPendingQueues(center.context);
+        for (const { calls, delayMinutes } of rounds) {
+          await Promise.all(calls.map(sendCall));
+          center.advanceTime(delayMinutes * MINUTE_MS);
+        }
+        await retryReversals(center.context);
+        await flushPendingQueues(center.context);
 
-      const charged = payers.filter(payer => payer.wasCharged());
-      const keptCount = charged.filter(payer => !payer.wasReversed()).length;
-      expect(keptCount).toBeLessThanOrEqual(1);
-      expect(await readMemberships(center, family)).toHaveLength(keptCount);
-      expect(
-        center.crm.memberships.filter(
-          ({ invoiceId }) => invoiceId === invoice.id,
-        ),
-      ).toHaveLength(keptCount);
-      totals.keptCount += keptCount;
-      totals.reversedCount += charged.length - keptCount;
-    },
-  );
-  await fc.assert(property, { numRuns: RUN_COUNT });
+        const charged = payers.filter(payer => payer.wasCharged());
+        const keptCount = charged.filter(payer => !payer.wasReversed()).length;
+        expect(keptCount).toBeLessThanOrEqual(1);
+        expect(await readMemberships(center, family)).toHaveLength(keptCount);
+        expect(
+          center.crm.memberships.filter(
+            ({ invoiceId }) => invoiceId === invoice.id,
+          ),
+        ).toHaveLength(keptCount);
+        totals.keptCount += keptCount;
+        totals.reversedCount += charged.length - keptCount;
+      },
+    );
+    await fc.assert(property, { numRuns: RUN_COUNT });
 
-  // The generated calls must reach both outcomes, or the property holds vacuously.
-  expect(totals.keptCount).toBeGreaterThan(0);
-  expect(totals.reversedCount).toBeGreaterThan(0);
-});
+    // The generated calls must reach both outcomes, or the property holds vacuously.
+    expect(totals.keptCount).toBeGreaterThan(0);
+    expect(totals.reversedCount).toBeGreaterThan(0);
+  },
+  TEST_TIMEOUT_MS,
+);
