@@ -170,31 +170,39 @@ const OPERATIONS = {
   listAll: (actor, { name }) => tryQuery(actor, name, []),
   create: (actor, { name, newId, created }) =>
     rules.trySave(actor, name, newId, created),
-  update: (actor, { name, id, changes }) =>
-    rules.trySave(actor, name, id, changes),
   delete: (actor, { name, id }) =>
     getVerdict(deleteDoc(doc(rules.getFirestore(actor), name, id))),
+  update: (actor, { name, id, changes }) =>
+    rules.trySave(actor, name, id, changes),
 };
 
-function resetFixture({ name, id, stored, newId }) {
-  return Promise.all([
-    rules.seedDocument(name, id, stored),
-    rules.removeDocument(name, newId),
-  ]);
+async function expectVerdicts(fixture, operation, actors, expected) {
+  const verdicts = await Promise.all(
+    actors.map(async actor => [
+      operation,
+      actor,
+      await OPERATIONS[operation](actor, fixture),
+    ]),
+  );
+  expect(verdicts).toEqual(actors.map(actor => [operation, actor, expected]));
 }
 
-/** Returns the allowed actors by operation, without the operations that nobody is allowed. */
-async function measureAccess(fixture) {
-  const access = {};
-  await resetFixture(fixture);
-  for (const [operation, tryOperation] of Object.entries(OPERATIONS)) {
-    for (const actor of ACTORS) {
-      if ((await tryOperation(actor, fixture)) === 'denied') continue;
-      access[operation] = [...(access[operation] ?? []), actor];
-      await resetFixture(fixture);
-    }
+async function expectAccess(name, { read, ...row }) {
+  const allowedActors = { get: read, list: read, ...row };
+  const fixture = { name, ...DEFAULT_FIXTURE, ...FIXTURES[name] };
+  await rules.seedDocument(name, fixture.id, fixture.stored);
+
+  for (const operation of Object.keys(OPERATIONS)) {
+    const allowed = allowedActors[operation] ?? [];
+    // The denied requests go first, because an allowed write changes the fixture.
+    await expectVerdicts(
+      fixture,
+      operation,
+      without(ACTORS, ...allowed),
+      'denied',
+    );
+    await expectVerdicts(fixture, operation, allowed, 'allowed');
   }
-  return access;
 }
 
 beforeAll(() => rules.seedDocument('bookings', 'visit', VISIT));
@@ -207,20 +215,10 @@ test('the table has a row for every declared collection', () => {
 
 test.each(Object.entries(ACCESS_TABLE))(
   'access to %s equals its row',
-  async (name, { read, ...row }) => {
-    const access = await measureAccess({
-      name,
-      ...DEFAULT_FIXTURE,
-      ...FIXTURES[name],
-    });
-
-    expect(access).toEqual({ get: read, list: read, ...row });
-  },
+  (name, row) => expectAccess(name, row),
 );
 
 test.each(['undeclared', 'users/owner/nested'])(
   'nobody has access to the collection %s',
-  async name => {
-    expect(await measureAccess({ name, ...DEFAULT_FIXTURE })).toEqual({});
-  },
+  name => expectAccess(name, SERVER_ONLY),
 );
