@@ -47,6 +47,16 @@ test.each([
   },
 );
 
+test('a dismissed teacher whose account was deleted in the console loses the role', async () => {
+  const { uid } = await center.signIn(TEACHER.phone);
+  await center.context.auth.deleteUser(uid);
+  center.crm.employees[0].isActive = false;
+
+  await center.sync();
+
+  expect(await readRoles(uid)).toEqual({ claim: 'parent', document: 'parent' });
+});
+
 test('a parent who is hired gets the role at the next sync', async () => {
   const { uid, phone } = await center.enrollFamily();
   center.crm.employees.push({ ...STAFF_MEMBER, id: 'staff-2', phone });

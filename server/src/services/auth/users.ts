@@ -1,5 +1,5 @@
 import { FirebaseAuthError } from 'firebase-admin/auth';
-import type { User } from '../../../../domain/auth/user';
+import type { Role, User } from '../../../../domain/auth/user';
 import { DEFAULT_LANGUAGE } from '../../../../domain/language';
 import type { Instant } from '../../../../domain/time';
 import type { Context } from '../../context';
@@ -38,6 +38,10 @@ export async function findUserByPhone(
   return user;
 }
 
+function isAuthError(error: unknown, code: string): boolean {
+  return error instanceof FirebaseAuthError && error.code === code;
+}
+
 /** Firebase Auth keeps phone numbers unique, so concurrent callers get the same uid. */
 async function createAuthAccount(
   { auth }: Context,
@@ -46,11 +50,7 @@ async function createAuthAccount(
   try {
     return (await auth.createUser({ phoneNumber: phone })).uid;
   } catch (error) {
-    if (!(
-      error instanceof FirebaseAuthError &&
-      error.code === 'auth/phone-number-already-exists'
-    ))
-      throw error;
+    if (!isAuthError(error, 'auth/phone-number-already-exists')) throw error;
     return (await auth.getUserByPhoneNumber(phone)).uid;
   }
 }
@@ -79,6 +79,21 @@ export function getEmployment(
   };
 }
 
+/** Restores an account that was deleted in the Firebase console, which would otherwise fail every sync. */
+async function setRoleClaim(
+  { auth }: Context,
+  { id, phone }: User,
+  role: Role,
+): Promise<void> {
+  try {
+    await auth.setCustomUserClaims(id, { role });
+  } catch (error) {
+    if (!isAuthError(error, 'auth/user-not-found')) throw error;
+    await auth.createUser({ uid: id, phoneNumber: phone });
+    await auth.setCustomUserClaims(id, { role });
+  }
+}
+
 /** Sets the claim before the document: sync compares the document, so it repeats an interrupted change. */
 export async function applyEmployment(
   context: Context,
@@ -86,7 +101,7 @@ export async function applyEmployment(
   employee: CrmEmployee | null,
 ): Promise<void> {
   const employment = getEmployment(employee);
-  await context.auth.setCustomUserClaims(user.id, { role: employment.role });
+  await setRoleClaim(context, user, employment.role);
   const name = user.name === '' && employee ? { name: employee.name } : {};
   await context.db
     .collection('users')
