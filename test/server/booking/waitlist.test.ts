@@ -160,6 +160,17 @@ test('a promotion whose CRM response is lost is announced after the next sync', 
   expect(await readNotices(first)).toMatchObject([{ kind: 'waitlist_booked' }]);
 });
 
+test('a waiting child whom the desk booked does not get the place back after cancelling', async () => {
+  const first = await enrollWaitingFamily();
+  lesson.capacity = 3;
+  center.crm.bookClass(first.child.crmId, lesson.id);
+  await center.call('syncCrm', {}, first);
+
+  await cancelBooking(first);
+
+  expect(isBooked(first)).toBe(false);
+});
+
 test('a cancelled class empties its waitlist with a notice', async () => {
   const first = await enrollWaitingFamily();
   lesson.isCancelled = true;

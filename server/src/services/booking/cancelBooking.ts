@@ -12,6 +12,7 @@ import { requireFamilyDocument, type Caller } from '../auth/access';
 import { runWithChildLock, type ChildLock } from '../crmQueue/childLock';
 import { flushQueue } from '../crmQueue/flushQueue';
 import { processWaitlist } from '../waitlist/processWaitlist';
+import { removeChildFromWaitlists } from '../waitlist/waitlistEntries';
 import { requestCancellations } from './bookingRequests';
 
 /** Cancels the bookings that `selectBookings` picks under the 3-hour rule, and passes their places on. */
@@ -24,7 +25,7 @@ export async function cancelForParent(
   const { result: cancelled, queue } = await runWithChildLock(
     context,
     childId,
-    lock => {
+    async lock => {
       const bookings = selectBookings(lock);
       if (bookings.some(booking => booking.pendingAction === 'book'))
         throw new Refusal('confirmation_pending');
@@ -49,6 +50,12 @@ export async function cancelForParent(
       if (isFreeExpected && uncancelled.some(isLate))
         throw new Refusal('cancellation_became_late');
       requestCancellations(context, lock, uncancelled, isLate);
+      // A booked child stays on the waitlist until it is next processed, and would get the place back.
+      await removeChildFromWaitlists(
+        context,
+        lock,
+        uncancelled.map(({ sessionId }) => sessionId),
+      );
       return uncancelled;
     },
   );

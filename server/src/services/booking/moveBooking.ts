@@ -15,6 +15,7 @@ import { requireFamilyDocument, type Caller } from '../auth/access';
 import { runWithChildLock } from '../crmQueue/childLock';
 import { flushQueue } from '../crmQueue/flushQueue';
 import { processWaitlist } from '../waitlist/processWaitlist';
+import { removeChildFromWaitlists } from '../waitlist/waitlistEntries';
 import { stageBooking, stageCancellation } from './bookingRequests';
 
 export async function moveBooking(
@@ -34,29 +35,34 @@ export async function moveBooking(
   );
   if (!session) throw new Refusal('class_not_found');
 
-  const { result, queue } = await runWithChildLock(context, childId, lock => {
-    const { record, now } = lock;
-    const booking = findBooking(record, oldSessionId);
-    if (booking?.status !== 'booked') throw new Refusal('booking_not_found');
-    if (booking.pendingAction) throw new Refusal('confirmation_pending');
-    if (!isMovable(booking, now)) throw new Refusal('too_late_to_move');
+  const { result, queue } = await runWithChildLock(
+    context,
+    childId,
+    async lock => {
+      const { record, now } = lock;
+      const booking = findBooking(record, oldSessionId);
+      if (booking?.status !== 'booked') throw new Refusal('booking_not_found');
+      if (booking.pendingAction) throw new Refusal('confirmation_pending');
+      if (!isMovable(booking, now)) throw new Refusal('too_late_to_move');
 
-    const eligibility = checkMoveEligibility(record, booking, session, now);
-    if (eligibility.outcome === 'refused')
-      throw new Refusal(eligibility.reason);
-    if (eligibility.outcome === 'already_booked')
-      throw new Refusal('already_booked');
-    const reference = lock.enqueueWrite({
-      kind: 'move',
-      from: stageCancellation(context, lock, booking, false),
-      to: stageBooking(
-        context,
-        lock,
-        createPendingBooking(record, session, now),
-      ),
-    });
-    return { reference, needsRenewal: eligibility.needsRenewal };
-  });
+      const eligibility = checkMoveEligibility(record, booking, session, now);
+      if (eligibility.outcome === 'refused')
+        throw new Refusal(eligibility.reason);
+      if (eligibility.outcome === 'already_booked')
+        throw new Refusal('already_booked');
+      await removeChildFromWaitlists(context, lock, [oldSessionId]);
+      const reference = lock.enqueueWrite({
+        kind: 'move',
+        from: stageCancellation(context, lock, booking, false),
+        to: stageBooking(
+          context,
+          lock,
+          createPendingBooking(record, session, now),
+        ),
+      });
+      return { reference, needsRenewal: eligibility.needsRenewal };
+    },
+  );
 
   const { isConfirmed, refusals } = await flushQueue(context, queue, [
     result.reference,

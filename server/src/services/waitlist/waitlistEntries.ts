@@ -31,16 +31,20 @@ export function removeEntry(
   );
 }
 
+/** Takes the child off the waitlists of `sessionIds`, or off every waitlist if it is omitted. */
 export async function removeChildFromWaitlists(
   context: Context,
   { record, batch }: ChildLock,
+  sessionIds?: readonly string[],
 ): Promise<void> {
   const entries = await readQuery(
     context.db
       .collection('waitlistEntries')
       .where('childId', '==', record.child.id),
   );
-  entries.forEach(entry => removeEntry(context, batch, entry));
+  entries
+    .filter(({ sessionId }) => sessionIds?.includes(sessionId) ?? true)
+    .forEach(entry => removeEntry(context, batch, entry));
 }
 
 export async function joinWaitlist(
@@ -99,13 +103,8 @@ export async function leaveWaitlist(
   { childId, sessionId }: FunctionInput<'leaveWaitlist'>,
   caller: Caller,
 ) {
-  await runWithChildLock(context, childId, async ({ record, batch }) => {
-    await requireFamilyChild(context, caller, record.child);
-    const entry = await readDocument(
-      context.db
-        .collection('waitlistEntries')
-        .doc(getBookingId(childId, sessionId)),
-    );
-    if (entry) removeEntry(context, batch, entry);
+  await runWithChildLock(context, childId, async lock => {
+    await requireFamilyChild(context, caller, lock.record.child);
+    await removeChildFromWaitlists(context, lock, [sessionId]);
   });
 }
