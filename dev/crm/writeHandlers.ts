@@ -69,7 +69,8 @@ export function createWriteHandlers(store: CrmStore) {
   const outcomes = new Map<string, unknown>();
 
   function runOnce<Outcome>(reference: string, write: () => Outcome): Outcome {
-    if (!outcomes.has(reference)) outcomes.set(reference, write());
+    if (!outcomes.has(reference))
+      outcomes.set(reference, structuredClone(write()));
     return outcomes.get(reference) as Outcome;
   }
 

@@ -52,6 +52,8 @@ export interface SyncStatus {
   syncedAt?: Instant;
   /** The start of the last successful pull that included the schedule. */
   scheduleSyncedAt: Instant;
+  /** Changes whenever a room or an age level does. */
+  catalogFingerprint?: string;
 }
 
 /** Whether a freed place is booked for the waitlist. Closer to the start it is open to all, so that nobody is charged by surprise. */

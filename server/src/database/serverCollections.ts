@@ -68,7 +68,7 @@ export type CrmRequest =
   | PaymentCrmRequest;
 
 /** `reference` is the idempotency key. */
-export type CrmWrite = CrmRequest & { reference: string };
+export type CrmWrite = CrmRequest & { reference: string; queuedAt: Instant };
 
 /** One child's unconfirmed CRM writes, oldest first. Also that child's lock. Keyed by child id. */
 export interface CrmQueue {

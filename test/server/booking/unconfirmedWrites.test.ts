@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../../domain/time';
 import { setUpCenter } from '../../support/serverTests';
 
 const center = setUpCenter();
@@ -118,5 +119,45 @@ describe('cancellations', () => {
       status: 'cancelled',
       isCancelledLate: false,
     });
+  });
+});
+
+test('a desk booking can be cancelled before its class is synced', async () => {
+  const family = await center.enrollFamily();
+  const lesson = center.desk.addClass();
+  center.crm.bookClass(family.child.crmId, lesson.id);
+  await center.signIn(family.phone);
+
+  const result = await center.call(
+    'cancelBooking',
+    { bookingId: `${family.child.id}_${lesson.id}` },
+    family,
+  );
+
+  expect(result).toEqual({ isConfirmed: true });
+});
+
+describe('a blocked queue', () => {
+  test('does not stop the sync', async () => {
+    const { bookingId } = await bookWithFault('dropWriteResponse');
+    await center.context.db.collection('bookings').doc(bookingId).delete();
+
+    await center.publishClass({ time: '12:00' });
+
+    expect(await center.readCollection('sessions')).toHaveLength(2);
+  });
+
+  test.each([
+    ['crmWrite.unconfirmed', HOUR_MS - 1],
+    ['crmWrite.blocked', HOUR_MS],
+  ])('is logged as %s after %i ms', async (event, ageMs) => {
+    await bookWithFault('dropWriteResponse');
+    center.advanceTime(ageMs);
+
+    await runWithFault('dropWriteResponse', () => center.sync());
+
+    expect(center.logEntries).toContainEqual(
+      expect.objectContaining({ event, ageMs }),
+    );
   });
 });

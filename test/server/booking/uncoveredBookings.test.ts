@@ -78,3 +78,24 @@ test('a booking made at the desk is never released', async () => {
     { status: 'booked', source: 'desk' },
   ]);
 });
+
+test('an app booking that replaces a desk booking between two syncs is released', async () => {
+  const family = await center.enrollFamily({ membership: { remaining: 0 } });
+  const { id, crmId, crmMembership } = family.child;
+  const lesson = center.desk.addClass();
+  center.crm.bookClass(crmId, lesson.id);
+  await center.sync();
+  await center.call(
+    'cancelBooking',
+    { bookingId: `${id}_${lesson.id}` },
+    family,
+  );
+  crmMembership.remaining = 1;
+  await center.call('syncCrm', {}, family);
+  await center.bookClass(family, lesson);
+  crmMembership.remaining = 0;
+
+  await center.sync();
+
+  expect(lesson.booked).toBe(0);
+});

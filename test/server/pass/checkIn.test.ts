@@ -1,4 +1,5 @@
 import { HOUR_MS } from '../../../domain/time';
+import { flushPendingQueues } from '../../../server/src/services/crmQueue/flushQueue';
 import { STAFF_MEMBER } from '../../support/crmDesk';
 import { getOutcome, setUpCenter } from '../../support/serverTests';
 
@@ -61,6 +62,51 @@ test('a booking that the desk has just made in the CRM is found without a sync',
   );
 
   expect((await checkPass()).verdict).toBe('ready');
+});
+
+describe('a booking that the CRM has not confirmed', () => {
+  let bookingId;
+
+  beforeEach(async () => {
+    const lesson = await center.publishClass({ day: '2027-03-01' });
+    center.crmTransport.fault = 'dropWriteResponse';
+    ({ bookingId } = await center.bookClass(family, lesson));
+  });
+
+  test('cannot be checked in', async () => {
+    expect(await getOutcome(checkIn(bookingId))).toBe('confirmation_pending');
+  });
+
+  test('is confirmed by scanning the pass once the CRM answers', async () => {
+    center.crmTransport.fault = 'none';
+
+    await checkPass();
+
+    expect(await checkIn(bookingId)).toEqual({ isConfirmed: true });
+  });
+});
+
+test('a booking with an unconfirmed cancellation cannot be checked in', async () => {
+  const bookingId = await bookOn('2027-03-01');
+  center.crmTransport.fault = 'dropWriteResponse';
+  await center.call('cancelBooking', { bookingId }, family);
+
+  expect(await getOutcome(checkIn(bookingId))).toBe('confirmation_pending');
+});
+
+test('the late confirmation of a check-in does not return classes used since', async () => {
+  const bookingId = await bookOn('2027-03-01');
+  center.crmTransport.fault = 'dropWriteResponse';
+  await checkIn(bookingId);
+  family.child.crmMembership.remaining = 0;
+  await center.sync();
+  center.crmTransport.fault = 'none';
+
+  await flushPendingQueues(center.context);
+
+  expect(await center.readCollection('memberships')).toMatchObject([
+    { remaining: 0 },
+  ]);
 });
 
 test('a pass expires after 24 hours', async () => {

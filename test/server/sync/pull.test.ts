@@ -1,4 +1,6 @@
+import { delay } from 'es-toolkit';
 import { MINUTE_MS, toInstant } from '../../../domain/time';
+import { runSyncIfIdle } from '../../../server/src/services/sync/runSync';
 import { getOutcome, setUpCenter } from '../../support/serverTests';
 
 const center = setUpCenter();
@@ -79,15 +81,44 @@ test('the audit repairs a document that changed without a mark', async () => {
   expect((await center.readDocument('sessions', lesson.id)).booked).toBe(4);
 });
 
+test.each([
+  ['changes with a room', 'Yulduz', true],
+  ['stays while the rooms do', 'Quyosh', false],
+])('the catalog fingerprint %s', async (_, roomName, isChanged) => {
+  const readFingerprint = async () =>
+    (await center.readCollection('syncStatus'))[0].catalogFingerprint;
+  await center.sync();
+  const previousFingerprint = await readFingerprint();
+  center.crm.catalog.rooms[0].name = roomName;
+
+  await center.sync();
+
+  expect((await readFingerprint()) !== previousFingerprint).toBe(isChanged);
+});
+
 describe('the lease', () => {
   test('a second sync does not run beside the first', async () => {
-    interleaveWith('getCatalog', () => center.sync());
+    interleaveWith('getCatalog', () => runSyncIfIdle(center.context, 'full'));
 
     await center.sync();
 
     expect(
       center.crmTransport.calls.filter(name => name === 'getCatalog'),
     ).toHaveLength(1);
+  });
+
+  test('a scheduled sync waits for a pull of the schedule', async () => {
+    let scheduledSync;
+    interleaveWith('getCatalog', async () => {
+      scheduledSync = center.sync();
+      while (!center.logEntries.some(({ event }) => event === 'sync.skipped'))
+        await delay(10);
+    });
+
+    await center.sync('schedule');
+    await scheduledSync;
+
+    expect(center.crmTransport.calls).toContain('listBookings');
   });
 
   test('the lease of a sync that died expires', async () => {

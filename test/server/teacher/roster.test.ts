@@ -210,3 +210,23 @@ describe('markAttendance', () => {
     );
   });
 });
+
+test("a mark just after a family's first sign-in leaves the membership with that family", async () => {
+  const child = await bookChildWithoutApp();
+  const { id } = center.desk.addMembership(child.id);
+  const { uid } = await center.signIn(center.crm.families.at(-1).phones[0]);
+
+  await markAttendance('attended', child.id);
+
+  expect(await center.readDocument('memberships', `crm-${id}`)).toMatchObject({
+    parentId: uid,
+    remaining: 7,
+  });
+});
+
+test('nobody can be charged for a cancelled class', async () => {
+  lesson.isCancelled = true;
+  await center.sync();
+
+  expect(await getOutcome(markAttendance('missed'))).toBe('class_cancelled');
+});

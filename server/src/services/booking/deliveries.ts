@@ -2,6 +2,7 @@ import type { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 import { getBookingId } from '../../../../domain/booking/booking';
 import type { Context } from '../../context';
 import { encodeFields } from '../../database/converter';
+import { readByIds } from '../../database/reads';
 import { GatewayError } from '../../gateways/gatewayError';
 import type { Delivery, Settlement } from '../crmQueue/delivery';
 import { addNotice, buildClassNotice } from '../notice/notices';
@@ -71,7 +72,11 @@ export async function deliverBookings(
         const session = storeBookedCount(context, batch, result);
         const booking = getBookingReference(context, childId, item.sessionId);
         if (!result.refusal) {
-          batch.update(booking, encodeFields({ pendingAction: null }));
+          // An earlier write of the queue may have settled with another status.
+          batch.update(
+            booking,
+            encodeFields({ ...toBookingStatus('booked'), pendingAction: null }),
+          );
           return [
             session,
             booking,
@@ -111,6 +116,11 @@ export async function deliverCancellations(
     })),
   });
   const pairs = pairResults(write.items, results);
+  // A family's pull can import a desk booking before any sync has stored its class.
+  const storedSessions = await readByIds(
+    context.db.collection('sessions'),
+    write.items.map(({ sessionId }) => sessionId),
+  );
 
   return {
     addWrites: batch =>
@@ -125,7 +135,10 @@ export async function deliverCancellations(
           bookingStatus.status === 'cancelled'
             ? [removeFromRoster(context, batch, item, delivery)]
             : [];
-        return [storeBookedCount(context, batch, result), booking, ...roster];
+        const session = storedSessions.some(({ id }) => id === item.sessionId)
+          ? [storeBookedCount(context, batch, result)]
+          : [];
+        return [...session, booking, ...roster];
       }),
   };
 }

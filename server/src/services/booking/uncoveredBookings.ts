@@ -47,6 +47,7 @@ export function listUncoveredBookingTasks(
   context: Context,
   bookings: readonly BookingRow[],
   memberships: readonly Membership[],
+  changedBookingIds: ReadonlySet<string>,
 ): OneTimeTask[] {
   const now = context.getNow();
   const membershipsByChild = groupBy(
@@ -72,6 +73,9 @@ export function listUncoveredBookingTasks(
               : 'renewal_needed';
           return {
             key: `${kind}_${booking.id}`,
+            // Booking a class again reuses the id.
+            isInvalidated:
+              kind === 'booking_released' && changedBookingIds.has(booking.id),
             run: () => handleUncoveredBooking(context, booking, kind),
           };
         });

@@ -111,7 +111,7 @@ export function runWithChildLock<T>(
       batch,
       enqueueWrite(request) {
         const reference = randomUUID();
-        writes.push({ ...request, reference });
+        writes.push({ ...request, reference, queuedAt: now });
         return reference;
       },
     });

@@ -1,10 +1,10 @@
 import type { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 import type { SessionRefusals } from '../../../../domain/booking/series';
-import type { CrmWrite } from '../../database/serverCollections';
+import type { CrmRequest } from '../../database/serverCollections';
 
 /** A queued write on its way to the CRM. */
-export interface Delivery<Kind extends CrmWrite['kind']> {
-  write: Extract<CrmWrite, { kind: Kind }>;
+export interface Delivery<Kind extends CrmRequest['kind']> {
+  write: Extract<CrmRequest, { kind: Kind }> & { reference: string };
   childId: string;
   parentId: string;
   crmChildId: string;

@@ -1,12 +1,13 @@
 import { forEachAsync } from 'es-toolkit';
 import type { SessionRefusals } from '../../../../domain/booking/series';
+import { HOUR_MS } from '../../../../domain/time';
 import type { Context } from '../../context';
 import {
   ConflictError,
   retryOnConflict,
 } from '../../database/optimisticWrites';
 import type { CrmWrite } from '../../database/serverCollections';
-import { catchGatewayError, GatewayError } from '../../gateways/gatewayError';
+import { GatewayError } from '../../gateways/gatewayError';
 import {
   deliverBookings,
   deliverCancellations,
@@ -20,9 +21,10 @@ import type { Settlement } from './delivery';
 import { commitQueue, toQueueVersion, type QueueVersion } from './queueStore';
 
 const FLUSH_CONCURRENCY = 3;
+const OVERDUE_WRITE_AGE_MS = HOUR_MS;
 
 export interface FlushResult {
-  /** False if the CRM did not answer. The remaining writes stay queued for the next flush. */
+  /** False if a write was not settled. The remaining writes stay queued for the next flush. */
   isConfirmed: boolean;
   /** The classes that the CRM refused in the awaited writes. */
   refusals: SessionRefusals;
@@ -71,7 +73,7 @@ function settleWrite(
     if (head?.reference !== write.reference) return queue;
 
     const batch = context.db.batch();
-    addSyncMark(context, batch, settlement.addWrites(batch));
+    addSyncMark(context, batch, await settlement.addWrites(batch));
     try {
       return await commitQueue(context, batch, {
         ...queue,
@@ -90,9 +92,24 @@ function settleWrite(
   });
 }
 
+/** A short CRM outage is a warning. Anything else needs a person, because it blocks the child's later writes. */
+function logUnconfirmedWrite(
+  context: Context,
+  childId: string,
+  { kind, queuedAt }: CrmWrite,
+  error: unknown,
+): void {
+  const ageMs = context.getNow() - queuedAt;
+  const fields = { childId, kind, ageMs, error: String(error) };
+  if (error instanceof GatewayError && ageMs < OVERDUE_WRITE_AGE_MS)
+    context.logger.warn('crmWrite.unconfirmed', fields);
+  else context.logger.error('crmWrite.blocked', fields);
+}
+
 /**
  * Sends a child's queued writes in order and settles each. Concurrent flushes are safe,
  * because the CRM answers a repeated reference with its first outcome.
+ * Never rejects: the write is stored, so a failure only delays it, and must not stop a sync.
  * `awaitedReferences` names the writes whose outcome the caller reports to the user.
  */
 export async function flushQueue(
@@ -105,19 +122,14 @@ export async function flushQueue(
 
   for (const write of initialQueue.writes) {
     const isAwaited = awaitedReferences.includes(write.reference);
-    const settlement = await catchGatewayError(
-      deliverWrite(context, queue, write, !isAwaited),
-    );
-    if (settlement instanceof GatewayError) {
-      context.logger.warn('crmWrite.unconfirmed', {
-        childId: queue.id,
-        kind: write.kind,
-        error: settlement.message,
-      });
+    try {
+      const settlement = await deliverWrite(context, queue, write, !isAwaited);
+      queue = await settleWrite(context, queue, write, settlement);
+      if (isAwaited) Object.assign(refusals, settlement.refusals);
+    } catch (error) {
+      logUnconfirmedWrite(context, queue.id, write, error);
       return { isConfirmed: false, refusals };
     }
-    if (isAwaited) Object.assign(refusals, settlement.refusals);
-    queue = await settleWrite(context, queue, write, settlement);
   }
   return { isConfirmed: true, refusals };
 }

@@ -10,7 +10,11 @@ import {
   retryOnConflict,
   setIfUnchanged,
 } from '../../database/optimisticWrites';
-import type { CrmQueue, CrmRequest } from '../../database/serverCollections';
+import type {
+  CrmQueue,
+  CrmRequest,
+  CrmWrite,
+} from '../../database/serverCollections';
 
 /** A queue together with the `updateTime` that its next write must still find. */
 export type QueueVersion = Omit<CrmQueue, 'hasWrites'> & {
@@ -51,7 +55,7 @@ export function appendToQueue(
   context: Context,
   owner: QueueOwner,
   request: CrmRequest,
-  addWrites: (batch: WriteBatch) => void,
+  addWrites: (batch: WriteBatch, queuedWrites: readonly CrmWrite[]) => void,
 ): Promise<{ queue: QueueVersion; reference: string }> {
   const reference = randomUUID();
   return retryOnConflict(async () => {
@@ -59,12 +63,17 @@ export function appendToQueue(
       .collection('crmQueues')
       .doc(owner.id)
       .get();
-    const { writes = [], revision = 0 } = snapshot.data() ?? {};
+    const { writes = [], revision = 0, parentId } = snapshot.data() ?? {};
     const batch = context.db.batch();
-    addWrites(batch);
+    addWrites(batch, writes);
     const queue = await commitQueue(context, batch, {
       ...owner,
-      writes: [...writes, { ...request, reference }],
+      // `owner` can come from a roster that predates the family's first sign-in.
+      parentId: parentId || owner.parentId,
+      writes: [
+        ...writes,
+        { ...request, reference, queuedAt: context.getNow() },
+      ],
       revision,
       updateTime: snapshot.updateTime,
     });

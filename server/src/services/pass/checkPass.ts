@@ -50,9 +50,11 @@ export async function checkPass(
 
   const record = await readChildRecord(context, claims.childId);
   const check = describeChildToday(record, now);
-  if (check.verdict !== 'nothing_booked') return check;
+  const isPending = record.bookings.some(({ pendingAction }) => pendingAction);
+  if (check.verdict !== 'nothing_booked' && !isPending) return check;
 
-  // The desk may have booked the child in the CRM a moment ago. If the CRM is down, the stored answer stands.
+  // The desk may have booked the child in the CRM a moment ago, and check-in refuses a pending
+  // booking. If the CRM is down, the stored answer stands.
   await catchGatewayError(refreshFamily(context, record.child.parentId));
   return describeChildToday(
     await readChildRecord(context, claims.childId),

@@ -154,6 +154,10 @@ export function toBookingRows(
   });
 }
 
+export function getMembershipId({ id, invoiceId }: CrmMembership): string {
+  return invoiceId ? getPaidMembershipId(invoiceId) : `crm-${id}`;
+}
+
 export function toMemberships(
   memberships: readonly CrmMembership[],
   children: LinkedChildren,
@@ -161,12 +165,9 @@ export function toMemberships(
   return memberships.flatMap(membership => {
     const child = children.get(membership.childId);
     if (!child) return [];
-    const id = membership.invoiceId
-      ? getPaidMembershipId(membership.invoiceId)
-      : `crm-${membership.id}`;
     return {
       ...membership,
-      id,
+      id: getMembershipId(membership),
       crmId: membership.id,
       childId: child.childId,
       parentId: child.parentId,

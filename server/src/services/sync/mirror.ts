@@ -33,7 +33,7 @@ export interface Mirror<Row extends Identified, Document extends Identified> {
   /** The documents that a complete pull lists. Without it, the whole collection. */
   window?: { query: Query<Document>; includes(stored: Document): boolean };
   /** Whether the document holds a write that the CRM has not confirmed, and must be left alone. */
-  isAwaitingCrm?(stored: Document): boolean;
+  isAwaitingCrm?(stored: Document, row: Row | undefined): boolean;
   buildNotices?(
     stored: Document,
     next: Document,
@@ -53,7 +53,7 @@ export interface CenterPull extends Pick<
 }
 
 /** A pull of one family has no index: it compares all its rows and removes nothing. */
-type Pull = Pick<CenterPull, 'time'> & Partial<CenterPull>;
+export type Pull = Pick<CenterPull, 'time'> & Partial<CenterPull>;
 
 interface Resolution<Document> {
   /** Undefined if the document must not exist. */
@@ -72,7 +72,7 @@ function resolveDocument<Row extends Identified, Document extends Identified>(
   const stored = snapshot.data();
   const isNewerThanPull =
     snapshot.updateTime !== undefined && snapshot.updateTime > pull.time;
-  if (stored && (isNewerThanPull || mirror.isAwaitingCrm?.(stored))) {
+  if (stored && (isNewerThanPull || mirror.isAwaitingCrm?.(stored, row))) {
     return { next: stored, fingerprint: STALE_FINGERPRINT };
   }
   if (row)

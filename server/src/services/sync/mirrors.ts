@@ -15,7 +15,7 @@ import type { Context } from '../../context';
 import { toTimestamp } from '../../database/converter';
 import { buildClassNotice } from '../notice/notices';
 import type { BookingRow } from './crmRows';
-import type { Mirror } from './mirror';
+import { applyMirror, type Mirror, type Pull } from './mirror';
 
 /** For a collection whose documents are exactly the CRM's rows. */
 export function createCopyMirror<Document extends { id: string }>(
@@ -48,18 +48,21 @@ export function createSessionMirror(
   };
 }
 
-export function createMembershipMirror(
+function createMembershipMirror(
   { db }: Context,
   now: Instant,
 ): Mirror<Membership, Membership> {
   const windowStart = getMembershipWindowStart(now);
   return {
-    ...createCopyMirror(db.collection('memberships')),
+    collection: db.collection('memberships'),
+    // The tombstone of a refund has no child. It stays for as long as the CRM lists the sale.
+    mergeRow: (row, stored) => (stored?.childId === '' ? stored : row),
     window: {
       query: db.collection('memberships').where('validTo', '>=', windowStart),
       includes: stored => stored.validTo >= windowStart,
     },
-    isAwaitingCrm: stored => stored.crmId === null,
+    // The CRM charges a sale from the moment it lists it, even if its confirmation was lost.
+    isAwaitingCrm: (stored, row) => stored.crmId === null && !row,
   };
 }
 
@@ -104,7 +107,7 @@ function findBookingEvent(
     : { kind: 'teacher_changed', teacherName: next.teacherName };
 }
 
-export function createBookingMirror(
+function createBookingMirror(
   { db }: Context,
   now: Instant,
 ): Mirror<BookingRow, Booking> {
@@ -127,4 +130,28 @@ export function createBookingMirror(
       return event ? [buildClassNotice(next, event)] : [];
     },
   };
+}
+
+/**
+ * Stores memberships first. In the other order, a visit would for a while count neither as booked
+ * nor as charged, and its class could be booked again. Returns the booking ids that it compared.
+ */
+export async function applyMembershipsAndBookings(
+  context: Context,
+  rows: { memberships: readonly Membership[]; bookings: readonly BookingRow[] },
+  pull: Pull,
+  now: Instant,
+): Promise<Set<string>> {
+  await applyMirror(
+    context,
+    createMembershipMirror(context, now),
+    rows.memberships,
+    pull,
+  );
+  return applyMirror(
+    context,
+    createBookingMirror(context, now),
+    rows.bookings,
+    pull,
+  );
 }

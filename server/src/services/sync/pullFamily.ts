@@ -15,8 +15,7 @@ import {
   type LinkedChildren,
 } from './crmRows';
 import { readDatabaseTime } from './databaseTime';
-import { applyMirror } from './mirror';
-import { createBookingMirror, createMembershipMirror } from './mirrors';
+import { applyMembershipsAndBookings } from './mirrors';
 import { readEmployeeUids } from './syncEmployees';
 
 export function getLinkedChildren({ children }: LinkedFamily): LinkedChildren {
@@ -51,34 +50,30 @@ export async function pullFamilyActivity(
     ? getCenterDay(getBookingWindowStart(now))
     : undefined;
 
-  const [memberships, bookings, classes, employeeUids] = await Promise.all([
+  const [memberships, bookings, classes] = await Promise.all([
     crm.listAll('listMemberships', {
       familyId,
       from: hasHistory ? getMembershipWindowStart(now) : undefined,
     }),
     crm.listAll('listBookings', { familyId, from }),
     crm.listAll('listClasses', { familyId, from }),
-    readEmployeeUids(context),
   ]);
+  const employeeUids = await readEmployeeUids(
+    context,
+    classes.map(({ teacher }) => teacher.id),
+  );
 
   const children = getLinkedChildren(family);
-  await applyMirror(
-    context,
-    createBookingMirror(context, now),
-    toBookingRows(
+  const rows = {
+    memberships: toMemberships(memberships, children),
+    bookings: toBookingRows(
       deduplicateBookings(bookings),
       classes,
       children,
       employeeUids,
     ),
-    pull,
-  );
-  await applyMirror(
-    context,
-    createMembershipMirror(context, now),
-    toMemberships(memberships, children),
-    pull,
-  );
+  };
+  await applyMembershipsAndBookings(context, rows, pull, now);
   if (!hasHistory)
     await db
       .collection('familyLinks')

@@ -9,7 +9,7 @@ import { fetchCrmFamily } from '../family/pushFamily';
 import { consumeRateLimit } from '../rateLimit';
 import { readDatabaseTime } from './databaseTime';
 import { pullFamily } from './pullFamily';
-import { runSync } from './runSync';
+import { runSyncIfIdle } from './runSync';
 
 const REFRESH_LIMITS: readonly RateLimit[] = [
   { maxCount: 12, windowMs: MINUTE_MS },
@@ -23,7 +23,7 @@ async function refreshSchedule(context: Context): Promise<void> {
     status &&
     context.getNow() - status.scheduleSyncedAt <
       context.settings.SCHEDULE_PULL_REUSE_MS;
-  if (!isRecent) await runSync(context, 'schedule');
+  if (!isRecent) await runSyncIfIdle(context, 'schedule');
 }
 
 /** Settles one family's pending writes and pulls its records from the CRM. */

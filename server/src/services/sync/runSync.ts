@@ -1,8 +1,10 @@
+import { delay } from 'es-toolkit';
 import { SYNC_STATUS_ID } from '../../../../domain/schedule/session';
 import { SECOND_MS } from '../../../../domain/time';
 import type { Context } from '../../context';
 import { flushPendingQueues } from '../crmQueue/flushQueue';
 import { readDatabaseTime } from './databaseTime';
+import { computeFingerprint } from './fingerprints';
 import type { CenterPull } from './mirror';
 import { applyActivity, fetchActivity } from './syncActivity';
 import { openSyncIndex, reindexAllUsers } from './syncIndex';
@@ -26,6 +28,8 @@ export const SYNC_TIMEOUT_SECONDS = {
   full: 540,
   audit: 540,
 } satisfies Record<SyncScope, number>;
+
+const LEASE_RETRY_SECONDS = 3;
 
 async function pullCenter(context: Context, scope: SyncScope): Promise<void> {
   const includesActivity = scope !== 'schedule';
@@ -56,23 +60,39 @@ async function pullCenter(context: Context, scope: SyncScope): Promise<void> {
 
   index.isComplete ||= isAudit;
   await saveIndex();
-  const status = includesActivity
-    ? { scheduleSyncedAt: now, syncedAt: now }
-    : { scheduleSyncedAt: now };
+  const { rooms, ageLevels } = index.fingerprints;
+  const status = {
+    catalogFingerprint: computeFingerprint([rooms, ageLevels]),
+    scheduleSyncedAt: now,
+    ...(includesActivity && { syncedAt: now }),
+  };
   await context.db
     .collection('syncStatus')
     .doc(SYNC_STATUS_ID)
     .set(status, { merge: true });
 }
 
-/** Pulls the center from the CRM. Does nothing while another sync runs. */
-export async function runSync(
+/** Pulls the center from the CRM. Returns false, having done nothing, while another sync runs. */
+export async function runSyncIfIdle(
   context: Context,
   scope: SyncScope,
-): Promise<void> {
+): Promise<boolean> {
   const leaseMs = SYNC_TIMEOUT_SECONDS[scope] * SECOND_MS;
   const hasRun = await runWithSyncLease(context, leaseMs, () =>
     pullCenter(context, scope),
   );
   context.logger.info(hasRun ? 'sync.finished' : 'sync.skipped', { scope });
+  return hasRun;
+}
+
+/** Like `runSyncIfIdle`, but waits as long as a pull-to-refresh can hold the lease, so that none displaces a scheduled run. */
+export async function runSync(
+  context: Context,
+  scope: SyncScope,
+): Promise<void> {
+  const retryCount = SYNC_TIMEOUT_SECONDS.schedule / LEASE_RETRY_SECONDS;
+  for (let attempt = 0; attempt <= retryCount; attempt++) {
+    if (await runSyncIfIdle(context, scope)) return;
+    await delay(LEASE_RETRY_SECONDS * SECOND_MS);
+  }
 }

@@ -11,8 +11,8 @@ import type {
 import { listUncoveredBookingTasks } from '../booking/uncoveredBookings';
 import { listMembershipNoticeTasks } from '../notice/membershipNotices';
 import { deduplicateBookings, toBookingRows, toMemberships } from './crmRows';
-import { applyMirror, type CenterPull } from './mirror';
-import { createBookingMirror, createMembershipMirror } from './mirrors';
+import type { CenterPull } from './mirror';
+import { applyMembershipsAndBookings } from './mirrors';
 import { runOneTimeTasks } from './oneTimeTasks';
 import { getEarningsWindowStart, syncEarnings } from './syncEarnings';
 import { syncFamilies } from './syncFamilies';
@@ -67,12 +67,11 @@ export async function applyActivity(
   );
   const memberships = toMemberships(activity.memberships, children);
 
-  await applyMirror(context, createBookingMirror(context, now), bookings, pull);
-  await applyMirror(
+  const changedBookingIds = await applyMembershipsAndBookings(
     context,
-    createMembershipMirror(context, now),
-    memberships,
+    { memberships, bookings },
     pull,
+    now,
   );
   await syncRosters(
     context,
@@ -89,7 +88,12 @@ export async function applyActivity(
   );
   await runOneTimeTasks(pull.index, [
     ...earningsTasks,
-    ...listUncoveredBookingTasks(context, bookings, memberships),
+    ...listUncoveredBookingTasks(
+      context,
+      bookings,
+      memberships,
+      changedBookingIds,
+    ),
     ...listMembershipNoticeTasks(context, memberships),
   ]);
 }

@@ -1,6 +1,7 @@
-import { isEqual, pick } from 'es-toolkit';
+import { chunk, flatMapAsync, isEqual, pick, uniq } from 'es-toolkit';
 import type { User } from '../../../../domain/auth/user';
 import type { Context } from '../../context';
+import { MAX_IN_FILTER_VALUES } from '../../database/database';
 import { readQuery } from '../../database/reads';
 import type { CrmEmployee } from '../../gateways/crm/schemas';
 import {
@@ -18,9 +19,13 @@ function readEmployeeUsers(context: Context): Promise<User[]> {
 }
 
 export async function readEmployeeUids(
-  context: Context,
+  { db }: Context,
+  crmIds: readonly string[],
 ): Promise<EmployeeUids> {
-  const users = await readEmployeeUsers(context);
+  const users = await flatMapAsync(
+    chunk(uniq(crmIds), MAX_IN_FILTER_VALUES),
+    ids => readQuery(db.collection('users').where('staffCrmId', 'in', ids)),
+  );
   return new Map(
     users.flatMap(({ id, staffCrmId }) =>
       staffCrmId ? [[staffCrmId, id]] : [],

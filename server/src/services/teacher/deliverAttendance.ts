@@ -1,72 +1,72 @@
-import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import { getBookingId } from '../../../../domain/booking/booking';
 import type { Context } from '../../context';
 import { encodeFields } from '../../database/converter';
 import { readDocument } from '../../database/reads';
+import type { CrmMembership } from '../../gateways/crm/schemas';
 import type { Delivery, Settlement } from '../crmQueue/delivery';
-import { toBookingStatus, toMemberships } from '../sync/crmRows';
+import { getMembershipId, toBookingStatus } from '../sync/crmRows';
 import { mergeIntoRoster } from './rosterWrites';
+
+async function settleMembership(
+  { db }: Context,
+  { childId, isDeferred }: Delivery<'attendance'>,
+  membership: CrmMembership,
+): Promise<Settlement | undefined> {
+  const reference = db
+    .collection('memberships')
+    .doc(getMembershipId(membership));
+  const stored = await readDocument(reference);
+  if (stored?.childId !== childId) return undefined;
+
+  // A repeated write gets its first outcome, which must not return classes that were used since.
+  const remaining = isDeferred
+    ? Math.min(membership.remaining, stored.remaining)
+    : membership.remaining;
+  return {
+    addWrites(batch) {
+      batch.update(reference, encodeFields({ remaining }));
+      return [reference];
+    },
+  };
+}
 
 export async function deliverAttendance(
   context: Context,
-  { write, childId, parentId, crmChildId }: Delivery<'attendance'>,
+  delivery: Delivery<'attendance'>,
 ): Promise<Settlement> {
-  const { db, crm } = context;
-  const { reference, sessionId, start } = write;
-  const result = await crm.call('markAttendance', {
+  const { write, childId, crmChildId } = delivery;
+  const { reference, sessionId } = write;
+  const result = await context.crm.call('markAttendance', {
     reference,
     childId: crmChildId,
     classId: sessionId,
     status: write.status,
   });
   const bookingStatus = toBookingStatus(result.status);
-  const bookingReference = db
+  const { status } = bookingStatus;
+  const booking = context.db
     .collection('bookings')
     .doc(getBookingId(childId, sessionId));
   // A child whose family does not use the app has no booking or membership document.
-  const isInApp = (await readDocument(bookingReference)) !== undefined;
-  const memberships =
-    isInApp && result.membership
-      ? toMemberships(
-          [result.membership],
-          new Map([[crmChildId, { childId, parentId }]]),
-        )
-      : [];
+  const isInApp = (await readDocument(booking)) !== undefined;
+  const membership =
+    result.membership &&
+    (await settleMembership(context, delivery, result.membership));
 
   return {
-    refusals:
-      bookingStatus.status === 'cancelled'
-        ? { [sessionId]: 'crm_refused' }
-        : {},
+    refusals: status === 'cancelled' ? { [sessionId]: 'crm_refused' } : {},
     addWrites(batch) {
-      const changed: DocumentReference<unknown>[] = [
-        mergeIntoRoster(
-          context,
-          batch,
-          { sessionId, start },
-          {
-            statuses: {
-              [crmChildId]:
-                bookingStatus.status === 'cancelled'
-                  ? FieldValue.delete()
-                  : bookingStatus.status,
-            },
-            pendingStatuses: { [crmChildId]: FieldValue.delete() },
-          },
-        ),
-      ];
-      if (isInApp) {
-        batch.update(bookingReference, encodeFields(bookingStatus));
-        changed.push(bookingReference);
-      }
-      for (const membership of memberships) {
-        const membershipReference = db
-          .collection('memberships')
-          .doc(membership.id);
-        batch.set(membershipReference, membership);
-        changed.push(membershipReference);
-      }
-      return changed;
+      const roster = mergeIntoRoster(context, batch, write, {
+        statuses: {
+          [crmChildId]: status === 'cancelled' ? FieldValue.delete() : status,
+        },
+        pendingStatuses: { [crmChildId]: FieldValue.delete() },
+      });
+      if (!isInApp) return [roster];
+
+      batch.update(booking, encodeFields(bookingStatus));
+      return [roster, booking, ...(membership?.addWrites(batch) ?? [])];
     },
   };
 }

@@ -6,12 +6,21 @@ import {
 } from '../../../../domain/teacher/roster';
 import type { Context } from '../../context';
 import { readDocument } from '../../database/reads';
+import type { CrmWrite } from '../../database/serverCollections';
 import type { Caller } from '../auth/access';
 import { flushQueue } from '../crmQueue/flushQueue';
 import { appendToQueue, type QueueOwner } from '../crmQueue/queueStore';
 import { getImportedChildId } from '../family/mergeFamily';
 import { requireOwnClass } from './classAccess';
 import { mergeIntoRoster, type RosterKey } from './rosterWrites';
+
+function changesBooking(write: CrmWrite, sessionId: string): boolean {
+  if (write.kind === 'move')
+    return [write.from, write.to].some(item => item.sessionId === sessionId);
+  return (
+    'items' in write && write.items.some(item => item.sessionId === sessionId)
+  );
+}
 
 /** Sends an attendance mark to the CRM. The roster shows it as pending until the CRM confirms it. */
 export async function recordAttendance(
@@ -24,13 +33,17 @@ export async function recordAttendance(
     context,
     owner,
     { kind: 'attendance', sessionId, start, status },
-    batch =>
+    (batch, queuedWrites) => {
+      // The CRM drops a mark whose booking it has refused or cancelled, so the visit would be free.
+      if (queuedWrites.some(write => changesBooking(write, sessionId)))
+        throw new Refusal('confirmation_pending');
       mergeIntoRoster(
         context,
         batch,
         { sessionId, start },
         { pendingStatuses: { [owner.crmChildId]: status } },
-      ),
+      );
+    },
   );
   const { isConfirmed, refusals } = await flushQueue(context, queue, [
     reference,
@@ -50,6 +63,9 @@ export async function markAttendance(
   ]);
   if (!isRegisterOpen(session.start, context.getNow()))
     throw new Refusal('register_closed');
+  // A cancelled class keeps its roster, and a mark would charge the family for it.
+  if (session.isCancelled && status !== 'booked')
+    throw new Refusal('class_cancelled');
   const attendee = new Map(Object.entries(roster?.attendees ?? {})).get(
     attendeeId,
   );
