@@ -119,6 +119,29 @@ describe("a refund from Payme's cabinet", () => {
     expect(await center.readCollection('bookings')).toEqual([]);
   });
 
+  test('reaches the CRM although the desk rebooks a refused class between two attempts', async () => {
+    await runWithCrmDown(async () => {
+      await center.bookClass(family, lesson);
+      await center.bookClass(family, laterLesson);
+    });
+    laterLesson.capacity = 0;
+    await refundPayment();
+    center.crmTransport.beforeResponse = name => {
+      if (name === 'voidSale') center.crmTransport.fault = 'dropWriteResponse';
+    };
+    await center.sync();
+    setCrmStatus(laterLesson, 'booked');
+    await center.sync();
+    Object.assign(center.crmTransport, {
+      fault: 'none',
+      beforeResponse: undefined,
+    });
+
+    await center.sync();
+
+    expect((await readInvoice()).pendingCrmWriteCount).toBe(0);
+  });
+
   test('is refused and flagged once a class is used', async () => {
     await center.bookClass(family, lesson);
     setCrmStatus(lesson, 'attended');
@@ -254,6 +277,19 @@ describe('a Click refund by staff', () => {
     await retryReversals(center.context);
 
     await expectRefundedOnce();
+  });
+
+  test('is left to staff if a class is used while Click is down', async () => {
+    center.clickApi.fault = 'down';
+    await refundInvoice();
+    setCrmStatus(lesson, 'attended');
+    await center.sync();
+    center.clickApi.fault = 'none';
+
+    await retryReversals(center.context);
+
+    expect(center.clickApi.reversedPaydocIds).toEqual([]);
+    expect((await readInvoice()).isFlagged).toBe(true);
   });
 
   test('is forbidden to a parent', async () => {

@@ -72,20 +72,26 @@ export async function deliverSale(
 async function deliverDeferredCancellations(
   context: Context,
   delivery: Delivery<'voidSale'>,
-): Promise<Settlement> {
+): Promise<Settlement[]> {
   const { reference, pendingBookingIds } = delivery.write;
   const bookings = await readByIds(
     context.db.collection('bookings'),
     pendingBookingIds,
   );
-  const items = bookings
-    .filter(booking => booking.status === 'booked' && !booking.pendingAction)
-    .map(({ sessionId, start }) => ({ sessionId, start, isLate: false }));
-  if (items.length === 0) return { addWrites: () => [] };
-  return deliverCancellations(context, {
-    ...delivery,
-    write: { kind: 'cancel', reference: `${reference}-cancel`, items },
-  });
+  const settlements: Settlement[] = [];
+  for (const { sessionId, start, status, source, pendingAction } of bookings) {
+    if (status !== 'booked' || source !== 'app' || pendingAction) continue;
+    // The list can differ in the next attempt, and a repeated reference gets its first outcome.
+    const write: Delivery<'cancel'>['write'] = {
+      kind: 'cancel',
+      reference: `${reference}-${sessionId}`,
+      items: [{ sessionId, start, isLate: false }],
+    };
+    settlements.push(
+      await deliverCancellations(context, { ...delivery, write }),
+    );
+  }
+  return settlements;
 }
 
 export async function deliverSaleVoid(
@@ -107,7 +113,10 @@ export async function deliverSaleVoid(
         membershipReference,
         buildMembershipTombstone(invoice, reference),
       );
-      return [membershipReference, ...cancellations.addWrites(batch)];
+      return [
+        membershipReference,
+        ...cancellations.flatMap(cancellation => cancellation.addWrites(batch)),
+      ];
     },
   };
 }

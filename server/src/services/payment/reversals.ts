@@ -6,6 +6,7 @@ import { catchGatewayError, GatewayError } from '../../gateways/gatewayError';
 import { addFlag, removeFlag } from './invoiceFlags';
 import { runWithAttemptLock } from './invoiceLock';
 import { refundAttempt } from './ledger';
+import { findRefundRefusal } from './refundEligibility';
 
 // With every call timing out, one run still ends within the function's 60 seconds.
 const MAX_REVERSALS_PER_RUN = 20;
@@ -52,6 +53,22 @@ export async function sendReversal(
   });
 }
 
+/** The family keeps its membership while Click is down. If it has used a class since, the refund is left to staff. */
+function confirmReversalIsDue(
+  context: Context,
+  dueAttempt: ClickAttempt,
+): Promise<boolean> {
+  return runWithAttemptLock(context, dueAttempt, async (lock, attempt) => {
+    const isRefused =
+      attempt.state === 'paid' &&
+      (await findRefundRefusal(context, lock)) === 'class_used';
+    if (!isRefused) return attempt.isReversalDue;
+    lock.saveAttempt({ ...attempt, isReversalDue: false });
+    addFlag(lock, attempt, 'reversal_failed');
+    return false;
+  });
+}
+
 /** Sends every reversal that Click has not answered, or only those of `invoiceId`. */
 export async function retryReversals(
   context: Context,
@@ -67,7 +84,8 @@ export async function retryReversals(
   await forEachAsync(
     attempts.filter(attempt => attempt.provider === 'click'),
     async attempt => {
-      await sendReversal(context, attempt);
+      if (await confirmReversalIsDue(context, attempt))
+        await sendReversal(context, attempt);
     },
     { concurrency: REVERSAL_CONCURRENCY },
   );

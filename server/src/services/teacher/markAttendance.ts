@@ -1,3 +1,4 @@
+import { getBookingId } from '../../../../domain/booking/booking';
 import type { FunctionInput } from '../../../../domain/contract';
 import { Refusal } from '../../../../domain/refusal';
 import {
@@ -14,12 +15,22 @@ import { getImportedChildId } from '../family/mergeFamily';
 import { requireOwnClass } from './classAccess';
 import { mergeIntoRoster, type RosterKey } from './rosterWrites';
 
-function changesBooking(write: CrmWrite, sessionId: string): boolean {
-  if (write.kind === 'move')
-    return [write.from, write.to].some(item => item.sessionId === sessionId);
-  return (
-    'items' in write && write.items.some(item => item.sessionId === sessionId)
-  );
+function changesBooking(
+  write: CrmWrite,
+  childId: string,
+  sessionId: string,
+): boolean {
+  switch (write.kind) {
+    case 'book':
+    case 'cancel':
+      return write.items.some(item => item.sessionId === sessionId);
+    case 'move':
+      return [write.from, write.to].some(item => item.sessionId === sessionId);
+    case 'voidSale':
+      return write.pendingBookingIds.includes(getBookingId(childId, sessionId));
+    default:
+      return false;
+  }
 }
 
 /** Sends an attendance mark to the CRM. The roster shows it as pending until the CRM confirms it. */
@@ -35,7 +46,9 @@ export async function recordAttendance(
     { kind: 'attendance', sessionId, start, status },
     (batch, queuedWrites) => {
       // The CRM drops a mark whose booking it has refused or cancelled, so the visit would be free.
-      if (queuedWrites.some(write => changesBooking(write, sessionId)))
+      if (
+        queuedWrites.some(write => changesBooking(write, owner.id, sessionId))
+      )
         throw new Refusal('confirmation_pending');
       mergeIntoRoster(
         context,
