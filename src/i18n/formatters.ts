@@ -18,9 +18,24 @@ import {
 } from '../../domain/time';
 
 const DATE_FORMATS = {
-  en: { locale: enGB, weekday: 'EEE', dayAndMonth: 'd MMMM' },
-  ru: { locale: ru, weekday: 'EEEEEE', dayAndMonth: 'd MMMM' },
-  uz: { locale: uz, weekday: 'EEE', dayAndMonth: 'd-MMMM' },
+  en: {
+    locale: enGB,
+    weekday: 'EEE',
+    dayAndMonth: 'd MMMM',
+    fullDate: 'd MMMM yyyy',
+  },
+  ru: {
+    locale: ru,
+    weekday: 'EEEEEE',
+    dayAndMonth: 'd MMMM',
+    fullDate: 'd MMMM yyyy',
+  },
+  uz: {
+    locale: uz,
+    weekday: 'EEE',
+    dayAndMonth: 'd-MMMM',
+    fullDate: "yyyy-'yil' d-MMMM",
+  },
 };
 
 const RELATIVE_DAY_KEYS = [
@@ -31,17 +46,14 @@ const RELATIVE_DAY_KEYS = [
 
 /** Every day and time is the center's, whatever zone the phone is in. */
 export function createFormatters(t: TFunction, language: Language, today: Day) {
-  const { locale, weekday, dayAndMonth } = DATE_FORMATS[language];
+  const { locale, weekday, dayAndMonth, fullDate } = DATE_FORMATS[language];
   const formatPattern = (day: Day, pattern: string) =>
     format(toLocalDate(day), pattern, { locale });
 
   /** `2 March`, with the year unless it is the current one. */
   function formatDate(day: Day): string {
     const isThisYear = day.slice(0, 4) === today.slice(0, 4);
-    const text = formatPattern(
-      day,
-      isThisYear ? dayAndMonth : `${dayAndMonth} yyyy`,
-    );
+    const text = formatPattern(day, isThisYear ? dayAndMonth : fullDate);
     return language === 'uz' ? text.toLowerCase() : text;
   }
 

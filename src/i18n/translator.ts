@@ -18,5 +18,13 @@ export function createTranslator(initialLanguage: Language) {
     initAsync: false,
   });
   void translator.init();
+  // `{{time, lowercase}}` puts a day such as "Today" inside a sentence.
+  translator.services.formatter?.add('lowercase', (text: string) =>
+    text.toLowerCase(),
+  );
+  // `{{phone, nonBreaking}}` keeps a number on one line.
+  translator.services.formatter?.add('nonBreaking', (text: string) =>
+    text.replaceAll(' ', '\u00A0'),
+  );
   return translator;
 }

@@ -25,15 +25,18 @@ export const adults = defineCatalog({
     accept: 'Join the family',
     revoke: {
       action: 'Remove access',
+      title: 'Remove access for {{name, nonBreaking}}?',
       message:
         'This number will no longer see your children, classes or passes.',
     },
     decline: {
       action: 'Decline',
+      title: 'Decline this invitation?',
       message: 'The invitation will be removed.',
     },
     leave: {
       action: 'Leave the family',
+      title: 'Leave this family?',
       message:
         "You will no longer see this family's children, classes or passes.",
     },
@@ -72,20 +75,23 @@ export const adults = defineCatalog({
     accept: 'Присоединиться',
     revoke: {
       action: 'Закрыть доступ',
+      title: 'Закрыть доступ для {{name, nonBreaking}}?',
       message: 'Этот номер больше не увидит ваших детей, занятия и пропуска.',
     },
     decline: {
       action: 'Отклонить',
+      title: 'Отклонить приглашение?',
       message: 'Приглашение будет удалено.',
     },
     leave: {
       action: 'Выйти из семьи',
+      title: 'Выйти из семьи?',
       message: 'Вы больше не увидите детей, занятия и пропуска этой семьи.',
     },
     refusals: {
       already_in_family: 'Этот номер уже в вашей семье.',
       too_many_adults:
-        'В семье может быть до 5 других взрослых. Сначала удалите одного.',
+        'В семье может быть до 5 других взрослых. Сначала закройте доступ одному из них.',
       invitation_not_found: 'Этого приглашения больше нет.',
       invitation_expired: 'Приглашение истекло. Попросите новое.',
       has_own_family:
@@ -117,22 +123,25 @@ export const adults = defineCatalog({
     accept: 'Oilaga qoʻshilish',
     revoke: {
       action: 'Ruxsatni bekor qilish',
+      title: '{{name, nonBreaking}} ruxsati bekor qilinsinmi?',
       message:
         'Bu raqam endi bolalaringiz, darslar va ruxsatnomalarni koʻrmaydi.',
     },
     decline: {
       action: 'Rad etish',
+      title: 'Taklif rad etilsinmi?',
       message: 'Taklif oʻchiriladi.',
     },
     leave: {
       action: 'Oiladan chiqish',
+      title: 'Oiladan chiqasizmi?',
       message:
         'Endi bu oilaning bolalari, darslari va ruxsatnomalarini koʻrmaysiz.',
     },
     refusals: {
       already_in_family: 'Bu raqam allaqachon oilangizda.',
       too_many_adults:
-        'Oilada koʻpi bilan 5 ta boshqa katta boʻlishi mumkin. Avval birini oʻchiring.',
+        'Oilaga koʻpi bilan 5 kishini taklif qilish mumkin. Avval birining ruxsatini bekor qiling.',
       invitation_not_found: 'Bu taklif endi mavjud emas.',
       invitation_expired: 'Taklif muddati tugagan. Yangisini soʻrang.',
       has_own_family:

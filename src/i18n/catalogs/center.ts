@@ -108,7 +108,7 @@ export const center = defineCatalog({
     text: 'Текст',
     videoLinks: 'Ссылки, по одной в строке',
     videoLinksHint:
-      'Видеофайлы (.mp4, .m4v, .mov) и потоки (.m3u8) идут в приложении. Другие ссылки, например YouTube, открываются вне его.',
+      'Видеофайлы (.mp4, .m4v, .mov) и потоки (.m3u8) воспроизводятся в приложении. Другие ссылки, например YouTube, открываются вне его.',
     name: 'Название центра',
     website: 'Сайт (необязательно)',
     address: 'Адрес',
@@ -132,7 +132,7 @@ export const center = defineCatalog({
   uz: {
     philosophy: 'Bizning falsafamiz',
     noPhilosophy:
-      'Bu haqda hali yozmadik. Qanday ishlashimizni istalgan ustozdan soʻrang: mamnuniyat bilan aytib beradi.',
+      'Bu haqda hali yozmadik. Qanday ishlashimizni istalgan oʻqituvchidan soʻrang: mamnuniyat bilan aytib beradi.',
     programs: 'Dasturlar',
     noProgramText:
       'Dastur tavsifi hali yoʻq. Administrator u haqda batafsil aytib beradi.',

@@ -26,9 +26,9 @@ export const more = defineCatalog({
     classes: 'Занятия',
     language: 'Язык',
     signOut: 'Выйти',
-    signOutTitle: 'Выйти из приложения?',
+    signOutTitle: 'Выйти из аккаунта?',
     signOutMessage:
-      'Всё сохранённое на этом телефоне будет удалено. Учётная запись останется.',
+      'Всё сохранённое на этом телефоне будет удалено. Аккаунт останется.',
     family: 'Семья',
     center: 'Центр',
     messages: 'Сообщения',
@@ -46,9 +46,9 @@ export const more = defineCatalog({
     classes: 'Darslar',
     language: 'Til',
     signOut: 'Chiqish',
-    signOutTitle: 'Ilovadan chiqasizmi?',
+    signOutTitle: 'Akkauntdan chiqasizmi?',
     signOutMessage:
-      'Bu telefonda saqlangan hamma narsa oʻchiriladi. Hisobingiz saqlanib qoladi.',
+      'Bu telefonda saqlangan hamma narsa oʻchiriladi. Akkauntingiz saqlanib qoladi.',
     family: 'Oila',
     center: 'Markaz',
     messages: 'Xabarlar',

@@ -108,7 +108,7 @@ export const payment = defineCatalog({
     classes_few: '{{count}} занятия',
     classes_many: '{{count}} занятий',
     classes_other: '{{count}} занятия',
-    pricePerClass: '{{price}} за занятие',
+    pricePerClass: 'по {{price}}',
     payWith: 'Оплатить через {{provider}}',
     otherWays: 'Другие способы',
     share: 'Отправить на оплату',
@@ -204,7 +204,7 @@ export const payment = defineCatalog({
     noPackagesHint: 'Administratorga murojaat qiling.',
     classes_one: '{{count}} ta dars',
     classes_other: '{{count}} ta dars',
-    pricePerClass: 'Bir dars {{price}}',
+    pricePerClass: 'har biri {{price}}',
     payWith: '{{provider}} orqali toʻlash',
     otherWays: 'Boshqa usullar',
     share: 'Toʻlov uchun yuborish',
@@ -242,12 +242,12 @@ export const payment = defineCatalog({
     cancel: 'Hisobni bekor qilish',
     cancelTitle: 'Hisob bekor qilinsinmi?',
     cancelMessage: 'Yuborilgan havola ishlamay qoladi.',
-    keep: 'Qoldirish',
+    keep: 'Yoʻq, qolsin',
     noPayments: 'Hali toʻlovlar yoʻq',
     noPaymentsHint:
       'Hisoblar, cheklar va menejerga soʻrovlaringiz shu yerda boʻladi.',
     inbox: {
-      title: 'Kiruvchi',
+      title: 'Murojaatlar',
       noRequests: 'Ochiq soʻrovlar yoʻq',
       noRequestsHint:
         'Ota-ona «Menejer orqali»ni tanlasa, soʻrov shu yerda chiqadi.',

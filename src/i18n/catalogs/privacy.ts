@@ -36,10 +36,10 @@ export const privacy = defineCatalog({
   },
   ru: {
     title: 'Конфиденциальность',
-    menuTitle: 'Данные и учётная запись',
+    menuTitle: 'Данные и аккаунт',
     consentTitle: 'Данные вашей семьи',
     consent:
-      'Чтобы записывать на занятия и принимать оплату, центр хранит ваш номер и сведения о детях и передаёт их в свою CRM. Учётную запись можно удалить в любой момент.',
+      'Чтобы записывать на занятия и принимать оплату, центр хранит ваш номер и сведения о детях и передаёт их в свою CRM. Аккаунт можно удалить в любой момент.',
     agree: 'Соглашаюсь',
     read: 'Что именно хранится',
     kept: {
@@ -59,25 +59,25 @@ export const privacy = defineCatalog({
       text: 'Приложение хранит копию данных семьи, чтобы работать без интернета, и удаляет её при выходе. Геопозиция используется только на телефоне, чтобы показать расстояние до центра. Камера нужна только администраторам для сканирования пропусков.',
     },
     deletion: {
-      title: 'Удаление учётной записи',
-      text: 'При удалении будущие записи отменяются, а ваши данные удаляются из приложения. Оплаченные счета остаются для учёта, но без имён. Собственные записи центра в CRM и журналах занятий остаются, пока вы не попросите администратора удалить их.',
+      title: 'Удаление аккаунта',
+      text: 'При удалении будущие записи отменяются, а ваши данные удаляются из приложения. Оплаченные счета остаются для учёта, но без имён. Собственные данные центра в CRM и журналах занятий остаются, пока вы не попросите администратора удалить их.',
     },
-    deleteAccount: 'Удалить учётную запись',
-    deleteTitle: 'Удалить учётную запись?',
+    deleteAccount: 'Удалить аккаунт',
+    deleteTitle: 'Удалить аккаунт?',
     deleteMessage:
       'Ваши данные будут навсегда удалены из приложения. Неиспользованные занятия останутся в центре.',
   },
   uz: {
     title: 'Maxfiylik',
-    menuTitle: 'Maxfiylik va hisob',
+    menuTitle: 'Maxfiylik va akkaunt',
     consentTitle: 'Oilangiz maʼlumotlari',
     consent:
-      'Darsga yozish va toʻlov qabul qilish uchun markaz raqamingiz va bolalaringiz haqidagi maʼlumotlarni saqlaydi hamda oʻz CRM tizimiga uzatadi. Hisobni istalgan vaqtda oʻchirish mumkin.',
+      'Darsga yozish va toʻlov qabul qilish uchun markaz raqamingiz va bolalaringiz haqidagi maʼlumotlarni saqlaydi hamda oʻz CRM tizimiga uzatadi. Akkauntni istalgan vaqtda oʻchirish mumkin.',
     agree: 'Roziman',
     read: 'Nimalar saqlanadi',
     kept: {
       title: 'Nimalarni saqlaymiz',
-      text: 'Telefon raqamingiz, ismingiz, til va ixtiyoriy e-pochta. Har bir bolaning ismi, tugʻilgan sanasi, avatari va izohlaringiz. Yozuvlar, tashriflar, abonementlar, hisob-fakturalar, fikrlar, xabarlar va siz taklif qilgan kattalarning raqamlari. Karta maʼlumotlaringizni koʻrmaymiz.',
+      text: 'Telefon raqamingiz, ismingiz, til va ixtiyoriy e-pochta. Har bir bolaning ismi, tugʻilgan sanasi, avatari va izohlaringiz. Yozuvlar, tashriflar, abonementlar, hisoblar, fikrlar, xabarlar va siz taklif qilgan kattalarning raqamlari. Karta maʼlumotlaringizni koʻrmaymiz.',
     },
     visibility: {
       title: 'Kim koʻradi',
@@ -92,11 +92,11 @@ export const privacy = defineCatalog({
       text: 'Ilova internetsiz ishlashi uchun oila maʼlumotlari nusxasini saqlaydi va chiqqaningizda oʻchiradi. Joylashuvingiz faqat telefonda, markazgacha masofani koʻrsatish uchun ishlatiladi. Kameradan faqat xodimlar ruxsatnomani oʻqish uchun foydalanadi.',
     },
     deletion: {
-      title: 'Hisobni oʻchirish',
+      title: 'Akkauntni oʻchirish',
       text: 'Oʻchirishda kelgusi yozuvlar bekor qilinadi va maʼlumotlaringiz ilovadan oʻchiriladi. Toʻlangan hisoblar ismlarsiz saqlanadi. Markazning CRM va dars jurnallaridagi yozuvlari administratordan oʻchirishni soʻraguningizcha qoladi.',
     },
-    deleteAccount: 'Hisobimni oʻchirish',
-    deleteTitle: 'Hisobingiz oʻchirilsinmi?',
+    deleteAccount: 'Akkauntimni oʻchirish',
+    deleteTitle: 'Akkauntingiz oʻchirilsinmi?',
     deleteMessage:
       'Maʼlumotlaringiz ilovadan butunlay oʻchiriladi. Ishlatilmagan darslar markazda saqlanadi.',
   },

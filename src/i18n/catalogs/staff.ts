@@ -31,9 +31,9 @@ export const staff = defineCatalog({
   },
   ru: {
     requests: 'Заявки',
-    checkIn: 'Вход',
+    checkIn: 'Приход',
     content: 'Контент',
-    lastSync: 'Синхронизация: {{time}}',
+    lastSync: 'Синхронизация: {{time, lowercase}}',
     neverSynced: 'Синхронизации с CRM ещё не было',
     camera: 'Камера',
     scanner: 'Сканер',
@@ -59,9 +59,9 @@ export const staff = defineCatalog({
   },
   uz: {
     requests: 'Soʻrovlar',
-    checkIn: 'Kirish',
+    checkIn: 'Qabul',
     content: 'Kontent',
-    lastSync: 'Sinxronlash: {{time}}',
+    lastSync: 'Sinxronlash: {{time, lowercase}}',
     neverSynced: 'CRM bilan hali sinxronlanmagan',
     camera: 'Kamera',
     scanner: 'Skaner',
