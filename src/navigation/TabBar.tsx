@@ -36,19 +36,23 @@ export function TabBar({
       {tabs.map(tab => {
         const isFocused = state.routes[state.index]?.name === tab.name;
         const color = isFocused ? colors.brand : colors.textMuted;
+        const badgeCount = tab.name === messagesTabName ? unreadCount : 0;
         return (
           <Touchable
             key={tab.name}
             role="tab"
             aria-selected={isFocused}
             label={t(tab.labelKey)}
+            accessibilityHint={
+              badgeCount > 0 ? t('more.unread', { unreadCount }) : undefined
+            }
             onPress={() => openTab(tab)}
             style={styles.tab}
           >
             <BadgedIcon
               name={tab.icons[isFocused ? 1 : 0]}
               color={color}
-              badgeCount={tab.name === messagesTabName ? unreadCount : 0}
+              badgeCount={badgeCount}
             />
             <Text
               preset="small"

@@ -1,12 +1,26 @@
-import type { ParseKeys } from 'i18next';
 import type { IconName } from '../components/ui';
 import type { AppView } from '../store/selectors/role';
 import type { StackRoutes, TabName } from './routes';
 
+type TabLabelKey =
+  | 'family.title'
+  | 'membership.title'
+  | 'more.classes'
+  | 'more.messages'
+  | 'more.title'
+  | 'pass.title'
+  | 'payment.inbox.title'
+  | 'schedule.title'
+  | 'staff.checkIn'
+  | 'staff.content'
+  | 'teacher.earnings'
+  | 'teacher.feedback'
+  | 'teacher.myClassesTab';
+
 export interface TabDefinition {
   name: TabName;
   rootScreen: keyof StackRoutes;
-  labelKey: ParseKeys;
+  labelKey: TabLabelKey;
   /** The outline icon, then the filled one for the focused tab. */
   icons: [IconName, IconName];
 }
@@ -14,7 +28,7 @@ export interface TabDefinition {
 function defineTab(
   name: TabName,
   rootScreen: keyof StackRoutes,
-  labelKey: ParseKeys,
+  labelKey: TabLabelKey,
   icons: TabDefinition['icons'],
 ): TabDefinition {
   return { name, rootScreen, labelKey, icons };
@@ -70,7 +84,7 @@ export const TAB_SETS: Record<AppView, readonly TabDefinition[]> = {
     MORE_TAB,
   ],
   staff: [
-    defineTab('RequestsTab', 'StaffInbox', 'staff.requests', [
+    defineTab('RequestsTab', 'StaffInbox', 'payment.inbox.title', [
       'inbox-outline',
       'inbox',
     ]),

@@ -24,6 +24,9 @@ export const radii = {
 
 export const sizes = { touchTarget: 44, control: 56 } as const;
 
+/** Limits the system's text size for titles and for text in a fixed width, which would not fit at 200%. */
+export const LIMITED_FONT_SCALE = 1.4;
+
 export const typography = {
   pageTitle: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
   section: { fontSize: 20, lineHeight: 26, fontWeight: '600' },

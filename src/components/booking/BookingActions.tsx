@@ -9,7 +9,6 @@ import { selectNow } from '../../store/selectors/device';
 import { Button, Column, Row } from '../ui';
 import { BuyPackageButton } from './BuyPackageButton';
 import { CancelBookingDialog } from './CancelBookingDialog';
-import { CancellationTerms } from './CancellationTerms';
 
 /** What a family can do with a confirmed booking before its class starts. */
 export function BookingActions({ booking }: { booking: FamilyBooking }) {
@@ -26,13 +25,13 @@ export function BookingActions({ booking }: { booking: FamilyBooking }) {
 
   return (
     <Column gap="sm">
-      <CancellationTerms start={booking.start} />
+      {booking.needsRenewal && <BuyPackageButton child={booking.child} />}
       <Row gap="sm" isWrapping>
-        {booking.needsRenewal && <BuyPackageButton child={booking.child} />}
         {canMove && (
           <Button
             variant="secondary"
             isCompact
+            isGrowing
             label={t('booking.move')}
             spokenLabel={`${t('booking.move')}, ${description}`}
             onPress={() =>
@@ -43,6 +42,7 @@ export function BookingActions({ booking }: { booking: FamilyBooking }) {
         <Button
           variant="danger"
           isCompact
+          isGrowing
           label={t('booking.cancel')}
           spokenLabel={`${t('booking.cancel')}, ${description}`}
           onPress={() => setIsCancelling(true)}

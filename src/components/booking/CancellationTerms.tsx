@@ -9,7 +9,7 @@ import {
 } from '../../../domain/time';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
-import { selectNow } from '../../store/selectors/device';
+import { selectNow, selectToday } from '../../store/selectors/device';
 import { colors } from '../../theme';
 import { Fact } from '../ui';
 
@@ -18,8 +18,12 @@ export function CancellationTerms({ start }: { start: Instant }) {
   const isLate = useAppSelector(state =>
     isLateCancellation(start, selectNow(state)),
   );
+  const hasStarted = useAppSelector(state => start <= selectNow(state));
   const deadline = getFreeCancellationDeadline(start);
+  const deadlineDay = getCenterDay(deadline);
+  const isDeadlineToday = useAppSelector(selectToday) === deadlineDay;
 
+  if (hasStarted) return null;
   if (isLate)
     return (
       <Fact
@@ -31,10 +35,15 @@ export function CancellationTerms({ start }: { start: Instant }) {
   return (
     <Fact
       icon="timer-outline"
-      text={t('booking.freeCancellationUntil', {
-        time: formatCenterTime(deadline),
-        date: formatDate(getCenterDay(deadline)),
-      })}
+      text={t(
+        isDeadlineToday
+          ? 'booking.freeCancellationToday'
+          : 'booking.freeCancellationUntil',
+        {
+          time: formatCenterTime(deadline),
+          date: formatDate(deadlineDay),
+        },
+      )}
     />
   );
 }

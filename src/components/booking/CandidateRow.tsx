@@ -9,6 +9,7 @@ import { AnimalAvatar } from '../family/AnimalAvatar';
 import { ChoiceRow, Column, Row, Text } from '../ui';
 import { BookingActions } from './BookingActions';
 import { BuyPackageButton } from './BuyPackageButton';
+import { CancellationTerms } from './CancellationTerms';
 import { WaitlistControl } from './WaitlistControl';
 
 interface Props {
@@ -18,6 +19,12 @@ interface Props {
   /** False if the screen's main button already offers the purchase for this child. */
   offersPurchase: boolean;
   onToggle: () => void;
+}
+
+export function isWrongAge({ eligibility }: BookingCandidate): boolean {
+  return (
+    eligibility.outcome === 'refused' && eligibility.reason === 'wrong_age'
+  );
 }
 
 /** One child on the class screen: a check box, the reason why the child cannot be booked, or the booking. */
@@ -42,7 +49,7 @@ export function CandidateRow({
     if (eligibility.outcome === 'refused')
       return {
         text: t(`booking.ineligibility.${eligibility.reason}`),
-        color: colors.warning,
+        color: isWrongAge(candidate) ? colors.textMuted : colors.warning,
       };
     const isBooked = eligibility.outcome === 'already_booked';
     const text = isBooked ? t('booking.booked') : membershipSummary;
@@ -91,13 +98,16 @@ export function CandidateRow({
         canJoin={candidate.canJoinWaitlist}
       />
       {eligibility.outcome === 'already_booked' && booking && (
-        <BookingActions
-          booking={{
-            ...booking,
-            child,
-            needsRenewal: eligibility.needsRenewal,
-          }}
-        />
+        <>
+          <CancellationTerms start={booking.start} />
+          <BookingActions
+            booking={{
+              ...booking,
+              child,
+              needsRenewal: eligibility.needsRenewal,
+            }}
+          />
+        </>
       )}
     </Column>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { sortBy } from 'es-toolkit';
 import { findBooking } from '../../../domain/booking/eligibility';
 import type { ClassSession } from '../../../domain/schedule/session';
 import { useBookingForm } from '../../hooks/booking/useBookingForm';
@@ -7,11 +8,18 @@ import { useLocalization } from '../../hooks/useLocalization';
 import type { FamilyRecord } from '../../store/selectors/booking';
 import { NoChildrenMessage } from '../family/NoChildrenMessage';
 import { MaterialsSection } from '../material/MaterialsSection';
-import { ListGroup, Page, SegmentedControl, SubmitButton } from '../ui';
+import {
+  Card,
+  ListGroup,
+  Page,
+  SegmentedControl,
+  SubmitButton,
+  Text,
+} from '../ui';
 import { BookingResultSheet } from './BookingResultSheet';
 import { BuyPackageButton } from './BuyPackageButton';
 import { CancellationTerms } from './CancellationTerms';
-import { CandidateRow } from './CandidateRow';
+import { CandidateRow, isWrongAge } from './CandidateRow';
 import { ClassInfoCard } from './ClassInfoCard';
 import { SeriesPreviewCard } from './SeriesPreviewCard';
 
@@ -79,7 +87,7 @@ export function ClassBookingPage({
             onChange={form.setMode}
           />
           <ListGroup title={t('booking.whoIsComing')}>
-            {candidates.map(candidate => (
+            {sortBy(candidates, [isWrongAge]).map(candidate => (
               <CandidateRow
                 key={candidate.record.child.id}
                 candidate={candidate}
@@ -98,6 +106,16 @@ export function ClassBookingPage({
         ) : (
           <CancellationTerms start={session.start} />
         ))}
+      {session.description !== '' && (
+        <Card gap="xs">
+          <Text role="heading" preset="cardTitle">
+            {t('booking.aboutClass')}
+          </Text>
+          <Text preset="detail" isMuted>
+            {session.description}
+          </Text>
+        </Card>
+      )}
       {isOnRoster && <MaterialsSection sessionId={session.id} />}
       {outcomes && (
         <BookingResultSheet

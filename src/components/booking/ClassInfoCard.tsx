@@ -1,13 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import type { ClassSession } from '../../../domain/schedule/session';
-import { Scene } from '../../assets/scenes/Scene';
 import { usePlacesLabel } from '../../hooks/schedule/usePlacesLabel';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
 import { selectRoomName } from '../../store/selectors/schedule';
-import { programColors, radii, space, tones } from '../../theme';
+import { programColors, tones } from '../../theme';
+import { SceneCard } from '../center/SceneCard';
 import { PROGRAM_ICONS } from '../schedule/programIcons';
-import { Badge, Card, Column, Fact, Row, Text } from '../ui';
+import { Badge, Card, Column, Fact, Row } from '../ui';
+
+/** In a shorter window the scene would push the choice of child off the screen. */
+const MIN_HEIGHT_FOR_SCENE = 720;
 
 export function ClassInfoCard({ session }: { session: ClassSession }) {
   const { t, formatDay, formatTimeRange, formatAgeRange } = useLocalization();
@@ -15,18 +18,11 @@ export function ClassInfoCard({ session }: { session: ClassSession }) {
     selectRoomName(state, session.roomId),
   );
   const places = usePlacesLabel(session);
+  const { height, fontScale } = useWindowDimensions();
   const { programId } = session;
 
-  return (
-    <Card>
-      <View
-        style={[
-          styles.band,
-          { backgroundColor: programColors[programId].wash },
-        ]}
-      >
-        <Scene name={programId} height={108} />
-      </View>
+  const facts = (
+    <>
       <Row gap="sm" isWrapping>
         <Badge
           icon={PROGRAM_ICONS[programId]}
@@ -49,18 +45,12 @@ export function ClassInfoCard({ session }: { session: ClassSession }) {
           />
         )}
       </Column>
-      {session.description !== '' && (
-        <Text preset="detail">{session.description}</Text>
-      )}
-    </Card>
+    </>
+  );
+  if (height < MIN_HEIGHT_FOR_SCENE * fontScale) return <Card>{facts}</Card>;
+  return (
+    <SceneCard programId={programId} sceneHeight={108}>
+      {facts}
+    </SceneCard>
   );
 }
-
-const styles = StyleSheet.create({
-  band: {
-    marginTop: -space.lg,
-    marginHorizontal: -space.lg,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-});

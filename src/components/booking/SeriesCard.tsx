@@ -56,15 +56,13 @@ export function SeriesCard({ series }: { series: FamilySeries }) {
         />
       )}
       {series.until >= today && (
-        <Row>
-          <Button
-            variant="danger"
-            isCompact
-            label={t('booking.stopSeries')}
-            spokenLabel={`${t('booking.stopSeries')}, ${description}`}
-            onPress={() => setIsCancelling(true)}
-          />
-        </Row>
+        <Button
+          variant="danger"
+          isCompact
+          label={t('booking.stopSeries')}
+          spokenLabel={`${t('booking.stopSeries')}, ${description}`}
+          onPress={() => setIsCancelling(true)}
+        />
       )}
       {isCancelling && (
         <CancelSeriesDialog

@@ -31,7 +31,7 @@ export function DeleteChildDialog({
 
   function openBookings() {
     onClose();
-    navigation.navigate('Bookings');
+    navigation.navigate('Bookings', { childId: child.id });
   }
 
   if (bookings.some(booking => isUpcoming(booking, now))) {

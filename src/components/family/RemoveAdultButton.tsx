@@ -8,7 +8,7 @@ interface Props {
   adultId: string;
   /** Selects the wording; the server does the same for all three. */
   intent: 'revoke' | 'decline' | 'leave';
-  /** Who the other party is, for a screen reader. */
+  /** The name or number of the other party. */
   subject: string;
 }
 
@@ -32,7 +32,7 @@ export function RemoveAdultButton({ adultId, intent, subject }: Props) {
       />
       {isConfirming && (
         <ConfirmDialog
-          title={subject}
+          title={t(`adults.${intent}.title`, { name: subject })}
           message={t(`adults.${intent}.message`)}
           confirmLabel={label}
           onConfirm={removal}

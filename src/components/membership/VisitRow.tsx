@@ -7,18 +7,17 @@ import { RateVisitButton } from '../review/RateVisitButton';
 import { ProgramDisc } from '../schedule/ProgramDisc';
 import { Badge, Column, Icon, Row, Text, Touchable } from '../ui';
 
+function getStatusKey({ status, isCancelledLate }: Booking) {
+  if (status === 'attended') return 'membership.attended';
+  return isCancelledLate ? 'membership.cancelledLate' : 'membership.missed';
+}
+
 export function VisitBadge({ visit }: { visit: Booking }) {
   const { t } = useLocalization();
-  if (visit.status === 'attended')
-    return <Badge label={t('membership.attended')} colorSet={tones.success} />;
   return (
     <Badge
-      label={t(
-        visit.isCancelledLate
-          ? 'membership.cancelledLate'
-          : 'membership.missed',
-      )}
-      colorSet={tones.neutral}
+      label={t(getStatusKey(visit))}
+      colorSet={visit.status === 'attended' ? tones.success : tones.neutral}
     />
   );
 }
@@ -27,9 +26,7 @@ export function VisitRow({ visit }: { visit: Booking }) {
   const { t, formatDayAndTime } = useLocalization();
   const navigation = useNavigation();
   const time = formatDayAndTime(visit.start);
-  const status = t(
-    visit.status === 'attended' ? 'membership.attended' : 'membership.missed',
-  );
+  const status = t(getStatusKey(visit));
 
   return (
     <Column gap="sm" style={styles.row}>

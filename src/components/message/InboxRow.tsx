@@ -1,7 +1,14 @@
 import { compact } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../hooks/useLocalization';
-import { colors, radii, sizes, space, type ColorSet } from '../../theme';
+import {
+  LIMITED_FONT_SCALE,
+  colors,
+  radii,
+  sizes,
+  space,
+  type ColorSet,
+} from '../../theme';
 import { Column, IconDisc, Row, Text, Touchable, type IconName } from '../ui';
 
 interface Props {
@@ -42,7 +49,11 @@ export function InboxRow({
               {title}
             </Text>
             {time !== undefined && (
-              <Text preset="caption" isMuted>
+              <Text
+                preset="caption"
+                isMuted
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              >
                 {time}
               </Text>
             )}

@@ -27,20 +27,20 @@ export function CheckoutButtons({ onPay }: Props) {
   return (
     <Column gap="sm">
       <FailureMessage failure={checkout.failure} />
-      <Row gap="sm">
+      <Row gap="sm" isWrapping>
         {PAYMENT_PROVIDERS.map(provider => (
-          <Column key={provider} isFlexible>
-            <Button
-              icon="credit-card-outline"
-              label={PROVIDER_NAMES[provider]}
-              spokenLabel={t('payment.payWith', {
-                provider: PROVIDER_NAMES[provider],
-              })}
-              isBusy={checkout.isRunning && chosenProvider === provider}
-              isDisabled={isOffline}
-              onPress={() => checkout.run(provider)}
-            />
-          </Column>
+          <Button
+            key={provider}
+            isGrowing
+            icon="credit-card-outline"
+            label={PROVIDER_NAMES[provider]}
+            spokenLabel={t('payment.payWith', {
+              provider: PROVIDER_NAMES[provider],
+            })}
+            isBusy={checkout.isRunning && chosenProvider === provider}
+            isDisabled={isOffline}
+            onPress={() => checkout.run(provider)}
+          />
         ))}
       </Row>
       {isOffline && (

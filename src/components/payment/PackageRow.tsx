@@ -1,10 +1,11 @@
+import { StyleSheet } from 'react-native';
 import type { Package } from '../../../domain/membership/membership';
 import { getPricePerClass } from '../../../domain/payment/invoice';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
 import { selectNow } from '../../store/selectors/device';
-import { colors } from '../../theme';
-import { ChoiceRow, Column, Fact, Text } from '../ui';
+import { colors, space } from '../../theme';
+import { ChoiceRow, Column, Fact, Row, Text } from '../ui';
 import { describeValidity } from './describeValidity';
 
 interface Props {
@@ -34,14 +35,23 @@ export function PackageRow({ membershipPackage, isSelected, onPress }: Props) {
       isSelected={isSelected}
       onPress={onPress}
     >
-      <Column gap="xs" isFlexible>
-        <Text preset="cardTitle">{title}</Text>
-        <Text preset="section" color={isSelected ? colors.brand : undefined}>
-          {formatMoney(price)}
-        </Text>
+      <Column gap="xxs" isFlexible>
+        <Row gap="none" isWrapping style={styles.heading}>
+          <Text preset="cardTitle">{title}</Text>
+          <Text
+            preset="cardTitle"
+            color={isSelected ? colors.brand : undefined}
+          >
+            {formatMoney(price)}
+          </Text>
+        </Row>
         <Fact icon="ticket-confirmation-outline" text={contents} />
         <Fact icon="calendar-range" text={validity} />
       </Column>
     </ChoiceRow>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { justifyContent: 'space-between', columnGap: space.sm },
+});

@@ -1,18 +1,23 @@
 import { compact } from 'es-toolkit';
+import { StyleSheet } from 'react-native';
 import type { ClassSummary } from '../../../domain/schedule/session';
 import { getCenterDay } from '../../../domain/time';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
+import type { FamilyChild } from '../../store/selectors/family';
 import { selectRoomName } from '../../store/selectors/schedule';
+import { ChildBadge } from '../family/ChildBadge';
 import { Column, Row, Text } from '../ui';
 import { ProgramDisc } from './ProgramDisc';
 
 interface Props {
   summary: ClassSummary;
   showsDay?: boolean;
+  /** Shown beside the title. */
+  child?: FamilyChild;
 }
 
-export function ClassHeading({ summary, showsDay }: Props) {
+export function ClassHeading({ summary, showsDay, child }: Props) {
   const { formatDay, formatTimeRange } = useLocalization();
   const roomName = useAppSelector(state =>
     selectRoomName(state, summary.roomId),
@@ -22,7 +27,10 @@ export function ClassHeading({ summary, showsDay }: Props) {
     <Row>
       <ProgramDisc programId={summary.programId} />
       <Column gap="none" isFlexible>
-        <Text preset="cardTitle">{summary.title}</Text>
+        <Row gap="xs" isWrapping style={styles.titleRow}>
+          <Text preset="cardTitle">{summary.title}</Text>
+          {child && <ChildBadge child={child} />}
+        </Row>
         <Text preset="detail">
           {compact([day, formatTimeRange(summary)]).join(', ')}
         </Text>
@@ -33,3 +41,7 @@ export function ClassHeading({ summary, showsDay }: Props) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  titleRow: { justifyContent: 'space-between' },
+});

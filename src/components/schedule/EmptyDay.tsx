@@ -5,13 +5,21 @@ import { Button, Column, EmptyMessage, LoadingState } from '../ui';
 
 interface Props {
   isLoading: boolean;
+  /** Gives the skeleton the shape of the grid instead of a list. */
+  isGrid?: boolean;
   /** Omit it while no filter is set. */
   onClearFilter?: () => void;
   onNextDay: () => void;
 }
 
-export function EmptyDay({ isLoading, onClearFilter, onNextDay }: Props) {
+export function EmptyDay({
+  isLoading,
+  isGrid,
+  onClearFilter,
+  onNextDay,
+}: Props) {
   const { t } = useLocalization();
+  if (isLoading && !isGrid) return <LoadingState rowHeight={120} />;
   if (isLoading) {
     return (
       <Column isFlexible style={styles.loading}>

@@ -1,7 +1,9 @@
 import { memo } from 'react';
 import type { ClassSession } from '../../../domain/schedule/session';
 import { useSessionStatus } from '../../hooks/schedule/useSessionStatus';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
+import { selectNow } from '../../store/selectors/device';
 import { tones } from '../../theme';
 import { ChildBadge } from '../family/ChildBadge';
 import { Badge, Card, Row, Touchable } from '../ui';
@@ -18,12 +20,16 @@ export const SessionCard = memo(function SessionCard({
 }: Props) {
   const { formatAgeRange } = useLocalization();
   const { places, bookedChildren, spokenLabel } = useSessionStatus(session);
+  const hasStarted = useAppSelector(state => session.start <= selectNow(state));
   return (
     <Touchable label={spokenLabel} onPress={() => onPress(session.id)}>
       <Card gap="sm">
         <ClassHeading summary={session} />
         <Row gap="sm" isWrapping>
-          <Badge {...places} />
+          <Badge
+            label={places.label}
+            colorSet={hasStarted ? tones.neutral : places.colorSet}
+          />
           <Badge label={formatAgeRange(session)} colorSet={tones.neutral} />
           {bookedChildren?.map(child => (
             <ChildBadge key={child.id} child={child} />

@@ -42,8 +42,8 @@ export function AccrualList({ month }: { month: Month }) {
     <>
       <ListGroup title={t('teacher.accruals')}>
         {accruals.map(({ id, title, amount, accruedAt }) => (
-          <Row key={id} gap="sm" style={styles.row}>
-            <Column gap="none" isFlexible>
+          <Row key={id} gap="sm" isWrapping style={styles.row}>
+            <Column gap="none" style={styles.description}>
               <Text>{title}</Text>
               <Text preset="caption" isMuted>
                 {formatDayAndTime(accruedAt)}
@@ -65,4 +65,5 @@ export function AccrualList({ month }: { month: Month }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.md },
+  description: { flexGrow: 1, flexShrink: 1 },
 });

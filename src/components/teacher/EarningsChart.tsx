@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Month } from '../../../domain/time';
 import { useLocalization } from '../../hooks/useLocalization';
-import { colors, radii, space } from '../../theme';
+import { LIMITED_FONT_SCALE, colors, radii, space } from '../../theme';
 import { Row, Text, Touchable } from '../ui';
 
 const MAX_BAR_HEIGHT = 88;
@@ -58,6 +58,7 @@ export function EarningsChart({
             <Text
               preset={isSelected ? 'captionStrong' : 'caption'}
               isMuted={!isSelected}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
               isCentered
             >
               {formatShortMonth(month)}

@@ -64,7 +64,7 @@ export function StarSummary({ label, counts }: Props) {
 }
 
 const styles = StyleSheet.create({
-  average: { width: '34%' },
+  average: { minWidth: '34%' },
   track: {
     flex: 1,
     height: 6,

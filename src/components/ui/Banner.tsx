@@ -1,12 +1,17 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { colors, radii, shadows, sizes, space } from '../../theme';
+import {
+  LIMITED_FONT_SCALE,
+  colors,
+  radii,
+  shadows,
+  sizes,
+  space,
+} from '../../theme';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const MAX_FONT_SCALE = 1.4;
 
 /** Leaves the icon of a second banner in view. */
 const PEEK_WIDTH = 68;
@@ -31,14 +36,14 @@ export function Banner({ leading, title, subtitle, onPress }: Props) {
         <Text
           preset="label"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         >
           {title}
         </Text>
         <Text
           preset="caption"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           isMuted
         >
           {subtitle}

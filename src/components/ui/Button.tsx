@@ -20,6 +20,8 @@ export interface ButtonProps {
   variant?: keyof typeof LABEL_COLORS;
   icon?: IconName;
   isCompact?: boolean;
+  /** Shares the free width of its row. */
+  isGrowing?: boolean;
   isBusy?: boolean;
   isDisabled?: boolean;
 }
@@ -31,6 +33,7 @@ export function Button({
   variant = 'primary',
   icon,
   isCompact,
+  isGrowing,
   isBusy,
   isDisabled,
 }: ButtonProps) {
@@ -43,7 +46,12 @@ export function Button({
       onPress={onPress}
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
-      style={[styles.button, isCompact && styles.compact, surfaceStyle]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        isGrowing && styles.growing,
+        surfaceStyle,
+      ]}
     >
       {variant === 'primary' && !isDisabled && (
         <Gradient spec={gradients.button} borderRadius={radii.control} />
@@ -82,6 +90,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: space.md },
+  growing: { flexGrow: 1 },
   primary: { backgroundColor: colors.brand, ...shadows.glow },
   secondary: outlined,
   danger: outlined,

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  multiline: { minHeight: 96, paddingTop: space.lg, textAlignVertical: 'top' },
 });

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, radii, sizes, space } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -36,7 +36,12 @@ export function FieldFrame({
           error !== undefined && styles.invalid,
         ]}
       >
-        <Icon name={icon} color={isFocused ? colors.brand : colors.textMuted} />
+        <View style={styles.icon}>
+          <Icon
+            name={icon}
+            color={isFocused ? colors.brand : colors.textMuted}
+          />
+        </View>
         {children}
       </Row>
       {note !== undefined && (
@@ -61,6 +66,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.field,
   },
+  // Stays beside the first line of a multiline field.
+  icon: { alignSelf: 'flex-start', marginTop: space.lg },
   focused: { borderColor: colors.brand, backgroundColor: colors.surface },
   invalid: { borderColor: colors.danger },
 });

@@ -1,5 +1,5 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { colors, sizes, space } from '../../theme';
 import { Card } from './Card';
 import { Icon, IconDisc, type IconName } from './Icon';
@@ -91,17 +91,25 @@ export function SwitchRow({
   onChange,
   ...content
 }: SwitchRowProps) {
+  // The whole row is the touch target; a screen reader gets the switch itself.
   return (
-    <RowContent {...content}>
-      <Switch
-        aria-label={content.title}
-        value={value}
-        disabled={isDisabled}
-        onValueChange={onChange}
-        trackColor={{ false: colors.control, true: colors.accent }}
-        thumbColor={colors.surface}
-      />
-    </RowContent>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+    >
+      <RowContent {...content}>
+        <Switch
+          aria-label={content.title}
+          value={value}
+          disabled={isDisabled}
+          onValueChange={onChange}
+          trackColor={{ false: colors.control, true: colors.accent }}
+          thumbColor={colors.surface}
+        />
+      </RowContent>
+    </Pressable>
   );
 }
 

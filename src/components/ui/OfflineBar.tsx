@@ -3,7 +3,7 @@ import Animated from 'react-native-reanimated';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
 import { selectIsOffline } from '../../store/selectors/device';
-import { space, tones } from '../../theme';
+import { LIMITED_FONT_SCALE, space, tones } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -32,7 +32,11 @@ export function OfflineBar() {
         size={16}
         color={tones.warning.ink}
       />
-      <Text preset="captionStrong" color={tones.warning.ink}>
+      <Text
+        preset="captionStrong"
+        color={tones.warning.ink}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+      >
         {syncedAt
           ? `${status} · ${t('common.lastUpdated', { time: formatDayAndTime(syncedAt) })}`
           : status}

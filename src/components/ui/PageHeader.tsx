@@ -6,7 +6,7 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocalization } from '../../hooks/useLocalization';
-import { sizes, space } from '../../theme';
+import { LIMITED_FONT_SCALE, sizes, space } from '../../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -31,7 +31,11 @@ export function PageHeader({
   );
 
   return (
-    <Row gap="none" style={[styles.header, isRoot && styles.rootHeader]}>
+    <Row
+      gap="none"
+      align={isRoot ? 'flex-start' : 'center'}
+      style={[styles.header, isRoot && styles.rootHeader]}
+    >
       {!isRoot && (
         <IconButton
           icon="arrow-left"
@@ -43,12 +47,18 @@ export function PageHeader({
         <Text
           role="heading"
           preset={isRoot ? 'pageTitle' : 'barTitle'}
-          numberOfLines={2}
+          numberOfLines={isRoot ? 1 : 2}
+          adjustsFontSizeToFit={isRoot}
         >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text preset="detail" isMuted numberOfLines={1}>
+          <Text
+            preset="detail"
+            isMuted
+            numberOfLines={1}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

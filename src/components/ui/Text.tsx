@@ -1,8 +1,16 @@
 import { Text as NativeText, type TextProps } from 'react-native';
-import { colors, typography, type TextPreset } from '../../theme';
+import {
+  LIMITED_FONT_SCALE,
+  colors,
+  typography,
+  type TextPreset,
+} from '../../theme';
 
-/** Titles are large already, and at 200% a long word would not fit the screen. */
-const MAX_TITLE_SCALE = 1.4;
+const TITLE_PRESETS: readonly TextPreset[] = [
+  'pageTitle',
+  'section',
+  'barTitle',
+];
 
 interface Props extends TextProps {
   preset?: TextPreset;
@@ -28,7 +36,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={
-        preset === 'pageTitle' ? MAX_TITLE_SCALE : undefined
+        TITLE_PRESETS.includes(preset) ? LIMITED_FONT_SCALE : undefined
       }
       style={[typography[preset], appearance, style]}
       {...props}

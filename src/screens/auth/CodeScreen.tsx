@@ -10,6 +10,7 @@ import { useFailureText } from '../../hooks/useFailureText';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
+import { LIMITED_FONT_SCALE } from '../../theme';
 
 export function CodeScreen({ route }: Pick<ScreenProps<'Code'>, 'route'>) {
   const { phone, resendAfterSeconds } = route.params;
@@ -64,6 +65,7 @@ export function CodeScreen({ route }: Pick<ScreenProps<'Code'>, 'route'>) {
           autoComplete="one-time-code"
           value={code}
           onChangeText={changeCode}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={styles.code}
         />
       </Card>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { parsePhone } from '../../../domain/auth/phone';
 import { Refusal } from '../../../domain/refusal';
 import { Scene } from '../../assets/scenes/Scene';
@@ -20,9 +20,12 @@ import { useFailureText } from '../../hooks/useFailureText';
 import { useLocalization } from '../../hooks/useLocalization';
 import { colors } from '../../theme';
 
+const SCENE_HEIGHT_RATIO = 0.19;
+
 export function PhoneScreen() {
   const { t } = useLocalization();
   const navigation = useNavigation();
+  const { height } = useWindowDimensions();
   const requestCode = useRequestCode();
   const [typedPhone, setTypedPhone] = useState('');
   const [consent, setConsent] = useState<'missing' | 'asking' | 'given'>(
@@ -65,7 +68,7 @@ export function PhoneScreen() {
       }
     >
       <LanguageSwitch />
-      <Scene name="welcome" height={150} />
+      <Scene name="welcome" height={height * SCENE_HEIGHT_RATIO} />
       <Column gap="xs">
         <Text role="heading" preset="pageTitle" color={colors.brand} isCentered>
           Doira

@@ -17,7 +17,7 @@ export function PrivacyScreen() {
   const { t } = useLocalization();
   const isSignedIn = use(UidContext) !== null;
   return (
-    <Page title={t('privacy.title')}>
+    <Page title={t(isSignedIn ? 'privacy.menuTitle' : 'privacy.title')}>
       {TOPICS.map(({ key, icon }) => (
         <Card key={key} gap="sm">
           <Row>

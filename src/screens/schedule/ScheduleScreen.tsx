@@ -1,8 +1,7 @@
-import { clamp } from 'es-toolkit';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { SCHEDULE_DAY_COUNT } from '../../../domain/schedule/session';
-import { addDays, countDaysBetween, type Day } from '../../../domain/time';
+import { addDays } from '../../../domain/time';
 import { NextClassBanner } from '../../components/booking/NextClassBanner';
 import { InvitationBanner } from '../../components/family/InvitationBanner';
 import { RatingPrompt } from '../../components/review/RatingPrompt';
@@ -14,30 +13,20 @@ import { ScheduleFilterBar } from '../../components/schedule/ScheduleFilterBar';
 import { ScheduleList } from '../../components/schedule/ScheduleList';
 import { BannerRow, Column, FailureMessage, Page } from '../../components/ui';
 import { useDaySessions } from '../../hooks/schedule/useDaySessions';
+import { useScheduleDay } from '../../hooks/schedule/useScheduleDay';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectToday } from '../../store/selectors/device';
 import { space } from '../../theme';
 
 export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
   const filter = route.params ?? {};
   const { childId } = filter;
   const { t, formatWeekday, formatDate } = useLocalization();
-  const today = useAppSelector(selectToday);
+  const { today, day, setChosenDay } = useScheduleDay();
   const rooms = useAppSelector(state => state.schedule.rooms);
   const layout = useAppSelector(state => state.preferences.scheduleLayout);
-  const [chosenDay, setChosenDay] = useState<Day | null>(null);
-  // Also moves the selection forward when the app stays open past midnight.
-  const day = addDays(
-    today,
-    clamp(
-      countDaysBetween(today, chosenDay ?? today),
-      0,
-      SCHEDULE_DAY_COUNT - 1,
-    ),
-  );
   const sessions = useDaySessions(day, filter);
   const refresh = useRefresh();
 
@@ -52,6 +41,7 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
   const emptyContent = (
     <EmptyDay
       isLoading={!sessions || !rooms}
+      isGrid={layout === 'grid'}
       onClearFilter={clearFilter}
       onNextDay={() => setChosenDay(addDays(day, 1))}
     />
@@ -102,7 +92,7 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
           onSwipe={direction => setChosenDay(addDays(day, direction))}
         />
       ) : (
-        <ScheduleList {...dayProps} />
+        <ScheduleList key={day} {...dayProps} />
       )}
     </Page>
   );
