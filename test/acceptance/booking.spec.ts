@@ -1,7 +1,7 @@
 import { expect, test } from '../support/browserTests';
 
-async function openClass(openPhone, family) {
-  const phone = await openPhone(family.phone);
+async function openClass(openPhone, family, contextOptions) {
+  const phone = await openPhone(family.phone, contextOptions);
   await phone.tap('Tomorrow', 'radio');
   await phone.tap(/^Doira Rhythms, 10:00/);
   return phone;
@@ -85,6 +85,28 @@ test('siblings are booked in one go, with a result for each', async ({
 
   await expect(phone.getByText('The place is yours')).toBeVisible();
   await expect(phone.getByText('Class just filled up')).toBeVisible();
+});
+
+test('on a 320×568 phone, the child who can be booked shows without scrolling', async ({
+  center,
+  openPhone,
+}) => {
+  const olderSibling = {
+    name: 'Amir',
+    birthDate: center.desk.getDayFromToday(-2000),
+  };
+  const family = await center.enrollFamily({
+    children: [olderSibling, { name: 'Madina' }],
+  });
+  await center.publishClass();
+
+  const phone = await openClass(openPhone, family, {
+    viewport: { width: 320, height: 568 },
+  });
+
+  await expect(phone.getByRole('checkbox', /^Madina/)).toBeInViewport({
+    ratio: 1,
+  });
 });
 
 test('a class that filled meanwhile says so and reloads', async ({

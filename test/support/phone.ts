@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
-import { range } from 'es-toolkit';
+import { escapeRegExp, range } from 'es-toolkit';
 import { resolveLanguage } from '../../domain/language';
 import { createTranslator } from '../../src/i18n/translator';
+import { applyFixedClock } from './fixedClock';
 import { getTestUrls } from './stackCenter';
 
 const GESTURE_STEP_COUNT = 12;
@@ -18,6 +19,7 @@ export class Phone {
       ...contextOptions,
     };
     const context = await browser.newContext(options);
+    if (center.now !== undefined) await applyFixedClock(context, center);
     const phone = new Phone(await context.newPage(), center, options.locale);
     await phone.page.goto(getTestUrls().appUrl);
     return phone;
@@ -46,6 +48,20 @@ export class Phone {
 
   tap(name, role = 'button') {
     return this.getByRole(role, name).tap();
+  }
+
+  /** Taps the first control whose name starts with `prefix`. */
+  tapFirst(prefix, role = 'button') {
+    const name = new RegExp(`^${escapeRegExp(prefix)}`);
+    return this.getByRole(role, name).first().tap();
+  }
+
+  goBack() {
+    return this.tap(this.t('common.back'));
+  }
+
+  closeDialog() {
+    return this.tapInDialog(this.t('common.close'));
   }
 
   tapInDialog(name) {

@@ -1,0 +1,1 @@
+export { playwrightConfig as default } from '../support/playwrightConfig';
