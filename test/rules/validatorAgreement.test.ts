@@ -91,7 +91,7 @@ test('the rules and the form agree on birth dates', () => {
   const currentYear = new Date(NOW).getUTCFullYear();
   const anyDay = fc
     .tuple(
-      generateDigits(1900, currentYear + 10, 4),
+      generateDigits(1800, currentYear + 10, 4),
       generateDigits(0, 13, 2),
       generateDigits(0, 32, 2),
     )

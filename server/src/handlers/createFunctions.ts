@@ -21,6 +21,7 @@ import { handleInvoiceChange } from '../services/payment/invoiceChanges';
 import { retryReversals } from '../services/payment/reversals';
 import { runSync, SYNC_TIMEOUT_SECONDS } from '../services/sync/runSync';
 import { recomputeFeedback } from '../services/teacher/feedbackSummary';
+import { guardCallable } from './guardCallable';
 import { handleCall } from './handleCall';
 import { httpHandlers } from './httpHandlers';
 
@@ -45,7 +46,7 @@ export function createFunctions(
 
   return {
     ...mapValues(functionContract, (_, name) =>
-      onCall(request => handleCall(getContext(), name, request)),
+      guardCallable(onCall(request => handleCall(getContext(), name, request))),
     ),
 
     ...mapValues(httpHandlers, (handler, name) =>
