@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Language } from '../../domain/language';
 import { createFormatters } from '../i18n/formatters';
+import type { Translate } from '../i18n/resources';
 import { selectToday } from '../store/selectors/device';
 import { useAppSelector } from './useAppSelector';
 
@@ -11,7 +12,11 @@ export function useLocalization() {
   const language = i18n.language as Language;
   const today = useAppSelector(selectToday);
   return useMemo(
-    () => ({ t, language, ...createFormatters(t, language, today) }),
+    () => ({
+      t: t as Translate,
+      language,
+      ...createFormatters(t, language, today),
+    }),
     [t, language, today],
   );
 }

@@ -3,7 +3,6 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { ru } from 'date-fns/locale/ru';
 import { uz } from 'date-fns/locale/uz';
 import { upperFirst } from 'es-toolkit';
-import type { TFunction } from 'i18next';
 import type { AgeRange } from '../../domain/family/age';
 import type { Language } from '../../domain/language';
 import { formatMoney } from '../../domain/money';
@@ -16,6 +15,7 @@ import {
   type Instant,
   type Month,
 } from '../../domain/time';
+import type { Translate } from './resources';
 
 const DATE_FORMATS = {
   en: {
@@ -45,7 +45,7 @@ const RELATIVE_DAY_KEYS = [
 ] as const;
 
 /** Every day and time is the center's, whatever zone the phone is in. */
-export function createFormatters(t: TFunction, language: Language, today: Day) {
+export function createFormatters(t: Translate, language: Language, today: Day) {
   const { locale, weekday, dayAndMonth, fullDate } = DATE_FORMATS[language];
   const formatPattern = (day: Day, pattern: string) =>
     format(toLocalDate(day), pattern, { locale });

@@ -56,8 +56,20 @@ export function collectTexts<L extends Language>(language: L) {
   };
 }
 
-declare module 'i18next' {
-  interface CustomTypeOptions {
-    resources: { translation: ReturnType<typeof collectTexts<'en'>> };
-  }
-}
+type RemovePluralSuffix<Key> = Key extends `${infer Stem}_${'one' | 'other'}`
+  ? Stem
+  : Key;
+
+type KeyPaths<Texts> = {
+  [Key in keyof Texts & string]: Texts[Key] extends string
+    ? RemovePluralSuffix<Key>
+    : `${Key}.${KeyPaths<Texts[Key]>}`;
+}[keyof Texts & string];
+
+export type TextKey = KeyPaths<ReturnType<typeof collectTexts<'en'>>>;
+
+/** Replaces i18next's own key types, which exceed the compiler's depth limit on this many keys. */
+export type Translate = (
+  key: TextKey,
+  values?: Record<string, string | number>,
+) => string;

@@ -1,26 +1,12 @@
 import type { IconName } from '../components/ui';
+import type { TextKey } from '../i18n/resources';
 import type { AppView } from '../store/selectors/role';
 import type { StackRoutes, TabName } from './routes';
-
-type TabLabelKey =
-  | 'family.title'
-  | 'membership.title'
-  | 'more.classes'
-  | 'more.messages'
-  | 'more.title'
-  | 'pass.title'
-  | 'payment.inbox.title'
-  | 'schedule.title'
-  | 'staff.checkIn'
-  | 'staff.content'
-  | 'teacher.earnings'
-  | 'teacher.feedback'
-  | 'teacher.myClassesTab';
 
 export interface TabDefinition {
   name: TabName;
   rootScreen: keyof StackRoutes;
-  labelKey: TabLabelKey;
+  labelKey: TextKey;
   /** The outline icon, then the filled one for the focused tab. */
   icons: [IconName, IconName];
 }
@@ -28,7 +14,7 @@ export interface TabDefinition {
 function defineTab(
   name: TabName,
   rootScreen: keyof StackRoutes,
-  labelKey: TabLabelKey,
+  labelKey: TextKey,
   icons: TabDefinition['icons'],
 ): TabDefinition {
   return { name, rootScreen, labelKey, icons };

@@ -5,8 +5,7 @@ import type { Action } from '../../hooks/useAction';
 import { useFailureText } from '../../hooks/useFailureText';
 import { useLocalization } from '../../hooks/useLocalization';
 import { colors, sizes, space } from '../../theme';
-import { Column, Text, Touchable } from '../ui';
-import { FieldFrame } from '../ui/FieldFrame';
+import { Column, FieldFrame, Text, Touchable } from '../ui';
 import { formatFileSize } from './describeMaterial';
 
 interface Props {

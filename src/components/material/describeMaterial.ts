@@ -1,3 +1,4 @@
+import { formatHost } from '../../../domain/center/webUrl';
 import type { Material } from '../../../domain/material/material';
 import { KILOBYTE, MEGABYTE } from '../../../domain/material/validation';
 import type { Localization } from '../../hooks/useLocalization';
@@ -16,7 +17,7 @@ export function describeMaterial(
   { file, url }: Material,
   localization: Localization,
 ): string {
-  if (!file) return /^https:\/\/(?:www\.)?([^/?#]+)/.exec(url)?.[1] ?? url;
+  if (!file) return formatHost(url);
   const extension = /\.(\w+)$/.exec(file.name)?.[1];
   const sizeText = formatFileSize(file.size, localization);
   return extension ? `${extension.toUpperCase()} · ${sizeText}` : sizeText;

@@ -60,7 +60,7 @@ export function InboxPaymentCard({ invoice }: { invoice: Invoice }) {
       }
       actions={actions}
     >
-      {paidAt !== null && provider && (
+      {paidAt !== null && provider && transactionId && (
         <>
           <Fact icon="clock-outline" text={formatDayAndTime(paidAt)} />
           <Fact

@@ -13,6 +13,7 @@ export { EmptyMessage } from './EmptyMessage';
 export { Fact } from './Fact';
 export { FailureMessage } from './FailureMessage';
 export { Field } from './Field';
+export { FieldFrame } from './FieldFrame';
 export { FormField } from './FormField';
 export { Gradient } from './Gradient';
 export { Icon, IconDisc, type IconName } from './Icon';

@@ -1,5 +1,6 @@
 import { Controller } from 'react-hook-form';
 import {
+  EARLIEST_BIRTH_DATE,
   validateBirthDate,
   validateName,
   validateNotes,
@@ -23,8 +24,6 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectToday } from '../../store/selectors/device';
-
-const EARLIEST_BIRTH_DATE = '2000-01-01';
 
 export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>) {
   const childId = route.params?.childId;
