@@ -1,5 +1,6 @@
 import { createAction, type Reducer } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { createTransform } from 'redux-persist';
 
 /** Returns every `user` slice to its initial state, in memory and on disk. */
 export const clearUserData = createAction('app/clearUserData');
@@ -15,6 +16,8 @@ interface SliceDefinition<State> {
   initialState: State;
   /** The fields that are kept on the phone for offline use. */
   savedFields: (keyof State & string)[];
+  /** For a saved field that can grow without limit, returns the part of it to save. */
+  savedParts?: { [Field in keyof State]?: (state: State) => State[Field] };
   /** How many entries each `Cache` field keeps. The least recently set ones are dropped. */
   cacheLimits?: Partial<Record<keyof State, number>>;
 }
@@ -39,6 +42,7 @@ export function defineSlice<State extends object>({
   owner,
   initialState,
   savedFields,
+  savedParts,
   cacheLimits,
 }: SliceDefinition<State>) {
   const setFields = createAction(
@@ -80,9 +84,15 @@ export function defineSlice<State extends object>({
     return setEntry({ field, key: toCacheKey(key), value });
   }
 
+  const storageTransform = createTransform<unknown, unknown, State>(
+    (value, field, state) => savedParts?.[field]?.(state) ?? value,
+    null,
+  );
+
   return {
     reducer,
     savedFields: savedFields as string[],
+    storageTransform,
     setFields,
     setCacheEntry,
   };

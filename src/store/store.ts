@@ -16,20 +16,23 @@ const STORAGE_VERSION = 1;
 /** Each slice is saved under its own key, so no value nears Android's 2 MB limit and one cannot damage another. */
 export function createStore(deviceStorage: KeyValueStorage) {
   const storage = createChecksummedStorage(deviceStorage);
-  const reducers = mapValues(slices, ({ reducer, savedFields }, key) =>
-    savedFields.length === 0
-      ? reducer
-      : persistReducer(
-          // With the default timeout, slow storage is treated as empty and then overwritten.
-          {
-            key,
-            storage,
-            version: STORAGE_VERSION,
-            whitelist: savedFields,
-            timeout: 0,
-          },
-          reducer as Reducer,
-        ),
+  const reducers = mapValues(
+    slices,
+    ({ reducer, savedFields, storageTransform }, key) =>
+      savedFields.length === 0
+        ? reducer
+        : persistReducer(
+            // With the default timeout, slow storage is treated as empty and then overwritten.
+            {
+              key,
+              storage,
+              version: STORAGE_VERSION,
+              whitelist: savedFields,
+              transforms: [storageTransform],
+              timeout: 0,
+            },
+            reducer as Reducer,
+          ),
   );
   const store = configureStore({
     reducer: combineReducers(reducers) as Reducer<RootState>,

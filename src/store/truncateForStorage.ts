@@ -3,7 +3,7 @@ import { takeWhile } from 'es-toolkit';
 const MAX_LIST_BYTES = 12_000;
 
 /** redux-persist serializes a value twice. Percent-encoding gives one escape for each UTF-8 byte. */
-function countStoredBytes(item: unknown): number {
+export function countStoredBytes(item: unknown): number {
   const text = JSON.stringify(JSON.stringify(item));
   return encodeURI(text).replace(/%../g, '_').length;
 }

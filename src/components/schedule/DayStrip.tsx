@@ -6,6 +6,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
 import { selectBookedChildrenByDay } from '../../store/selectors/booking';
 import { selectToday } from '../../store/selectors/device';
+import { selectAppView } from '../../store/selectors/role';
 import { childColorSets, colors, radii, space } from '../../theme';
 import { Text, Touchable } from '../ui';
 
@@ -25,8 +26,10 @@ const DayCell = memo(function DayCell({
 }: CellProps) {
   const { formatDay, formatShortWeekday } = useLocalization();
   const isToday = useAppSelector(state => selectToday(state) === day);
-  const bookedChildren = useAppSelector(
-    state => selectBookedChildrenByDay(state)[day],
+  const bookedChildren = useAppSelector(state =>
+    selectAppView(state) === 'parent'
+      ? selectBookedChildrenByDay(state)[day]
+      : undefined,
   );
   const todayColor = isToday ? colors.brand : undefined;
   const color = isSelected ? colors.onBrand : todayColor;

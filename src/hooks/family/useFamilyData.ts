@@ -12,9 +12,9 @@ import {
   ownInvitationsListener,
 } from '../../store/slices/familySlice';
 import { membershipsListener } from '../../store/slices/membershipSlice';
-import { noticesListener } from '../../store/slices/noticeSlice';
 import { passesListener } from '../../store/slices/passSlice';
 import { recentReviewsListener } from '../../store/slices/reviewSlice';
+import { useNoticeData } from '../notice/useNoticeData';
 import { usePassRefresh } from '../pass/usePassRefresh';
 import { useAppSelector } from '../useAppSelector';
 import { useListener } from '../useListener';
@@ -25,7 +25,6 @@ export function useFamilyData(): void {
   const isCarer = useAppSelector(selectIsCarer);
   const phone = useAppSelector(state => state.family.profile?.phone ?? null);
   const today = useAppSelector(selectToday);
-  const maxCount = useAppSelector(state => state.notice.maxCount);
   const familyWindow = familyId ? { familyId, today } : null;
   const parentWindow = isCarer ? null : familyWindow;
 
@@ -37,9 +36,6 @@ export function useFamilyData(): void {
   useListener(membershipsListener, parentWindow);
   useListener(seriesListener, parentWindow);
   useListener(recentReviewsListener, parentWindow);
-  useListener(
-    noticesListener,
-    parentWindow && { familyId: parentWindow.familyId, maxCount },
-  );
+  useNoticeData(isCarer ? null : familyId);
   usePassRefresh();
 }

@@ -40,6 +40,12 @@ export const paymentSlice = defineSlice<PaymentState>({
   },
   // The staff's lists hold other families' names and numbers, so they stay off the phone's disk.
   savedFields: ['invoices', 'requests'],
+  savedParts: {
+    invoices: ({ invoices }) =>
+      invoices && invoices.slice(0, PAYMENT_PAGE_SIZE),
+    requests: ({ requests }) =>
+      requests && requests.slice(0, PAYMENT_PAGE_SIZE),
+  },
 });
 
 export const familyInvoicesListener = defineListener(

@@ -1,22 +1,60 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { sortBy, takeWhile } from 'es-toolkit';
 import type { AgeLevel } from '../../../domain/family/age';
 import type {
   ClassSession,
   Room,
   SyncStatus,
 } from '../../../domain/schedule/session';
-import type { Day } from '../../../domain/time';
+import { countDaysBetween, getCenterDay, type Day } from '../../../domain/time';
 import { defineSlice, type Cache } from '../defineSlice';
 import { defineListener } from '../listener';
+import { countStoredBytes } from '../truncateForStorage';
+
+const MAX_SAVED_DAYS_BYTES = 200_000;
 
 interface ScheduleState {
   rooms: Room[] | null;
   ageLevels: AgeLevel[] | null;
+  /** The `catalogFingerprint` at which `rooms` and `ageLevels` were loaded. */
+  roomsFingerprint?: string;
+  ageLevelsFingerprint?: string;
   syncStatus: SyncStatus | null;
   sessionsByDay: Cache<ClassSession[]>;
   /** Null for a class that does not exist. */
   sessionsById: Cache<ClassSession | null>;
   /** A class and its later weekly occurrences, by the id of that class. */
   weeklySessions: Cache<ClassSession[]>;
+}
+
+const NEVER_SYNCED_FIELDS: Partial<ScheduleState> = {
+  syncStatus: null,
+  rooms: [],
+  ageLevels: [],
+  roomsFingerprint: undefined,
+  ageLevelsFingerprint: undefined,
+};
+
+// Memoized, because every save would otherwise serialize each unchanged day again.
+const countDayBytes = weakMapMemoize(countStoredBytes);
+
+/** Returns the days nearest to the last sync that fit in `MAX_SAVED_DAYS_BYTES`. */
+function pickSavedDays({
+  sessionsByDay,
+  syncStatus,
+}: ScheduleState): Cache<ClassSession[]> {
+  const syncDay = getCenterDay(syncStatus?.scheduleSyncedAt ?? 0);
+  const nearestFirst = sortBy(Object.entries(sessionsByDay), [
+    ([, sessions]) =>
+      Math.abs(countDaysBetween(syncDay, sessions?.[0]?.day ?? syncDay)),
+  ]);
+  let byteCount = 0;
+  const savedDays = takeWhile(nearestFirst, ([, sessions]) => {
+    byteCount += countDayBytes(sessions);
+    return byteCount <= MAX_SAVED_DAYS_BYTES;
+  });
+  // A full cache drops its first entry, which must not be the nearest day.
+  return Object.fromEntries(savedDays.reverse());
 }
 
 export const scheduleSlice = defineSlice<ScheduleState>({
@@ -33,26 +71,32 @@ export const scheduleSlice = defineSlice<ScheduleState>({
   savedFields: [
     'rooms',
     'ageLevels',
+    'roomsFingerprint',
+    'ageLevelsFingerprint',
     'syncStatus',
     'sessionsByDay',
     'sessionsById',
   ],
+  savedParts: { sessionsByDay: pickSavedDays },
   cacheLimits: { sessionsByDay: 10 },
 });
 
 export const roomsListener = defineListener(
   backend => backend.watchRooms(),
-  rooms => scheduleSlice.setFields({ rooms }),
+  (rooms, roomsFingerprint: string | undefined) =>
+    scheduleSlice.setFields({ rooms, roomsFingerprint }),
 );
 
 export const ageLevelsListener = defineListener(
   backend => backend.watchAgeLevels(),
-  ageLevels => scheduleSlice.setFields({ ageLevels }),
+  (ageLevels, ageLevelsFingerprint: string | undefined) =>
+    scheduleSlice.setFields({ ageLevels, ageLevelsFingerprint }),
 );
 
 export const syncStatusListener = defineListener(
   backend => backend.watchSyncStatus(),
-  syncStatus => scheduleSlice.setFields({ syncStatus }),
+  syncStatus =>
+    scheduleSlice.setFields(syncStatus ? { syncStatus } : NEVER_SYNCED_FIELDS),
 );
 
 export const daySessionsListener = defineListener(

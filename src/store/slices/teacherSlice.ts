@@ -1,9 +1,11 @@
+import { mapValues } from 'es-toolkit';
 import type { Review } from '../../../domain/review/review';
 import type { Accrual, TeacherSummary } from '../../../domain/teacher/earnings';
 import type { Roster } from '../../../domain/teacher/roster';
 import type { Month } from '../../../domain/time';
 import { defineSlice, type Cache } from '../defineSlice';
 import { defineListener } from '../listener';
+import { truncateForStorage } from '../truncateForStorage';
 
 interface TeacherState {
   /** By session id. Null for a class that nobody has booked. */
@@ -24,6 +26,14 @@ export const teacherSlice = defineSlice<TeacherState>({
   },
   // Rosters hold other families' children and notes, so they stay off the phone's disk.
   savedFields: ['summary', 'accrualsByMonth', 'feedback'],
+  savedParts: {
+    accrualsByMonth: ({ accrualsByMonth }) =>
+      mapValues(
+        accrualsByMonth,
+        accruals => accruals && truncateForStorage(accruals),
+      ),
+    feedback: ({ feedback }) => feedback && truncateForStorage(feedback),
+  },
   cacheLimits: { accrualsByMonth: 3 },
 });
 

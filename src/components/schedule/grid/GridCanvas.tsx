@@ -64,6 +64,7 @@ export function GridCanvas({
             style={[styles.hourLine, { top: (rowIndex + 1) * rowHeight }]}
           />
         ))}
+        {isToday && <NowLine hours={layout.hours} rowHeight={rowHeight} />}
         {layout.tiles
           .filter(tile => isColumnVisible(tile.columnIndex))
           .map(({ session, left, top, width, height }) => (
@@ -77,7 +78,6 @@ export function GridCanvas({
               onPress={onOpenSession}
             />
           ))}
-        {isToday && <NowLine hours={layout.hours} rowHeight={rowHeight} />}
       </View>
     </Animated.View>
   );
