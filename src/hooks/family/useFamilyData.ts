@@ -1,3 +1,4 @@
+import { selectNeedsUsedUpMemberships } from '../../store/selectors/booking';
 import { selectToday } from '../../store/selectors/device';
 import { selectFamilyId } from '../../store/selectors/family';
 import { selectIsCarer } from '../../store/selectors/role';
@@ -25,6 +26,7 @@ export function useFamilyData(): void {
   const isCarer = useAppSelector(selectIsCarer);
   const phone = useAppSelector(state => state.family.profile?.phone ?? null);
   const today = useAppSelector(selectToday);
+  const includesUsedUp = useAppSelector(selectNeedsUsedUpMemberships);
   const familyWindow = familyId ? { familyId, today } : null;
   const parentWindow = isCarer ? null : familyWindow;
 
@@ -33,7 +35,10 @@ export function useFamilyData(): void {
   useListener(isCarer ? carerBookingsListener : bookingsListener, familyWindow);
   useListener(childrenListener, isCarer ? null : familyId);
   useListener(waitlistListener, isCarer ? null : familyId);
-  useListener(membershipsListener, parentWindow);
+  useListener(
+    membershipsListener,
+    parentWindow && { ...parentWindow, includesUsedUp },
+  );
   useListener(seriesListener, parentWindow);
   useListener(recentReviewsListener, parentWindow);
   useNoticeData(isCarer ? null : familyId);

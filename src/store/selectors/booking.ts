@@ -6,10 +6,13 @@ import {
   type Coverage,
 } from '../../../domain/booking/coverage';
 import type { ChildRecord } from '../../../domain/booking/eligibility';
-import type { Membership } from '../../../domain/membership/membership';
+import {
+  hasUsableClasses,
+  type Membership,
+} from '../../../domain/membership/membership';
 import { getCenterDay } from '../../../domain/time';
 import type { RootState } from '../rootState';
-import { selectNow } from './device';
+import { selectNow, selectToday } from './device';
 import { selectChildren, type FamilyChild } from './family';
 import { selectIsCarer } from './role';
 
@@ -53,6 +56,16 @@ export const selectChildRecords = createSelector(
       };
     });
   },
+);
+
+/** A used-up membership is shown, and explains a refusal, only for a child who has no usable one. */
+export const selectNeedsUsedUpMemberships = createSelector(
+  [selectChildRecords, selectToday],
+  (records, today) =>
+    (records ?? []).some(
+      ({ memberships }) =>
+        !memberships.some(membership => hasUsableClasses(membership, today)),
+    ),
 );
 
 export const selectChildRecord = (

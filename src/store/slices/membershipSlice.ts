@@ -21,10 +21,18 @@ export const membershipSlice = defineSlice<MembershipState>({
 });
 
 export const membershipsListener = defineListener(
-  (backend, { familyId, today }: FamilyWindow) =>
+  (
+    backend,
+    {
+      familyId,
+      today,
+      includesUsedUp,
+    }: FamilyWindow & { includesUsedUp: boolean },
+  ) =>
     backend.watchMemberships(
       familyId,
       getMembershipWindowStart(toInstant(today)),
+      includesUsedUp,
     ),
   memberships => membershipSlice.setFields({ memberships }),
 );
