@@ -1,9 +1,9 @@
 import { DEV_PROJECT_ID, getStackUrls } from '../../dev/addresses';
 import { TestCenter } from './testCenter';
 
-const getAddress = () => JSON.parse(process.env.TEST_STACK_ADDRESS);
+export const getTestAddress = () => JSON.parse(process.env.TEST_STACK_ADDRESS);
 
-export const getTestUrls = () => getStackUrls(getAddress());
+export const getTestUrls = () => getStackUrls(getTestAddress());
 
 /** Empties the stack that `startTestStack` started, and serves the fakes that its functions call. */
 export async function startStackCenter() {
@@ -17,7 +17,7 @@ export async function startStackCenter() {
   });
   return new TestCenter().start({
     projectId: DEV_PROJECT_ID,
-    port: getAddress().ports.devServer,
+    port: getTestAddress().ports.devServer,
     functionsUrl,
   });
 }

@@ -15,8 +15,14 @@ import { getRuntimeDirectory } from '../../dev/stack/paths';
 import { createPreviewConfig } from '../../dev/stack/preview';
 import { findFreeAddress } from './freePorts';
 
-/** Starts all three emulators and serves a production build of the browser preview, on free ports. */
-export async function startTestStack(functionsEntry = DEV_FUNCTIONS_ENTRY) {
+/**
+ * Starts all three emulators and serves a production build of the browser preview, on free ports.
+ * `previewRoot` is a directory with an index.html to build in place of the dev entry.
+ */
+export async function startTestStack(
+  functionsEntry = DEV_FUNCTIONS_ENTRY,
+  previewRoot,
+) {
   const directory = getRuntimeDirectory(`test-${process.pid}`);
   const address = await findFreeAddress();
   const functionsBuild = await buildFunctions(
@@ -30,7 +36,7 @@ export async function startTestStack(functionsEntry = DEV_FUNCTIONS_ENTRY) {
   const previewConfig = createPreviewConfig(directory, address, 'production');
   const [emulators] = await Promise.all([
     startEmulators(directory, address, { hasFunctions: true }),
-    build(previewConfig),
+    build({ ...previewConfig, root: previewRoot ?? previewConfig.root }),
   ]);
   const preview = await startHttpServer(
     express().use(express.static(previewConfig.build.outDir)),
