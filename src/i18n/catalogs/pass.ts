@@ -4,6 +4,7 @@ export const pass = defineCatalog({
   en: {
     title: 'Pass',
     hint: 'Show it at the front desk',
+    nextClass: 'Next class',
     codeLabel: 'QR pass for {{name}}',
     worksOfflineUntil: 'Works offline until {{time, lowercase}}',
     connectToRefresh: 'Connect to refresh pass',
@@ -11,6 +12,7 @@ export const pass = defineCatalog({
   ru: {
     title: 'Пропуск',
     hint: 'Покажите его администратору',
+    nextClass: 'Ближайшее занятие',
     codeLabel: 'QR-пропуск: {{name}}',
     worksOfflineUntil: 'Работает без интернета. Срок: {{time, lowercase}}',
     connectToRefresh: 'Подключитесь, чтобы обновить пропуск',
@@ -18,6 +20,7 @@ export const pass = defineCatalog({
   uz: {
     title: 'Ruxsatnoma',
     hint: 'Administratorga koʻrsating',
+    nextClass: 'Keyingi dars',
     codeLabel: '{{name}} uchun QR ruxsatnoma',
     worksOfflineUntil: 'Internetsiz ishlaydi. Muddati: {{time, lowercase}}',
     connectToRefresh: 'Yangilash uchun internetga ulaning',

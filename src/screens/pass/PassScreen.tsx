@@ -1,6 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { SiblingSwitcher } from '../../components/family/ChildChips';
 import { NoChildrenMessage } from '../../components/family/NoChildrenMessage';
+import { NextClassCard } from '../../components/pass/NextClassCard';
 import { PassPager } from '../../components/pass/PassPager';
 import { Column, LoadingState, Page } from '../../components/ui';
 import { useFullBrightness } from '../../hooks/pass/useFullBrightness';
@@ -33,6 +34,7 @@ export function PassScreen() {
             selectedIndex={records.indexOf(record)}
             onSelect={selectChild}
           />
+          <NextClassCard childId={record.child.id} />
         </Column>
       )}
     </Page>
