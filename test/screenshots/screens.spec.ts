@@ -4,6 +4,7 @@ import { difference } from 'es-toolkit';
 import { PROJECT_DIRECTORY } from '../../dev/stack/paths';
 import { LANGUAGES } from '../../domain/language';
 import { MINUTE_MS } from '../../domain/time';
+import { TAB_SETS } from '../../src/navigation/tabSets';
 import { findOverflowingTexts } from '../support/walk/layoutChecks';
 import { expect, test, WALKS_BY_ROLE } from '../support/walk/walkTests';
 
@@ -22,6 +23,13 @@ function readRouteNames() {
     'utf8',
   );
   return source.match(/\w+(?=: \w+Screen,)/g);
+}
+
+/** React Navigation titles the page with the focused route or, when a tab first opens, with the tab. */
+async function readFocusedRouteName(page) {
+  const title = await page.title();
+  const tabs = Object.values(TAB_SETS).flat();
+  return tabs.find(({ name }) => name === title)?.rootScreen ?? title;
 }
 
 async function resizeScreen(page, viewport) {
@@ -44,7 +52,8 @@ async function saveScreenshots(page, pathPrefix) {
   }
 }
 
-for (const language of LANGUAGES) {
+// English comes first, so that the images for the README show the untouched sample center.
+for (const language of LANGUAGES.toSorted()) {
   test(`every screen fits the phone in ${language}`, async ({
     walkScreens,
   }) => {
@@ -58,8 +67,7 @@ for (const language of LANGUAGES) {
     for (const role of Object.keys(WALKS_BY_ROLE)) {
       await walkScreens(role, { locale: language }, async (page, stateName) => {
         await saveScreenshots(page, `${language}/${role}/${stateName}`);
-        // React Navigation sets the title to the name of the focused route.
-        visitedRouteNames.push(await page.title());
+        visitedRouteNames.push(await readFocusedRouteName(page));
       });
     }
 

@@ -19,7 +19,7 @@ const FREE_PLACE_COUNT = 6;
 function fixClock(center) {
   const nextMonth = addMonths(getMonth(getCenterDay(Date.now())), 1);
   const wednesday = addDays(getWeekStart(`${nextMonth}-22`), 2);
-  center.setTime(wednesday, '09:40');
+  center.setTime(wednesday, '09:30');
 
   // The pay page and the providers' callbacks must read the fixed clock too.
   const functionsUrl = `${center.server.url}/functions`;
