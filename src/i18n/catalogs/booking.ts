@@ -112,7 +112,7 @@ export const booking = defineCatalog({
     emptyHint: 'Здесь появятся записи на занятия.',
     findClass: 'Найти занятие',
     showAll: 'Все записи ({{total}})',
-    byDay: 'По дням',
+    byDay: 'Дни',
     waitlist: 'Ожидание',
     next: 'Занятие: {{time, lowercase}}',
     whoIsComing: 'Кто придёт?',
