@@ -108,6 +108,15 @@ describe("a refund from Payme's cabinet", () => {
     ]);
   });
 
+  test('keeps a booking that it is about to cancel from being confirmed', async () => {
+    await runWithCrmDown(() => center.bookClass(family, laterLesson));
+    await refundPayment();
+
+    expect(await getOutcome(center.bookClass(family, laterLesson))).toBe(
+      'confirmation_pending',
+    );
+  });
+
   test('reaches the CRM although the CRM refuses the pending booking', async () => {
     await runWithCrmDown(() => center.bookClass(family, laterLesson));
     laterLesson.booked = laterLesson.capacity;

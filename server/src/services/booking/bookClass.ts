@@ -11,7 +11,7 @@ import type { Caller } from '../auth/access';
 import { runWithChildLock } from '../crmQueue/childLock';
 import { flushQueue } from '../crmQueue/flushQueue';
 import { requireFamilyChild } from '../family/childAccess';
-import { requestBookings } from './bookingRequests';
+import { assertNoRefundCancellation, requestBookings } from './bookingRequests';
 
 export async function bookClass(
   context: Context,
@@ -31,6 +31,7 @@ export async function bookClass(
     const eligibility = checkEligibility(lock.record, session, lock.now);
     if (eligibility.outcome === 'refused')
       throw new Refusal(eligibility.reason);
+    assertNoRefundCancellation(lock, [sessionId]);
     const newBookings =
       eligibility.outcome === 'eligible'
         ? [createPendingBooking(lock.record, session, lock.now)]

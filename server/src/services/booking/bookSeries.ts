@@ -26,6 +26,7 @@ import { requireFamilyDocument, type Caller } from '../auth/access';
 import { runWithChildLock } from '../crmQueue/childLock';
 import { flushQueue } from '../crmQueue/flushQueue';
 import { requireFamilyChild } from '../family/childAccess';
+import { assertNoRefundCancellation } from './bookingRequests';
 import { requestSeriesBookings } from './seriesRequests';
 
 type WeeklyClass = Pick<
@@ -115,6 +116,10 @@ async function bookWeeks(
       const [firstSkipped] = plan.skipped;
       if (plan.booked.length === 0 && firstSkipped)
         throw new Refusal(firstSkipped.reason);
+      assertNoRefundCancellation(
+        lock,
+        plan.booked.map(({ sessionId }) => sessionId),
+      );
 
       const series = mergeSeries(
         {

@@ -1,6 +1,7 @@
-import type { Booking } from '../../../../domain/booking/booking';
+import { getBookingId, type Booking } from '../../../../domain/booking/booking';
 import { findBooking } from '../../../../domain/booking/eligibility';
 import { getAgeInMonths } from '../../../../domain/family/age';
+import { Refusal } from '../../../../domain/refusal';
 import { getCenterDay } from '../../../../domain/time';
 import type { Context } from '../../context';
 import { encodeFields } from '../../database/converter';
@@ -45,6 +46,20 @@ export function stageCancellation(
     encodeFields({ pendingAction: 'cancel' }),
   );
   return { sessionId, start, isLate };
+}
+
+/** Refuses if a queued refund is about to cancel the booking of one of `sessionIds`, which still looks booked. */
+export function assertNoRefundCancellation(
+  { record, queuedWrites }: ChildLock,
+  sessionIds: readonly string[],
+): void {
+  const bookingIds = sessionIds.map(id => getBookingId(record.child.id, id));
+  const isCancelled = queuedWrites.some(
+    write =>
+      write.kind === 'voidSale' &&
+      write.pendingBookingIds.some(id => bookingIds.includes(id)),
+  );
+  if (isCancelled) throw new Refusal('confirmation_pending');
 }
 
 /** Returns the references of the queued writes that are still booking one of `sessionIds`. */
