@@ -92,8 +92,15 @@ export function DayStrip({ firstDay, dayCount, selectedDay, onSelect }: Props) {
     countDaysBetween(firstDay, selectedDay) - 2,
   );
 
+  const shownIndex = useRef(firstVisibleIndex);
+
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: firstVisibleIndex * CELL_WIDTH });
+    list.current?.scrollToOffset({
+      offset: firstVisibleIndex * CELL_WIDTH,
+      // On mount, an animation from offset 0 would compete with `initialScrollIndex`.
+      animated: firstVisibleIndex !== shownIndex.current,
+    });
+    shownIndex.current = firstVisibleIndex;
   }, [firstVisibleIndex]);
 
   return (
