@@ -43,6 +43,21 @@ export async function bookClass(simulation) {
   expectConfirmedPlace(simulation, result, child, lesson, true);
 }
 
+/** Tries to get two classes for the last one of a package. */
+export async function bookBeyondPackage(simulation) {
+  const { center, model } = simulation;
+  const today = center.desk.getDayFromToday(0);
+  const child = simulation.pickItem(
+    simulation.children.filter(
+      candidate =>
+        model.countUsableClasses(simulation.getCrmChildId(candidate), today) ===
+        1,
+    ),
+  );
+  for (const lesson of simulation.listUpcomingClasses().slice(0, 2))
+    await callForClass(simulation, 'bookClass', child, lesson);
+}
+
 export async function bookSeries(simulation) {
   const { center, random } = simulation;
   const until = random.helpers.maybe(() =>

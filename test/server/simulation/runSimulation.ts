@@ -39,7 +39,8 @@ function executeTimedOutRequests({ crm }) {
 }
 
 const OPERATIONS = [
-  [parent.bookClass, 40],
+  [parent.bookClass, 30],
+  [parent.bookBeyondPackage, 10],
   [parent.bookSeries, 8],
   [parent.continueSeries, 2],
   [parent.cancelSeries, 4],
