@@ -1,11 +1,9 @@
-import { chunk } from 'es-toolkit';
-import type { Query } from 'firebase-admin/firestore';
 import type { User } from '../../../../domain/auth/user';
 import { isUpcoming } from '../../../../domain/booking/booking';
 import { Refusal } from '../../../../domain/refusal';
 import { MINUTE_MS } from '../../../../domain/time';
 import type { Context } from '../../context';
-import { MAX_BATCH_SIZE } from '../../database/database';
+import { deleteDocuments } from '../../database/bulkWrites';
 import { readQuery } from '../../database/reads';
 import { cancelForParent } from '../booking/cancelBooking';
 import { runWithChildLock } from '../crmQueue/childLock';
@@ -34,18 +32,6 @@ const FAMILY_COLLECTIONS = [
   'crmQueues',
   'children',
 ] as const;
-
-async function deleteMatches(
-  context: Context,
-  query: Query<unknown>,
-): Promise<void> {
-  const { docs } = await query.select().get();
-  for (const snapshots of chunk(docs, MAX_BATCH_SIZE)) {
-    const batch = context.db.batch();
-    snapshots.forEach(snapshot => batch.delete(snapshot.ref));
-    await batch.commit();
-  }
-}
 
 /** Each step covers every child before the next begins, so a refusal comes before anything irreversible. */
 async function closeChildren(context: Context, caller: Caller): Promise<void> {
@@ -85,12 +71,8 @@ async function eraseUser(context: Context, user: User): Promise<void> {
   await unlinking.commit();
 
   for (const name of FAMILY_COLLECTIONS)
-    await deleteMatches(
-      context,
-      db.collection(name).where('parentId', '==', user.id),
-    );
-  await deleteMatches(
-    context,
+    await deleteDocuments(db.collection(name).where('parentId', '==', user.id));
+  await deleteDocuments(
     db.collection('familyAdults').where('phone', '==', user.phone),
   );
   await deleteUserMessages(context, user.id);

@@ -1,4 +1,5 @@
 import type { Context } from '../../context';
+import { deleteDocuments, updateDocuments } from '../../database/bulkWrites';
 import { encodeFields } from '../../database/converter';
 
 const EMPTY_CONTACT = { contactId: '', contactName: '', contactPhone: '' };
@@ -12,27 +13,28 @@ export async function anonymizePayments(
   { db }: Context,
   uid: string,
 ): Promise<void> {
-  const [invoices, requests] = await Promise.all([
-    db.collection('invoices').where('parentId', '==', uid).get(),
-    db.collection('purchaseRequests').where('parentId', '==', uid).get(),
-  ]);
-  await Promise.all([
-    ...invoices.docs.map(invoice =>
+  const invoices = await db
+    .collection('invoices')
+    .where('parentId', '==', uid)
+    .get();
+  await Promise.all(
+    invoices.docs.map(invoice =>
       invoice.data().attemptId
         ? invoice.ref.update(encodeFields(EMPTY_FAMILY))
         : invoice.ref.delete(),
     ),
-    ...requests.docs.map(request => request.ref.delete()),
-  ]);
+  );
+  await deleteDocuments(
+    db.collection('purchaseRequests').where('parentId', '==', uid),
+  );
 
   // These remain where the user bought for another owner's family.
-  for (const name of ['invoices', 'purchaseRequests'] as const) {
-    const { docs } = await db
-      .collection(name)
-      .where('contactId', '==', uid)
-      .get();
-    await Promise.all(
-      docs.map(({ ref }) => ref.update(encodeFields(EMPTY_CONTACT))),
-    );
-  }
+  await updateDocuments(
+    db.collection('invoices').where('contactId', '==', uid),
+    EMPTY_CONTACT,
+  );
+  await updateDocuments(
+    db.collection('purchaseRequests').where('contactId', '==', uid),
+    EMPTY_CONTACT,
+  );
 }
