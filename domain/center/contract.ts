@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema, languageSchema } from '../contractSchemas';
 import { MAX_NAME_LENGTH } from '../family/validation';
 import { PROGRAM_KINDS } from '../schedule/session';
+import { isWebUrl } from '../webUrl';
 import { MAX_ADDRESS_LENGTH } from './centerInfo';
 import {
   MAX_AGE_LEVEL_COUNT,
@@ -10,7 +11,6 @@ import {
   MAX_VIDEO_COUNT,
 } from './content';
 import { hasAnyLanguage } from './localizedText';
-import { isWebUrl } from './webUrl';
 
 const webUrlSchema = z.string().refine(isWebUrl);
 const typedTextSchema = z.string().max(100);

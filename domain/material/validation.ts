@@ -1,8 +1,8 @@
-import { toHttpsUrl } from './httpsUrl';
+import { isWebUrl, MAX_URL_LENGTH, normalizeWebUrl } from '../webUrl';
 
 // firestore.rules repeats these two limits.
 export const MAX_TITLE_LENGTH = 100;
-export const MAX_LINK_LENGTH = 2000;
+export const MAX_LINK_LENGTH = MAX_URL_LENGTH;
 
 export const KILOBYTE = 1024;
 export const MEGABYTE = 1024 * KILOBYTE;
@@ -18,9 +18,11 @@ export function validateTitle(text: string): MaterialFieldError | undefined {
 }
 
 export function validateLink(text: string): MaterialFieldError | undefined {
-  const url = toHttpsUrl(text);
-  if (!url) return 'link_invalid';
-  return url.length > MAX_LINK_LENGTH ? 'link_too_long' : undefined;
+  const url = normalizeWebUrl(text);
+  if (url.length > MAX_LINK_LENGTH) return 'link_too_long';
+  return isWebUrl(url) && url.startsWith('https://')
+    ? undefined
+    : 'link_invalid';
 }
 
 export function validateFileSize(

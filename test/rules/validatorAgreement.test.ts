@@ -12,13 +12,13 @@ import {
   validateName,
   validateNotes,
 } from '../../domain/family/validation';
-import { toHttpsUrl } from '../../domain/material/httpsUrl';
 import {
   MAX_TITLE_LENGTH,
   validateLink,
   validateTitle,
 } from '../../domain/material/validation';
 import { getCenterDay } from '../../domain/time';
+import { normalizeWebUrl } from '../../domain/webUrl';
 import { CHILD, MATERIAL, NOW } from '../support/rulesFixtures';
 import { setUpRules } from '../support/rulesTests';
 
@@ -135,6 +135,6 @@ test('the rules and the form agree on material links', () => {
   );
 
   return assertAgreement(anyLink, validateLink, text =>
-    trySaveMaterial({ url: toHttpsUrl(text) ?? text }),
+    trySaveMaterial({ url: normalizeWebUrl(text) }),
   );
 });

@@ -1,6 +1,6 @@
 import { formatPhone } from '../../../domain/auth/phone';
 import type { CenterInfo } from '../../../domain/center/centerInfo';
-import { formatWebUrl } from '../../../domain/center/webUrl';
+import { formatWebUrl } from '../../../domain/webUrl';
 import { useAction } from '../../hooks/useAction';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';

@@ -9,7 +9,7 @@ import {
   formatWebUrl,
   isWebUrl,
   normalizeWebUrlLines,
-} from '../../../domain/center/webUrl';
+} from '../../../domain/webUrl';
 import { useContentForm } from '../../hooks/center/useContentForm';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import type { Program } from '../../../domain/center/content';
-import { formatHost, isMediaUrl } from '../../../domain/center/webUrl';
+import { formatHost, isMediaUrl } from '../../../domain/webUrl';
 import { useAction } from '../../hooks/useAction';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';

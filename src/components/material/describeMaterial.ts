@@ -1,6 +1,6 @@
-import { formatHost } from '../../../domain/center/webUrl';
 import type { Material } from '../../../domain/material/material';
 import { KILOBYTE, MEGABYTE } from '../../../domain/material/validation';
+import { formatHost } from '../../../domain/webUrl';
 import type { Localization } from '../../hooks/useLocalization';
 
 export function formatFileSize(

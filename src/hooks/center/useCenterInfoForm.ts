@@ -6,12 +6,12 @@ import {
   parseCoordinates,
 } from '../../../domain/center/coordinates';
 import { EMPTY_TEXT } from '../../../domain/center/localizedText';
-import { isWebUrl, normalizeWebUrl } from '../../../domain/center/webUrl';
 import {
   MAX_NAME_LENGTH,
   normalizeName,
   validateName,
 } from '../../../domain/family/validation';
+import { isWebUrl, normalizeWebUrl } from '../../../domain/webUrl';
 import { useLocalization } from '../useLocalization';
 import { useServices } from '../useServices';
 import { useContentForm } from './useContentForm';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { toHttpsUrl } from '../../../domain/material/httpsUrl';
 import { validateFileSize } from '../../../domain/material/validation';
 import { Refusal } from '../../../domain/refusal';
+import { normalizeWebUrl } from '../../../domain/webUrl';
 import type { PickedFile } from '../../services/device/pickedFile';
 import { useUid } from '../auth/useUid';
 import { useAction } from '../useAction';
@@ -52,7 +52,7 @@ export function useMaterialForm(sessionId: string) {
 
   function saveMaterial({ kind, file, link, title }: MaterialFormValues) {
     const draft = { id, sessionId, title: title.trim() };
-    const url = toHttpsUrl(link);
+    const url = normalizeWebUrl(link);
     if (kind === 'file' && file) return uploadFile(draft, file);
     if (kind === 'link' && url) return backend.addMaterialLink(draft, uid, url);
     throw new Refusal('invalid_input');

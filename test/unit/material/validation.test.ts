@@ -1,8 +1,8 @@
-import { toHttpsUrl } from '../../../domain/material/httpsUrl';
 import {
   validateLink,
   validateTitle,
 } from '../../../domain/material/validation';
+import { normalizeWebUrl } from '../../../domain/webUrl';
 
 test.each([
   ['https://example.com/song', 'https://example.com/song'],
@@ -14,7 +14,7 @@ test.each([
   ['youtube.com/@doira', 'https://youtube.com/@doira'],
   ['пример.рф/песня', 'https://пример.рф/песня'],
 ])('%j becomes %s', (text, expectedUrl) => {
-  expect(toHttpsUrl(text)).toBe(expectedUrl);
+  expect(normalizeWebUrl(text)).toBe(expectedUrl);
 });
 
 test.each([

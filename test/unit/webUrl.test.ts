@@ -3,7 +3,7 @@ import {
   isWebUrl,
   normalizeWebUrl,
   normalizeWebUrlLines,
-} from '../../../domain/center/webUrl';
+} from '../../domain/webUrl';
 
 test.each([
   ['doira.example', 'https://doira.example'],

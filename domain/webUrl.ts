@@ -1,9 +1,10 @@
-const MAX_URL_LENGTH = 2000;
+export const MAX_URL_LENGTH = 2000;
 
 const SCHEME_PATTERN = /^https?:\/\//i;
-// React Native's URL class validates nothing, so it cannot replace this pattern.
+// A dotted host without credentials, then an optional port and path. React Native's URL class
+// validates nothing, so it cannot replace this. firestore.rules repeats it for material links.
 const WEB_URL_PATTERN =
-  /^https?:\/\/[\w\u0400-\u04FF-]+(\.[\w\u0400-\u04FF-]+)+(:\d+)?([/?#]\S*)?$/;
+  /^https?:\/\/[^\s./\\?#@:]+(\.[^\s./\\?#@:]+)+(:\d+)?([/?#]\S*)?$/;
 // The formats that both AVPlayer and ExoPlayer play.
 const MEDIA_URL_PATTERN =
   /^https?:\/\/[^/?#]+\/[^?#]*\.(mp4|m4v|mov|m3u8)([?#]|$)/i;
