@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useFamilyData } from '../hooks/family/useFamilyData';
 import { useMessageData } from '../hooks/message/useMessageData';
 import { useCatalogData } from '../hooks/schedule/useCatalogData';
+import { useAppSelector } from '../hooks/useAppSelector';
+import { selectIsNewFamily } from '../store/selectors/family';
 import type { AppView } from '../store/selectors/role';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -20,10 +22,14 @@ function BackgroundListeners() {
 
 export function SignedInTabs({ view }: { view: AppView }) {
   const tabs = TAB_SETS[view];
+  const isNewFamily = useAppSelector(selectIsNewFamily);
   return (
     <>
       <BackgroundListeners />
       <Tabs.Navigator
+        initialRouteName={
+          view === 'parent' && isNewFamily ? 'ChildrenTab' : undefined
+        }
         screenOptions={{ headerShown: false }}
         tabBar={props => <TabBar {...props} tabs={tabs} />}
       >

@@ -1,7 +1,7 @@
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectChildren } from '../../store/selectors/family';
 import { childColorSets } from '../../theme';
-import { Chip, ChipRow } from '../ui';
+import { Chip, HorizontalScroll } from '../ui';
 
 interface Props {
   selectedId: string | undefined;
@@ -29,8 +29,8 @@ export function SiblingSwitcher(props: Props) {
   );
   if (!hasSiblings) return null;
   return (
-    <ChipRow>
+    <HorizontalScroll>
       <ChildChips {...props} />
-    </ChipRow>
+    </HorizontalScroll>
   );
 }

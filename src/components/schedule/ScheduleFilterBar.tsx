@@ -4,7 +4,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
 import { programColors } from '../../theme';
 import { ChildChips } from '../family/ChildChips';
-import { Chip, ChipRow } from '../ui';
+import { Chip, HorizontalScroll } from '../ui';
 import { PROGRAM_ICONS } from './programIcons';
 
 interface Props {
@@ -28,7 +28,7 @@ export function ScheduleFilterBar({ filter, onChange, onClear }: Props) {
   const ageLevels = useAppSelector(state => state.schedule.ageLevels);
 
   return (
-    <ChipRow>
+    <HorizontalScroll>
       {onClear && (
         <Chip
           icon="close"
@@ -71,6 +71,6 @@ export function ScheduleFilterBar({ filter, onChange, onClear }: Props) {
           }
         />
       ))}
-    </ChipRow>
+    </HorizontalScroll>
   );
 }

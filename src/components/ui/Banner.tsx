@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   LIMITED_FONT_SCALE,
   colors,
@@ -54,20 +54,6 @@ export function Banner({ leading, title, subtitle, onPress }: Props) {
   );
 }
 
-/** Holds banners side by side, so that any number takes the height of one. It brings its own gutter. */
-export function BannerRow({ children }: PropsWithChildren) {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   banner: {
     flexGrow: 1,
@@ -82,6 +68,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     ...shadows.card,
   },
-  row: { flexGrow: 0, flexShrink: 0 },
-  rowContent: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
 });

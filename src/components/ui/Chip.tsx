@@ -1,5 +1,4 @@
-import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, space } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
@@ -52,20 +51,6 @@ export function Chip({
   );
 }
 
-/** Scrolls sideways from edge to edge. Its parent must have the page gutter. */
-export function ChipRow({ children }: PropsWithChildren) {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
@@ -78,6 +63,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.fill,
   },
   selected: { backgroundColor: colors.brand, borderColor: colors.brand },
-  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
-  rowContent: { gap: space.sm, paddingHorizontal: space.lg },
 });

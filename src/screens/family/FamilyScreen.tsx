@@ -1,11 +1,19 @@
 import { ChildSummaryCard } from '../../components/family/ChildSummaryCard';
+import { InvitationBanner } from '../../components/family/InvitationBanner';
 import { NoChildrenMessage } from '../../components/family/NoChildrenMessage';
 import { ProfileRow } from '../../components/family/ProfileRow';
-import { Button, ListGroup, LoadingState, Page } from '../../components/ui';
+import {
+  Button,
+  ListGroup,
+  LoadingState,
+  Page,
+  Row,
+} from '../../components/ui';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { ScreenProps } from '../../navigation/routes';
+import { selectOpenInvitation } from '../../store/selectors/adults';
 import { selectChildRecords } from '../../store/selectors/booking';
 import { selectIsFamilyOwner } from '../../store/selectors/family';
 
@@ -13,10 +21,16 @@ export function FamilyScreen({ navigation }: ScreenProps<'Family'>) {
   const { t } = useLocalization();
   const records = useAppSelector(selectChildRecords);
   const isOwner = useAppSelector(selectIsFamilyOwner);
+  const isInvited = useAppSelector(selectOpenInvitation) !== undefined;
   const refresh = useRefresh();
 
   return (
     <Page title={t('family.title')} refresh={refresh}>
+      {isInvited && (
+        <Row>
+          <InvitationBanner />
+        </Row>
+      )}
       {!records && <LoadingState rowCount={2} rowHeight={160} />}
       {records?.length === 0 && <NoChildrenMessage />}
       {records?.map(record => (

@@ -11,7 +11,12 @@ import { ScheduleGrid } from '../../components/schedule/grid/ScheduleGrid';
 import { ScheduleActions } from '../../components/schedule/ScheduleActions';
 import { ScheduleFilterBar } from '../../components/schedule/ScheduleFilterBar';
 import { ScheduleList } from '../../components/schedule/ScheduleList';
-import { BannerRow, Column, FailureMessage, Page } from '../../components/ui';
+import {
+  HorizontalScroll,
+  Column,
+  FailureMessage,
+  Page,
+} from '../../components/ui';
 import { useDaySessions } from '../../hooks/schedule/useDaySessions';
 import { useScheduleDay } from '../../hooks/schedule/useScheduleDay';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -64,11 +69,13 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
       }
       isScrollable={false}
     >
-      <BannerRow>
-        <InvitationBanner />
-        <NextClassBanner />
-        <RatingPrompt />
-      </BannerRow>
+      <Column style={styles.banners}>
+        <HorizontalScroll>
+          <InvitationBanner />
+          <NextClassBanner />
+          <RatingPrompt />
+        </HorizontalScroll>
+      </Column>
       <DayStrip
         firstDay={today}
         dayCount={SCHEDULE_DAY_COUNT}
@@ -99,5 +106,6 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
 }
 
 const styles = StyleSheet.create({
+  banners: { paddingHorizontal: space.lg },
   filters: { paddingHorizontal: space.lg, paddingBottom: space.xs },
 });

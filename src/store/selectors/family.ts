@@ -19,6 +19,14 @@ export const selectFamilyId = (state: RootState) =>
 export const selectIsFamilyOwner = ({ family }: RootState) =>
   family.profile !== null && isFamilyOwner(family.profile);
 
+/** A family that the CRM does not know and that has added no child. */
+export function selectIsNewFamily(state: RootState): boolean {
+  const { profile, children } = state.family;
+  return (
+    selectIsFamilyOwner(state) && profile?.crmId === null && !children?.length
+  );
+}
+
 /** A carer cannot read the children, and knows of each only what its pass shows: no birth date. */
 const selectPassHolders = createSelector(
   [(state: RootState) => state.pass.passes],

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../../domain/time';
 import { visitMenuRows } from './menuRows';
 
 const CHILD_NAME = 'Muhammadyusuf';
@@ -22,7 +23,27 @@ async function visitSignIn({ phone, t, captureState, center }) {
   await captureState('code-wrong');
   await phone.fill(t('auth.code'), code);
   await phone.getByText(t('family.emptyTitle')).waitFor();
+  await phone.tap(t('schedule.title'), 'tab');
   await captureState('schedule');
+  return unknownNumber;
+}
+
+async function declineInvitation(
+  { phone, t, captureState, center },
+  phoneNumber,
+) {
+  const inviter = await center.enrollFamily({ membership: null });
+  await center.call(
+    'inviteAdult',
+    { phone: phoneNumber, access: 'carer' },
+    inviter,
+  );
+  await phone.tapFirst(t('adults.youAreInvited'));
+  await captureState('invitation');
+  await phone.tapFirst(t('adults.decline.action'));
+  await phone.tapInDialog(t('adults.decline.action'));
+  await phone.getByText(t('adults.emptyTitle')).waitFor();
+  await phone.goBack();
 }
 
 async function visitEmptyScreens(walk) {
@@ -86,6 +107,21 @@ async function findClass({ phone, t, captureState, openClassLabel }) {
   await captureState('class-no-package');
 }
 
+/** The states that would end the purchase, as fields to store for a moment. */
+function buildInvoiceStates({ createdAt, expiresAt }) {
+  return {
+    held: { provider: 'payme', holdExpiresAt: expiresAt },
+    expired: { expiresAt: createdAt - HOUR_MS },
+    cancelled: { status: 'cancelled' },
+    refunded: {
+      status: 'paid',
+      provider: 'click',
+      paidAt: createdAt,
+      refundedAt: createdAt,
+    },
+  };
+}
+
 async function buyPackage({ phone, t, captureState, center }) {
   await phone.tapFirst(t('membership.buy'));
   await phone.tapFirst('Regular 8', 'radio');
@@ -100,6 +136,16 @@ async function buyPackage({ phone, t, captureState, center }) {
   const sharedText = await phone.readSharedText();
   const invoices = await center.readCollection('invoices');
   const invoice = invoices.find(({ payLink }) => sharedText.endsWith(payLink));
+  const reference = center.context.db.collection('invoices').doc(invoice.id);
+  for (const [state, fields] of Object.entries(buildInvoiceStates(invoice))) {
+    await reference.set({ ...invoice, ...fields });
+    await phone
+      .getByText(t(`payment.states.${state}`))
+      .first()
+      .waitFor();
+    await captureState(`invoice-${state}`);
+  }
+  await reference.set(invoice);
   await center.click.declinePayment(invoice);
   await phone.getByText(t('payment.hints.failed')).waitFor();
   await captureState('invoice-failed');
@@ -144,7 +190,7 @@ async function visitBookingActions({ phone, t, captureState }) {
 
 /** Each run signs in with a new number, so it can add a child, pay and book. */
 export async function walkAsNewParent(walk) {
-  await visitSignIn(walk);
+  await declineInvitation(walk, await visitSignIn(walk));
   await visitEmptyScreens(walk);
   await addChild(walk);
   await findClass(walk);
