@@ -66,7 +66,8 @@ export function createFunctions(
       () => runSync(getContext(), 'full'),
     ),
     auditCrmNightly: onSchedule(
-      { ...SYNC_OPTIONS, schedule: '5 3 * * *' },
+      // The audit holds every stored document beside its CRM row.
+      { ...SYNC_OPTIONS, schedule: '5 3 * * *', memory: '1GiB' },
       () => runSync(getContext(), 'audit'),
     ),
     sendReminders: onSchedule('*/5 * * * *', () => sendReminders(getContext())),
