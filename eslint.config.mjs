@@ -36,10 +36,9 @@ const PHONE_ONLY_PACKAGES = [
 
 /** Forbids each layer to import the layers listed before it. */
 function createLayerZones(layers) {
-  return layers.slice(1).map((target, index) => ({
-    target,
-    from: layers.slice(0, index + 1).flat(),
-  }));
+  return layers
+    .slice(1)
+    .map((target, index) => ({ target, from: layers.slice(0, index + 1).flat() }));
 }
 
 function restrictAppImports(packagePatterns) {
@@ -51,9 +50,7 @@ function restrictAppImports(packagePatterns) {
       message: 'zod must stay out of the app bundle.',
     },
   ];
-  return {
-    '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
-  };
+  return { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] };
 }
 
 export default defineConfig(
@@ -68,6 +65,7 @@ export default defineConfig(
       'import-x/resolver-next': [createTypeScriptImportResolver()],
     },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       '@typescript-eslint/no-unused-vars': [
@@ -84,19 +82,13 @@ export default defineConfig(
       'import-x/no-duplicates': 'error',
       'import-x/order': [
         'error',
-        {
-          alphabetize: { order: 'asc', caseInsensitive: true },
-          'newlines-between': 'never',
-        },
+        { alphabetize: { order: 'asc', caseInsensitive: true }, 'newlines-between': 'never' },
       ],
       'import-x/no-restricted-paths': [
         'error',
         {
           zones: [
-            {
-              target: ['src', 'domain', 'server', 'index.js'],
-              from: ['dev', 'test', 'scripts'],
-            },
+            { target: ['src', 'domain', 'server', 'index.js'], from: ['dev', 'test', 'scripts'] },
             { target: 'scripts', from: ['dev', 'test'] },
             { target: ['domain', 'server'], from: 'src' },
             { target: ['domain', 'src'], from: 'server' },
@@ -113,22 +105,10 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  {
-    files: ['src/**', 'dev/**/*.tsx'],
-    extends: [reactHooks.configs.flat.recommended],
-  },
-  {
-    files: ['src/**'],
-    rules: restrictAppImports(['firebase/*', ...PHONE_ONLY_PACKAGES]),
-  },
-  {
-    files: ['src/services/firebase/**'],
-    rules: restrictAppImports(PHONE_ONLY_PACKAGES),
-  },
-  {
-    files: ['src/services/device/**'],
-    rules: restrictAppImports(['firebase/*']),
-  },
+  { files: ['src/**', 'dev/**/*.tsx'], extends: [reactHooks.configs.flat.recommended] },
+  { files: ['src/**'], rules: restrictAppImports(['firebase/*', ...PHONE_ONLY_PACKAGES]) },
+  { files: ['src/services/firebase/**'], rules: restrictAppImports(PHONE_ONLY_PACKAGES) },
+  { files: ['src/services/device/**'], rules: restrictAppImports(['firebase/*']) },
   {
     files: ['server/src/**'],
     rules: {
@@ -138,8 +118,7 @@ export default defineConfig(
         {
           selector:
             'CallExpression[callee.property.name="update"] > ObjectExpression:not(:nth-child(3))',
-          message:
-            'Wrap the fields in encodeFields(), or instants are stored as numbers.',
+          message: 'Wrap the fields in encodeFields(), or instants are stored as numbers.',
         },
       ],
     },
@@ -148,10 +127,7 @@ export default defineConfig(
     files: ['test/**/*.{test,spec}.{ts,tsx}'],
     plugins: { jest },
     rules: {
-      'jest/expect-expect': [
-        'error',
-        { assertFunctionNames: ['expect', 'expect*', 'assert*'] },
-      ],
+      'jest/expect-expect': ['error', { assertFunctionNames: ['expect', 'expect*', 'assert*'] }],
       'jest/no-disabled-tests': 'error',
       'jest/no-focused-tests': 'error',
       'jest/no-identical-title': 'error',

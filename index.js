@@ -6,10 +6,7 @@ import { phoneServices } from './src/services/device/phoneServices';
 import { createBackend } from './src/services/firebase/backend';
 import { connectFirebaseOnPhone } from './src/services/firebase/phoneConnection';
 
-const firebase = connectFirebaseOnPhone(
-  readAppSettings(),
-  phoneServices.storage,
-);
+const firebase = connectFirebaseOnPhone(readAppSettings(), phoneServices.storage);
 
 AppRegistry.registerComponent(appName, () =>
   createApp({ backend: createBackend(firebase), device: phoneServices }),

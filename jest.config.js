@@ -42,9 +42,7 @@ module.exports = {
       testMatch: ['**/test/screens/**/*.test.ts?(x)'],
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
-      transformIgnorePatterns: [
-        `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
-      ],
+      transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
     },
   ],
 };

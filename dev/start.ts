@@ -26,18 +26,12 @@ import { assertPortsFree } from './stack/prerequisites';
 import { createPreviewConfig } from './stack/preview';
 import { startProcess, stopAllProcesses } from './stack/processes';
 
-const address: StackAddress = {
-  host: process.env.DEV_HOST ?? LOOPBACK_HOST,
-  ports: DEV_PORTS,
-};
+const address: StackAddress = { host: process.env.DEV_HOST ?? LOOPBACK_HOST, ports: DEV_PORTS };
 const urls = getStackUrls(address);
 const directory = getRuntimeDirectory('dev');
 
 async function startMetro(): Promise<void> {
-  const cliPath = path.join(
-    PROJECT_DIRECTORY,
-    'node_modules/.bin/react-native',
-  );
+  const cliPath = path.join(PROJECT_DIRECTORY, 'node_modules/.bin/react-native');
   const args = [
     'start',
     '--no-interactive',
@@ -47,22 +41,14 @@ async function startMetro(): Promise<void> {
     String(address.ports.metro),
   ];
   // Without RNDT_DEV, Metro downloads the DevTools desktop shell. DevTools opens in a browser instead.
-  const options = {
-    cwd: PROJECT_DIRECTORY,
-    env: { ...process.env, RNDT_DEV: '1' },
-  };
-  await startProcess(
-    cliPath,
-    args,
-    path.join(directory, 'metro.log'),
-    options,
-  ).waitForOutput('Welcome to Metro');
+  const options = { cwd: PROJECT_DIRECTORY, env: { ...process.env, RNDT_DEV: '1' } };
+  await startProcess(cliPath, args, path.join(directory, 'metro.log'), options).waitForOutput(
+    'Welcome to Metro',
+  );
 }
 
 async function startPreview(): Promise<void> {
-  const server = await createViteServer(
-    createPreviewConfig(directory, address, 'development'),
-  );
+  const server = await createViteServer(createPreviewConfig(directory, address, 'development'));
   await server.listen();
 }
 
@@ -94,11 +80,7 @@ async function startStack(): Promise<void> {
     address.host,
     address.ports.devServer,
   );
-  const functionsBuild = await buildFunctions(
-    directory,
-    DEV_FUNCTIONS_ENTRY,
-    environment,
-  );
+  const functionsBuild = await buildFunctions(directory, DEV_FUNCTIONS_ENTRY, environment);
   await functionsBuild.watch();
   await Promise.all([
     startEmulators(directory, address, { hasFunctions: true }),
@@ -120,10 +102,7 @@ async function startStack(): Promise<void> {
   );
 
   for (const { name, intervalMs } of SCHEDULED_FUNCTIONS) {
-    setInterval(
-      () => void runScheduledFunction(address, name).catch(console.error),
-      intervalMs,
-    );
+    setInterval(() => void runScheduledFunction(address, name).catch(console.error), intervalMs);
   }
   isReady = true;
   printSummary();
@@ -134,8 +113,7 @@ async function stopStack(exitCode: number): Promise<void> {
   process.exit(exitCode);
 }
 
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
-  process.on(signal, () => void stopStack(0));
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void stopStack(0));
 
 startStack().catch((error: Error) => {
   console.error(error.message);

@@ -19,9 +19,7 @@ async function assertStackRunning(): Promise<void> {
   try {
     await fetch(`${devServerUrl}/info`);
   } catch {
-    throw new Error(
-      `No response from ${devServerUrl}: start "npm run dev" first.`,
-    );
+    throw new Error(`No response from ${devServerUrl}: start "npm run dev" first.`);
   }
 }
 
@@ -34,19 +32,13 @@ function listAndroidSerials(): string[] {
 function reverseAndroidPorts(): void {
   assertInstalled('adb', 'the Android platform tools');
   const serials = listAndroidSerials();
-  if (serials.length === 0)
-    throw new Error(
-      'adb lists no device: connect a phone or start an emulator.',
-    );
+  if (serials.length === 0) {
+    throw new Error('adb lists no device: connect a phone or start an emulator.');
+  }
   for (const serial of serials) {
-    for (const port of PHONE_PORTS)
-      execFileSync('adb', [
-        '-s',
-        serial,
-        'reverse',
-        `tcp:${port}`,
-        `tcp:${port}`,
-      ]);
+    for (const port of PHONE_PORTS) {
+      execFileSync('adb', ['-s', serial, 'reverse', `tcp:${port}`, `tcp:${port}`]);
+    }
   }
 }
 

@@ -10,12 +10,7 @@ import type { Child } from './family/child';
 import type { FamilyAdult } from './family/familyAdult';
 import type { Material } from './material/material';
 import type { Membership, Package } from './membership/membership';
-import type {
-  Announcement,
-  Message,
-  MessageReport,
-  Thread,
-} from './message/message';
+import type { Announcement, Message, MessageReport, Thread } from './message/message';
 import type { Notice } from './notice/notice';
 import type { Pass } from './pass/pass';
 import type { Invoice } from './payment/invoice';
@@ -63,7 +58,5 @@ export interface ClientCollections {
  * and `Instant` numbers in code. The converters on both sides rely on this.
  */
 export function isInstantField(fieldName: string): boolean {
-  return (
-    fieldName === 'start' || fieldName === 'end' || fieldName.endsWith('At')
-  );
+  return fieldName === 'start' || fieldName === 'end' || fieldName.endsWith('At');
 }

@@ -30,11 +30,6 @@ export const functionContract = {
 type Contract = typeof functionContract;
 
 export type FunctionName = keyof Contract;
-export type FunctionAccess<Name extends FunctionName> =
-  Contract[Name]['access'];
-export type FunctionInput<Name extends FunctionName> = z.infer<
-  Contract[Name]['input']
->;
-export type FunctionOutput<Name extends FunctionName> = z.infer<
-  Contract[Name]['output']
->;
+export type FunctionAccess<Name extends FunctionName> = Contract[Name]['access'];
+export type FunctionInput<Name extends FunctionName> = z.infer<Contract[Name]['input']>;
+export type FunctionOutput<Name extends FunctionName> = z.infer<Contract[Name]['output']>;

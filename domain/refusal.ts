@@ -7,12 +7,7 @@ import type { MessageRefusalReason } from './message/message';
 import type { PaymentRefusalReason } from './payment/invoice';
 
 export type CommonRefusalReason =
-  | 'signed_out'
-  | 'forbidden'
-  | 'invalid_input'
-  | 'too_many_requests'
-  | 'busy'
-  | 'crm_unavailable';
+  'signed_out' | 'forbidden' | 'invalid_input' | 'too_many_requests' | 'busy' | 'crm_unavailable';
 
 /** Every reason a function can refuse a call. The app has a sentence for each. */
 export type RefusalReason =

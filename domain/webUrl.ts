@@ -3,11 +3,9 @@ export const MAX_URL_LENGTH = 2000;
 const SCHEME_PATTERN = /^https?:\/\//i;
 // A dotted host without credentials, then an optional port and path. React Native's URL class
 // validates nothing, so it cannot replace this. firestore.rules repeats it for material links.
-const WEB_URL_PATTERN =
-  /^https?:\/\/[^\s./\\?#@:]+(\.[^\s./\\?#@:]+)+(:\d+)?([/?#]\S*)?$/;
+const WEB_URL_PATTERN = /^https?:\/\/[^\s./\\?#@:]+(\.[^\s./\\?#@:]+)+(:\d+)?([/?#]\S*)?$/;
 // The formats that both AVPlayer and ExoPlayer play.
-const MEDIA_URL_PATTERN =
-  /^https?:\/\/[^/?#]+\/[^?#]*\.(mp4|m4v|mov|m3u8)([?#]|$)/i;
+const MEDIA_URL_PATTERN = /^https?:\/\/[^/?#]+\/[^?#]*\.(mp4|m4v|mov|m3u8)([?#]|$)/i;
 
 export function isWebUrl(url: string): boolean {
   return url.length <= MAX_URL_LENGTH && WEB_URL_PATTERN.test(url);

@@ -12,25 +12,18 @@ const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${process.platform
 const runCommand = promisify(execFile);
 
 function assertNoDevSources(artifactPath: string, sourcePaths: string[]): void {
-  const projectPaths = sourcePaths.map(sourcePath =>
-    path.relative('.', sourcePath),
-  );
+  const projectPaths = sourcePaths.map(sourcePath => path.relative('.', sourcePath));
   if (!projectPaths.some(projectPath => projectPath.startsWith('domain/'))) {
     throw new Error(
       `${artifactPath} lists no source under domain/, so its source paths cannot be checked`,
     );
   }
-  const devPaths = projectPaths.filter(projectPath =>
-    DEV_SOURCE_PATTERN.test(projectPath),
-  );
-  if (devPaths.length > 0)
-    throw new Error(`${artifactPath} contains ${devPaths.join(', ')}`);
+  const devPaths = projectPaths.filter(projectPath => DEV_SOURCE_PATTERN.test(projectPath));
+  if (devPaths.length > 0) throw new Error(`${artifactPath} contains ${devPaths.join(', ')}`);
 }
 
 function printSize(artifactPath: string): void {
-  console.log(
-    `${artifactPath}: ${(statSync(artifactPath).size / 1e6).toFixed(2)} MB`,
-  );
+  console.log(`${artifactPath}: ${(statSync(artifactPath).size / 1e6).toFixed(2)} MB`);
 }
 
 async function bundleApp(platform: 'android' | 'ios'): Promise<void> {
@@ -45,9 +38,7 @@ async function bundleApp(platform: 'android' | 'ios'): Promise<void> {
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
-  const sourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
-    sources: string[];
-  };
+  const sourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as { sources: string[] };
   assertNoDevSources(bundlePath, sourceMap.sources);
   await runCommand(HERMES_COMPILER, [
     '-O',
@@ -60,8 +51,9 @@ async function bundleApp(platform: 'android' | 'ios'): Promise<void> {
 
   printSize(bundlePath);
   printSize(`${bundlePath}.hbc`);
-  if (statSync(bundlePath).size > MAX_BUNDLE_BYTES)
+  if (statSync(bundlePath).size > MAX_BUNDLE_BYTES) {
     throw new Error(`${bundlePath} exceeds ${MAX_BUNDLE_BYTES} bytes`);
+  }
 }
 
 async function bundleFunctions(): Promise<void> {
@@ -74,9 +66,7 @@ async function bundleFunctions(): Promise<void> {
     '--',
     `--metafile=${metafilePath}`,
   ]);
-  const { inputs } = JSON.parse(readFileSync(metafilePath, 'utf8')) as {
-    inputs: object;
-  };
+  const { inputs } = JSON.parse(readFileSync(metafilePath, 'utf8')) as { inputs: object };
   assertNoDevSources(
     artifactPath,
     Object.keys(inputs).map(input => path.join('server', input)),

@@ -2,8 +2,7 @@
 import { z } from 'zod';
 import { CHECK_NAMES, runChecks, type CrmReport } from './crmCheck/runChecks';
 
-const USAGE =
-  'Usage: CRM_TOKEN=<token> [CRM_TIMEOUT_MS=<ms>] npm run check:crm -- <http(s) url>';
+const USAGE = 'Usage: CRM_TOKEN=<token> [CRM_TIMEOUT_MS=<ms>] npm run check:crm -- <http(s) url>';
 
 const argumentsSchema = z.object({
   CRM_URL: z.url({ protocol: /^https?$/ }),
@@ -18,8 +17,7 @@ function printReport({ violations, emptyListNames = [] }: CrmReport): void {
     else if (messages.length === 0) console.log(`PASS ${name}`);
     else console.log([`FAIL ${name}`, ...messages].join('\n  '));
   }
-  if (emptyListNames.length > 0)
-    console.log(`No rows to check in: ${emptyListNames.join(', ')}`);
+  if (emptyListNames.length > 0) console.log(`No rows to check in: ${emptyListNames.join(', ')}`);
   console.log('Write operations were not called, and are not checked.');
 }
 

@@ -1,9 +1,6 @@
 import { mapValues, omit, upperFirst } from 'es-toolkit';
 import { z } from 'zod';
-import {
-  crmOperations,
-  type CrmOperation,
-} from '../server/src/gateways/crm/operations';
+import { crmOperations, type CrmOperation } from '../server/src/gateways/crm/operations';
 import {
   crmAccrualSchema,
   crmBookingSchema,
@@ -32,9 +29,7 @@ const SHARED_SCHEMAS = {
 
 const ERROR_RESPONSES = {
   401: { description: 'The bearer token is missing or wrong.' },
-  429: {
-    description: 'Rate limited. Doira retries, and honors `Retry-After`.',
-  },
+  429: { description: 'Rate limited. Doira retries, and honors `Retry-After`.' },
   '5XX': { description: 'The outcome is unknown. Doira retries.' },
 };
 
@@ -43,11 +38,7 @@ type SchemaRegistry = z.core.$ZodRegistry<{ id: string }>;
 const getSchemaUri = (id: string) => `#/components/schemas/${id}`;
 
 /** Registers `schema` as `defaultId` unless it has an id, and returns a JSON body that refers to it. */
-function registerBody(
-  registry: SchemaRegistry,
-  schema: z.ZodType,
-  defaultId: string,
-) {
+function registerBody(registry: SchemaRegistry, schema: z.ZodType, defaultId: string) {
   const id = registry.get(schema)?.id ?? defaultId;
   registry.add(schema, { id });
   return { 'application/json': { schema: { $ref: getSchemaUri(id) } } };
@@ -74,11 +65,7 @@ function describeOperation(
       : {
           requestBody: {
             required: true,
-            content: registerBody(
-              registry,
-              input,
-              `${upperFirst(name)}Request`,
-            ),
+            content: registerBody(registry, input, `${upperFirst(name)}Request`),
           },
         };
   const content = registerBody(registry, output, `${upperFirst(name)}Response`);
@@ -96,26 +83,18 @@ function describeOperation(
 /** Builds the content of docs/crm-openapi.json. */
 export function createCrmOpenApi() {
   const registry = z.registry<{ id: string }>();
-  for (const [id, schema] of Object.entries(SHARED_SCHEMAS))
-    registry.add(schema, { id });
+  for (const [id, schema] of Object.entries(SHARED_SCHEMAS)) registry.add(schema, { id });
 
   const paths: Record<string, object> = {};
   for (const [name, operation] of Object.entries(crmOperations)) {
     paths[operation.path] = {
       ...paths[operation.path],
-      [operation.method.toLowerCase()]: describeOperation(
-        registry,
-        name,
-        operation,
-      ),
+      [operation.method.toLowerCase()]: describeOperation(registry, name, operation),
     };
   }
 
   // The input side of a schema is the JSON on the wire, before times and phone numbers are parsed.
-  const { schemas } = z.toJSONSchema(registry, {
-    io: 'input',
-    uri: getSchemaUri,
-  });
+  const { schemas } = z.toJSONSchema(registry, { io: 'input', uri: getSchemaUri });
   return {
     openapi: '3.1.0',
     info: {

@@ -1,14 +1,10 @@
 import { readSettings, SECRET_NAMES } from '../server/src/settings';
 
 // Secrets are in Secret Manager, where the Firebase CLI checks that they exist.
-const SECRET_PLACEHOLDERS = Object.fromEntries(
-  SECRET_NAMES.map(name => [name, 'x'.repeat(32)]),
-);
+const SECRET_PLACEHOLDERS = Object.fromEntries(SECRET_NAMES.map(name => [name, 'x'.repeat(32)]));
 
 /** Throws unless `environment`, the content of the server's .env files, is complete and holds no secret. */
-export function assertDeploySettings(
-  environment: Record<string, unknown>,
-): void {
+export function assertDeploySettings(environment: Record<string, unknown>): void {
   const secretNames = SECRET_NAMES.filter(name => name in environment);
   if (secretNames.length > 0) {
     throw new Error(
@@ -16,6 +12,5 @@ export function assertDeploySettings(
     );
   }
   readSettings({ ...environment, ...SECRET_PLACEHOLDERS });
-  if (!environment.SERVER_REGION)
-    throw new Error('Missing setting: SERVER_REGION');
+  if (!environment.SERVER_REGION) throw new Error('Missing setting: SERVER_REGION');
 }

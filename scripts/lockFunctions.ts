@@ -14,13 +14,7 @@ try {
   copyFileSync('package-lock.json', lockfilePath);
   execFileSync(
     'npm',
-    [
-      'install',
-      '--package-lock-only',
-      '--prefer-offline',
-      '--no-audit',
-      '--loglevel=error',
-    ],
+    ['install', '--package-lock-only', '--prefer-offline', '--no-audit', '--loglevel=error'],
     { cwd: directory },
   );
   copyFileSync(lockfilePath, 'server/package-lock.json');

@@ -2,7 +2,4 @@
 import { writeFileSync } from 'node:fs';
 import { createCrmOpenApi } from './crmOpenApi';
 
-writeFileSync(
-  'docs/crm-openapi.json',
-  `${JSON.stringify(createCrmOpenApi(), null, 2)}\n`,
-);
+writeFileSync('docs/crm-openapi.json', `${JSON.stringify(createCrmOpenApi(), null, 2)}\n`);

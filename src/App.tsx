@@ -1,10 +1,7 @@
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import {
-  initialWindowMetrics,
-  SafeAreaProvider,
-} from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { resolveLanguage } from '../domain/language';
@@ -22,8 +19,7 @@ export function createApp(services: AppServices) {
   const { store, persistor } = createStore(services.device.storage);
   store.subscribe(() => {
     const language = store.getState().preferences.language ?? deviceLanguage;
-    if (language !== translator.language)
-      void translator.changeLanguage(language);
+    if (language !== translator.language) void translator.changeLanguage(language);
   });
 
   return function App() {

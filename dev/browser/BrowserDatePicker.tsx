@@ -23,12 +23,7 @@ export function BrowserDatePicker({
         target.value <= maxDay &&
         onChange(target.value)
       }
-      style={{
-        padding: 12,
-        fontSize: 16,
-        borderRadius: 12,
-        border: '1px solid #8B93A1',
-      }}
+      style={{ padding: 12, fontSize: 16, borderRadius: 12, border: '1px solid #8B93A1' }}
     />
   );
 }

@@ -5,29 +5,10 @@ import { palette } from '../../src/theme/palette';
 /** Draws imaginary streets, so that the preview loads no map tiles. */
 export function BrowserMapPin({ position }: MapPinProps) {
   return (
-    <svg
-      width="100%"
-      height="100%"
-      viewBox="0 0 400 180"
-      preserveAspectRatio="xMidYMid slice"
-    >
+    <svg width="100%" height="100%" viewBox="0 0 400 180" preserveAspectRatio="xMidYMid slice">
       <rect width={400} height={180} fill={palette.gray100} />
-      <rect
-        x={248}
-        y={8}
-        width={86}
-        height={84}
-        rx={14}
-        fill={palette.greenLight}
-      />
-      <rect
-        x={84}
-        y={122}
-        width={70}
-        height={70}
-        rx={14}
-        fill={palette.greenLight}
-      />
+      <rect x={248} y={8} width={86} height={84} rx={14} fill={palette.greenLight} />
+      <rect x={84} y={122} width={70} height={70} rx={14} fill={palette.greenLight} />
       <g fill="none">
         <path
           d="M20 -10 Q70 60 36 110 T50 190"
@@ -40,11 +21,7 @@ export function BrowserMapPin({ position }: MapPinProps) {
           stroke={palette.white}
           strokeWidth={7}
         />
-        <path
-          d="M0 120 L400 96 M232 0 L250 180"
-          stroke={palette.yellowLight}
-          strokeWidth={12}
-        />
+        <path d="M0 120 L400 96 M232 0 L250 180" stroke={palette.yellowLight} strokeWidth={12} />
       </g>
       <g transform="translate(200 96)">
         <ellipse rx={16} ry={6} fill={palette.pink} opacity={0.25} />

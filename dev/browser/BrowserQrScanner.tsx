@@ -8,8 +8,7 @@ async function decodeImage(file: File): Promise<string | undefined> {
     '2d',
   ) as OffscreenCanvasRenderingContext2D;
   canvas.drawImage(bitmap, 0, 0);
-  return jsQR(canvas.getImageData(0, 0, width, height).data, width, height)
-    ?.data;
+  return jsQR(canvas.getImageData(0, 0, width, height).data, width, height)?.data;
 }
 
 /** Takes a screenshot of a pass in place of a camera frame. */

@@ -23,9 +23,7 @@ export function DevPanel() {
   useEffect(() => {
     async function refreshPanel() {
       setNotifierState(readNotifierState());
-      setMessages(
-        (await (await fetch(`${devServerUrl}/sms`)).json()) as typeof messages,
-      );
+      setMessages((await (await fetch(`${devServerUrl}/sms`)).json()) as typeof messages);
     }
     const timer = setInterval(() => void refreshPanel(), POLL_INTERVAL_MS);
     return () => clearInterval(timer);
@@ -75,13 +73,11 @@ export function DevPanel() {
       ))}
       <h2>Reminders on the phone</h2>
       <ul>
-        {Object.entries(notifierState.reminders).map(
-          ([bookingId, { at, title, body }]) => (
-            <li key={bookingId}>
-              <code>{formatCenterDateTime(at)}</code> {title}: {body}
-            </li>
-          ),
-        )}
+        {Object.entries(notifierState.reminders).map(([bookingId, { at, title, body }]) => (
+          <li key={bookingId}>
+            <code>{formatCenterDateTime(at)}</code> {title}: {body}
+          </li>
+        ))}
       </ul>
     </aside>
   );

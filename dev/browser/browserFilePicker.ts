@@ -7,9 +7,7 @@ export function pickFile(): Promise<PickedFile | null> {
     input.addEventListener('cancel', () => resolve(null));
     input.addEventListener('change', () => {
       const file = input.files?.[0];
-      resolve(
-        file ? { name: file.name, size: file.size, content: file } : null,
-      );
+      resolve(file ? { name: file.name, size: file.size, content: file } : null);
     });
     input.click();
   });

@@ -11,37 +11,23 @@ interface NotifierState {
 
 export function readNotifierState(): NotifierState {
   const json = localStorage.getItem(STORAGE_KEY);
-  return json
-    ? (JSON.parse(json) as NotifierState)
-    : { permissionRequestCount: 0, reminders: {} };
+  return json ? (JSON.parse(json) as NotifierState) : { permissionRequestCount: 0, reminders: {} };
 }
 
 function updateState(changes: Partial<NotifierState>): void {
-  localStorage.setItem(
-    STORAGE_KEY,
-    JSON.stringify({ ...readNotifierState(), ...changes }),
-  );
+  localStorage.setItem(STORAGE_KEY, JSON.stringify({ ...readNotifierState(), ...changes }));
 }
 
 /** Records what a phone would show, for the dev panel and the tests. */
 export const browserNotifier: Notifier = {
   async requestPermission() {
-    updateState({
-      permissionRequestCount: readNotifierState().permissionRequestCount + 1,
-    });
+    updateState({ permissionRequestCount: readNotifierState().permissionRequestCount + 1 });
     return true;
   },
   async scheduleReminder(bookingId, at, text) {
-    updateState({
-      reminders: {
-        ...readNotifierState().reminders,
-        [bookingId]: { ...text, at },
-      },
-    });
+    updateState({ reminders: { ...readNotifierState().reminders, [bookingId]: { ...text, at } } });
   },
   async cancel(bookingId) {
-    updateState({
-      reminders: omit(readNotifierState().reminders, [bookingId]),
-    });
+    updateState({ reminders: omit(readNotifierState().reminders, [bookingId]) });
   },
 };

@@ -5,10 +5,7 @@ import { getFunctions } from 'firebase/functions';
 import { createRoot } from 'react-dom/client';
 import { createApp } from '../../src/App';
 import { createBackend } from '../../src/services/firebase/backend';
-import {
-  connectEmulators,
-  DEV_FIREBASE_SETTINGS,
-} from '../client/connectEmulators';
+import { connectEmulators, DEV_FIREBASE_SETTINGS } from '../client/connectEmulators';
 import { browserNotifier } from './browserNotifier';
 import { browserServices } from './browserServices';
 import { DevPanel } from './DevPanel';
@@ -40,6 +37,5 @@ function FramedPreview() {
   );
 }
 
-const Root =
-  window.innerWidth >= MIN_WIDTH_FOR_PANEL ? FramedPreview : createPreviewApp();
+const Root = window.innerWidth >= MIN_WIDTH_FOR_PANEL ? FramedPreview : createPreviewApp();
 createRoot(document.getElementById('root') as HTMLElement).render(<Root />);

@@ -10,24 +10,14 @@ const actionSchema = z.enum(['payInvoice', 'declinePayment', 'beginPayment']);
 const ACTION_TEXTS = {
   payInvoice: { label: 'Pay', result: 'The card was charged.' },
   declinePayment: { label: 'Decline', result: 'The card was declined.' },
-  beginPayment: {
-    label: 'Abandon',
-    result: 'The payment was begun and left unfinished.',
-  },
+  beginPayment: { label: 'Abandon', result: 'The payment was begun and left unfinished.' },
 };
 
 const ACTIONS_FORM = `<form method="post">${actionSchema.options
-  .map(
-    action =>
-      `<button name="action" value="${action}">${ACTION_TEXTS[action].label}</button>`,
-  )
+  .map(action => `<button name="action" value="${action}">${ACTION_TEXTS[action].label}</button>`)
   .join('')}</form>`;
 
-function renderPage(
-  providerName: string,
-  checkout: Checkout,
-  contentHtml: string,
-): string {
+function renderPage(providerName: string, checkout: Checkout, contentHtml: string): string {
   return `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
@@ -68,8 +58,9 @@ export function createCheckoutRouter(
   return Router().use(express.urlencoded(), async (request, response) => {
     const checkout = parseCheckout(request.url);
     if (!checkout) return response.status(400).send('Invalid checkout URL');
-    if (request.method !== 'POST')
+    if (request.method !== 'POST') {
       return response.send(renderPage(providerName, checkout, ACTIONS_FORM));
+    }
 
     const action = actionSchema.parse(request.body?.action);
     const result = await runAction(simulator, action, checkout);

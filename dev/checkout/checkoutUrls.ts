@@ -13,13 +13,9 @@ export type Checkout = z.infer<typeof checkoutSchema>;
 export type CheckoutParser = (relativeUrl: string) => Checkout | undefined;
 
 export const parsePaymeCheckout: CheckoutParser = relativeUrl => {
-  const parameters = Buffer.from(relativeUrl.slice(1), 'base64')
-    .toString()
-    .split(';');
+  const parameters = Buffer.from(relativeUrl.slice(1), 'base64').toString().split(';');
   const findValue = (name: string) =>
-    parameters
-      .find(parameter => parameter.startsWith(`${name}=`))
-      ?.slice(name.length + 1);
+    parameters.find(parameter => parameter.startsWith(`${name}=`))?.slice(name.length + 1);
 
   if (findValue('m') !== DEV_PAYME.merchantId) return undefined;
   return checkoutSchema.safeParse({

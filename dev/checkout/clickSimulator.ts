@@ -25,8 +25,7 @@ function createClickId(): string {
 }
 
 function requireSuccess(response: ClickResponse): ClickResponse {
-  if (response.error !== 0)
-    throw new CheckoutError(response.error, response.error_note);
+  if (response.error !== 0) throw new CheckoutError(response.error, response.error_note);
   return response;
 }
 
@@ -48,10 +47,7 @@ export class ClickSimulator implements CheckoutSimulator<ClickFields> {
   }
 
   /** Signs `fields`, unless they have a `sign_string`, and posts them. */
-  async sendFields(
-    fields: ClickFields,
-    secretKey = DEV_CLICK.secretKey,
-  ): Promise<ClickResponse> {
+  async sendFields(fields: ClickFields, secretKey = DEV_CLICK.secretKey): Promise<ClickResponse> {
     const signedText = [
       fields.click_trans_id,
       fields.service_id,
@@ -70,8 +66,9 @@ export class ClickSimulator implements CheckoutSimulator<ClickFields> {
         ...fields,
       }),
     });
-    if (response.status !== 200)
+    if (response.status !== 200) {
       throw new Error(`Click callback failed: status=${response.status}`);
+    }
     return (await response.json()) as ClickResponse;
   }
 
@@ -86,10 +83,7 @@ export class ClickSimulator implements CheckoutSimulator<ClickFields> {
   async beginPayment(order: Order): Promise<ClickFields> {
     const transaction = this.buildTransaction(order);
     const response = requireSuccess(await this.sendPrepare(transaction));
-    return {
-      ...transaction,
-      merchant_prepare_id: String(response.merchant_prepare_id),
-    };
+    return { ...transaction, merchant_prepare_id: String(response.merchant_prepare_id) };
   }
 
   async completePayment(transaction: ClickFields): Promise<void> {

@@ -17,25 +17,17 @@ function isAuthorized(authHeader = ''): boolean {
 }
 
 export function createClickApiRouter(api: FakeClickApi): Router {
-  return Router().delete(
-    '/payment/reversal/:serviceId/:paydocId',
-    (request, response) => {
-      const { serviceId, paydocId } = request.params;
-      if (api.fault === 'down') return response.sendStatus(503);
-      if (
-        serviceId !== DEV_CLICK.serviceId ||
-        !isAuthorized(request.get('Auth'))
-      )
-        return response.sendStatus(401);
-      if (api.fault === 'refuse' || api.reversedPaydocIds.includes(paydocId))
-        return response.json({ error_code: -1, error_note: 'Not reversible' });
+  return Router().delete('/payment/reversal/:serviceId/:paydocId', (request, response) => {
+    const { serviceId, paydocId } = request.params;
+    if (api.fault === 'down') return response.sendStatus(503);
+    if (serviceId !== DEV_CLICK.serviceId || !isAuthorized(request.get('Auth'))) {
+      return response.sendStatus(401);
+    }
+    if (api.fault === 'refuse' || api.reversedPaydocIds.includes(paydocId)) {
+      return response.json({ error_code: -1, error_note: 'Not reversible' });
+    }
 
-      api.reversedPaydocIds.push(paydocId);
-      return response.json({
-        error_code: 0,
-        error_note: 'Success',
-        payment_id: Number(paydocId),
-      });
-    },
-  );
+    api.reversedPaydocIds.push(paydocId);
+    return response.json({ error_code: 0, error_note: 'Success', payment_id: Number(paydocId) });
+  });
 }

@@ -35,16 +35,13 @@ export class PaymeSimulator implements CheckoutSimulator<string> {
       },
       body,
     });
-    if (response.status !== 200)
+    if (response.status !== 200) {
       throw new Error(`Payme callback failed: status=${response.status}`);
+    }
     return (await response.json()) as PaymeResponse;
   }
 
-  callMethod(
-    method: string,
-    params: unknown,
-    credentials?: string,
-  ): Promise<PaymeResponse> {
+  callMethod(method: string, params: unknown, credentials?: string): Promise<PaymeResponse> {
     const id = ++this.requestCount;
     return this.sendBody(JSON.stringify({ id, method, params }), credentials);
   }
@@ -80,19 +77,13 @@ export class PaymeSimulator implements CheckoutSimulator<string> {
 
   async declinePayment(order: Order): Promise<string> {
     const id = await this.beginPayment(order);
-    await this.requireSuccess('CancelTransaction', {
-      id,
-      reason: CANCEL_REASONS.debitFailed,
-    });
+    await this.requireSuccess('CancelTransaction', { id, reason: CANCEL_REASONS.debitFailed });
     return id;
   }
 
   /** Does what the refund button in Payme's cabinet does. */
   async refundPayment(id: string): Promise<void> {
-    await this.requireSuccess('CancelTransaction', {
-      id,
-      reason: CANCEL_REASONS.refund,
-    });
+    await this.requireSuccess('CancelTransaction', { id, reason: CANCEL_REASONS.refund });
     await this.sendReceipt(id, 'CANCEL');
   }
 
@@ -100,10 +91,7 @@ export class PaymeSimulator implements CheckoutSimulator<string> {
     return this.requireSuccess('SetFiscalData', {
       id,
       type,
-      fiscal_data: {
-        status_code: 0,
-        qr_code_url: `https://receipts.example/${type}/${id}`,
-      },
+      fiscal_data: { status_code: 0, qr_code_url: `https://receipts.example/${type}/${id}` },
     });
   }
 

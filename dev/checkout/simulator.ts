@@ -29,9 +29,6 @@ export class CheckoutError extends Error {
   }
 }
 
-export function getCallbackUrl(
-  functionsUrl: string,
-  provider: PaymentProvider,
-): string {
+export function getCallbackUrl(functionsUrl: string, provider: PaymentProvider): string {
   return `${functionsUrl}/paymentCallback/${provider}`;
 }

@@ -2,12 +2,7 @@ import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import type { FirebaseConnection } from '../../src/services/firebase/backend';
-import {
-  DEV_PROJECT_ID,
-  DEV_REGION,
-  getStackUrls,
-  type StackAddress,
-} from '../addresses';
+import { DEV_PROJECT_ID, DEV_REGION, getStackUrls, type StackAddress } from '../addresses';
 
 export const DEV_FIREBASE_SETTINGS = {
   apiKey: 'dev-api-key',
@@ -20,9 +15,7 @@ export function connectEmulators(
   address: StackAddress,
 ): FirebaseConnection {
   const { authUrl, functionsUrl } = getStackUrls(address);
-  connectAuthEmulator(auth, authUrl, {
-    disableWarnings: true,
-  });
+  connectAuthEmulator(auth, authUrl, { disableWarnings: true });
   connectFirestoreEmulator(firestore, address.host, address.ports.firestore);
   connectFunctionsEmulator(functions, address.host, address.ports.functions);
   return { auth, firestore, functions, functionsUrl };

@@ -12,9 +12,7 @@ import type {
 } from '../../server/src/gateways/crm/schemas';
 
 export type StoredEmployee = z.input<typeof crmEmployeeSchema>;
-export type StoredFamily = z.input<typeof crmFamilySchema> & {
-  reference?: string;
-};
+export type StoredFamily = z.input<typeof crmFamilySchema> & { reference?: string };
 /** `start` and `end` are center times without an offset, as such CRMs report them. */
 export type StoredClass = z.input<typeof crmClassSchema>;
 export type StoredMembership = z.input<typeof crmMembershipSchema>;
@@ -58,10 +56,8 @@ export class CrmStore {
     if (!storedClass) return 'class_not_found';
     if (status === 'booked' || status === 'attended') return null;
     if (storedClass.isCancelled) return 'class_cancelled';
-    if (storedClass.start <= formatCenterDateTime(this.getNow()))
-      return 'class_started';
-    if (status === 'cancelled' && storedClass.booked >= storedClass.capacity)
-      return 'class_full';
+    if (storedClass.start <= formatCenterDateTime(this.getNow())) return 'class_started';
+    if (status === 'cancelled' && storedClass.booked >= storedClass.capacity) return 'class_full';
     this.setBookingStatus(childId, classId, 'booked');
     return null;
   }
@@ -74,19 +70,13 @@ export class CrmStore {
   ): StoredMembership | undefined {
     const storedClass = this.classes.get(classId);
     if (!storedClass) throw new Error(`Unknown classId=${classId}`);
-    const booking = this.findBooking(childId, classId) ?? {
-      childId,
-      classId,
-      status: 'cancelled',
-    };
-    storedClass.booked +=
-      Number(status !== 'cancelled') - Number(booking.status !== 'cancelled');
+    const booking = this.findBooking(childId, classId) ?? { childId, classId, status: 'cancelled' };
+    storedClass.booked += Number(status !== 'cancelled') - Number(booking.status !== 'cancelled');
     booking.status = status;
     this.bookings.set(`${childId}_${classId}`, booking);
 
     const isChargeable = status === 'attended' || status === 'missed';
-    if (isChargeable === (booking.chargedMembershipId !== undefined))
-      return undefined;
+    if (isChargeable === (booking.chargedMembershipId !== undefined)) return undefined;
     const membership = isChargeable
       ? this.findChargeableMembership(childId, storedClass.start.slice(0, 10))
       : this.memberships.find(({ id }) => id === booking.chargedMembershipId);
@@ -95,16 +85,11 @@ export class CrmStore {
     return membership;
   }
 
-  private findChargeableMembership(
-    childId: string,
-    day: string,
-  ): StoredMembership | undefined {
+  private findChargeableMembership(childId: string, day: string): StoredMembership | undefined {
     return this.memberships
       .filter(
         membership =>
-          membership.childId === childId &&
-          membership.remaining > 0 &&
-          !membership.suspension,
+          membership.childId === childId && membership.remaining > 0 && !membership.suspension,
       )
       .filter(({ validFrom, validTo }) => validFrom <= day && day <= validTo)
       .sort((a, b) => a.validTo.localeCompare(b.validTo))[0];

@@ -7,10 +7,7 @@ interface PageRequest {
   cursor?: string;
 }
 
-export function createReadHandlers(
-  store: CrmStore,
-  getMaxPageSize: () => number,
-) {
+export function createReadHandlers(store: CrmStore, getMaxPageSize: () => number) {
   /** The cursor indexes the unfiltered rows, so a page costs the same however many rows precede it. */
   function getPage<Item>(
     rows: Iterable<Item>,
@@ -29,16 +26,10 @@ export function createReadHandlers(
   }
 
   function listChildIds(familyId: string): string[] {
-    return (
-      store.families
-        .find(({ id }) => id === familyId)
-        ?.children.map(({ id }) => id) ?? []
-    );
+    return store.families.find(({ id }) => id === familyId)?.children.map(({ id }) => id) ?? [];
   }
 
-  function createChildFilter(
-    familyId: string | undefined,
-  ): (childId: string) => boolean {
+  function createChildFilter(familyId: string | undefined): (childId: string) => boolean {
     const childIds = familyId && listChildIds(familyId);
     return childId => !childIds || childIds.includes(childId);
   }
@@ -47,48 +38,31 @@ export function createReadHandlers(
     lookUpPhone: ({ phone }) => {
       // The suffix test spares parsing every stored number.
       const isMatch = (stored: string) =>
-        stored.replace(/\D/g, '').endsWith(phone.slice(-7)) &&
-        parsePhone(stored) === phone;
+        stored.replace(/\D/g, '').endsWith(phone.slice(-7)) && parsePhone(stored) === phone;
       return {
-        family:
-          store.families.find(family => family.phones.some(isMatch)) ?? null,
-        employee:
-          store.employees.findLast(employee => isMatch(employee.phone)) ?? null,
+        family: store.families.find(family => family.phones.some(isMatch)) ?? null,
+        employee: store.employees.findLast(employee => isMatch(employee.phone)) ?? null,
       };
     },
     getCatalog: () => store.catalog,
     listEmployees: request => getPage(store.employees, request, () => true),
     listFamilies: ({ familyId, ...request }) =>
-      getPage(
-        store.families,
-        request,
-        ({ id }) => !familyId || id === familyId,
-      ),
+      getPage(store.families, request, ({ id }) => !familyId || id === familyId),
     listClasses: ({ familyId, from = '', ...request }) => {
       const childIds = familyId && listChildIds(familyId);
       return getPage(
         store.classes.values(),
         request,
         ({ id, start }) =>
-          start >= from &&
-          (!childIds ||
-            childIds.some(childId => store.findBooking(childId, id))),
+          start >= from && (!childIds || childIds.some(childId => store.findBooking(childId, id))),
       );
     },
     listBookings: ({ familyId, from = '', ...request }) => {
       const isInFamily = createChildFilter(familyId);
-      return getPage(
-        store.bookings.values(),
-        request,
-        ({ childId, classId }) => {
-          const storedClass = store.classes.get(classId);
-          return (
-            storedClass !== undefined &&
-            storedClass.start >= from &&
-            isInFamily(childId)
-          );
-        },
-      );
+      return getPage(store.bookings.values(), request, ({ childId, classId }) => {
+        const storedClass = store.classes.get(classId);
+        return storedClass !== undefined && storedClass.start >= from && isInFamily(childId);
+      });
     },
     listMemberships: ({ familyId, from = '', ...request }) => {
       const isInFamily = createChildFilter(familyId);

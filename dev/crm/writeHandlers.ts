@@ -6,15 +6,10 @@ function isSameRecord(
   stored: { id: string; reference?: string | null },
   input: { id: string | null; reference: string },
 ): boolean {
-  return input.id
-    ? stored.id === input.id
-    : stored.reference === input.reference;
+  return input.id ? stored.id === input.id : stored.reference === input.reference;
 }
 
-function saveFamily(
-  store: CrmStore,
-  input: CrmInput<'saveFamily'>,
-): StoredFamily {
+function saveFamily(store: CrmStore, input: CrmInput<'saveFamily'>): StoredFamily {
   let family = store.families.find(stored => isSameRecord(stored, input));
   if (!family) {
     family = {
@@ -30,26 +25,15 @@ function saveFamily(
   if (input.email !== undefined) family.email = input.email;
 
   for (const child of input.children) {
-    const stored = family.children.find(candidate =>
-      isSameRecord(candidate, child),
-    );
-    if (stored)
-      Object.assign(stored, { name: child.name, birthDate: child.birthDate });
+    const stored = family.children.find(candidate => isSameRecord(candidate, child));
+    if (stored) Object.assign(stored, { name: child.name, birthDate: child.birthDate });
     else family.children.push({ ...child, id: store.createId('child') });
   }
   return family;
 }
 
 function recordSale(store: CrmStore, input: CrmInput<'recordSale'>): string {
-  const {
-    invoiceId,
-    childId,
-    packageId,
-    packageTitle,
-    classes,
-    validFrom,
-    validTo,
-  } = input;
+  const { invoiceId, childId, packageId, packageTitle, classes, validFrom, validTo } = input;
   const id = store.createId('membership');
   store.memberships.push({
     id,
@@ -69,18 +53,13 @@ export function createWriteHandlers(store: CrmStore) {
   const outcomes = new Map<string, unknown>();
 
   function runOnce<Outcome>(reference: string, write: () => Outcome): Outcome {
-    if (!outcomes.has(reference))
-      outcomes.set(reference, structuredClone(write()));
+    if (!outcomes.has(reference)) outcomes.set(reference, structuredClone(write()));
     return outcomes.get(reference) as Outcome;
   }
 
   const getStatus = (childId: string, classId: string) =>
-    (store.classes.has(classId) &&
-      store.findBooking(childId, classId)?.status) ||
-    'cancelled';
-  const addBookedCount = <Result extends { classId: string }>(
-    result: Result,
-  ) => ({
+    (store.classes.has(classId) && store.findBooking(childId, classId)?.status) || 'cancelled';
+  const addBookedCount = <Result extends { classId: string }>(result: Result) => ({
     ...result,
     booked: store.classes.get(result.classId)?.booked ?? null,
   });
@@ -89,10 +68,7 @@ export function createWriteHandlers(store: CrmStore) {
     saveFamily: input => saveFamily(store, input),
     bookClasses: ({ reference, childId, classIds }) => {
       const results = runOnce(reference, () =>
-        classIds.map(classId => ({
-          classId,
-          refusal: store.bookClass(childId, classId),
-        })),
+        classIds.map(classId => ({ classId, refusal: store.bookClass(childId, classId) })),
       );
       return { results: results.map(addBookedCount) };
     },
@@ -101,11 +77,7 @@ export function createWriteHandlers(store: CrmStore) {
         items.map(({ classId, isLate }) => {
           const status = getStatus(childId, classId);
           if (status === 'booked' || (status === 'missed' && !isLate)) {
-            store.setBookingStatus(
-              childId,
-              classId,
-              isLate ? 'late_cancelled' : 'cancelled',
-            );
+            store.setBookingStatus(childId, classId, isLate ? 'late_cancelled' : 'cancelled');
           }
           return { classId, status: getStatus(childId, classId) };
         }),
@@ -118,10 +90,7 @@ export function createWriteHandlers(store: CrmStore) {
         const membership = isCancelled
           ? undefined
           : store.setBookingStatus(childId, classId, status);
-        return {
-          status: getStatus(childId, classId),
-          membership: membership ?? null,
-        };
+        return { status: getStatus(childId, classId), membership: membership ?? null };
       }),
     recordSale: input => ({
       membershipId: runOnce(input.reference, () => recordSale(store, input)),

@@ -1,7 +1,4 @@
-import notifee, {
-  AuthorizationStatus,
-  TriggerType,
-} from '@notifee/react-native';
+import notifee, { AuthorizationStatus, TriggerType } from '@notifee/react-native';
 import type { Notifier } from '../../src/services/notifier';
 
 // Notifee rejects a trigger that is not in the future.
@@ -14,24 +11,14 @@ export const notifeeNotifier: Notifier = {
   },
 
   async scheduleReminder(bookingId, at, text) {
-    const channelId = await notifee.createChannel({
-      id: 'reminders',
-      name: 'Reminders',
-    });
+    const channelId = await notifee.createChannel({ id: 'reminders', name: 'Reminders' });
     await notifee.createTriggerNotification(
       {
         id: bookingId,
         ...text,
-        android: {
-          channelId,
-          smallIcon: 'doira_monochrome',
-          pressAction: { id: 'default' },
-        },
+        android: { channelId, smallIcon: 'doira_monochrome', pressAction: { id: 'default' } },
       },
-      {
-        type: TriggerType.TIMESTAMP,
-        timestamp: Math.max(at, Date.now() + MIN_TRIGGER_DELAY_MS),
-      },
+      { type: TriggerType.TIMESTAMP, timestamp: Math.max(at, Date.now() + MIN_TRIGGER_DELAY_MS) },
     );
   },
 

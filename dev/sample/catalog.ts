@@ -16,34 +16,13 @@ export const SAMPLE_CATALOG: CrmCatalog = {
     { id: 'age-6-8', label: '6–8', minMonths: 72, maxMonths: 95 },
   ],
   packages: [
-    {
-      id: 'package-1',
-      title: 'Single class',
-      classes: 1,
-      validDays: 14,
-      price: 180_000,
-    },
-    {
-      id: 'package-8',
-      title: 'Regular 8',
-      classes: 8,
-      validDays: 60,
-      price: 1_200_000,
-    },
-    {
-      id: 'package-24',
-      title: 'Season 24',
-      classes: 24,
-      validDays: 120,
-      price: 3_120_000,
-    },
+    { id: 'package-1', title: 'Single class', classes: 1, validDays: 14, price: 180_000 },
+    { id: 'package-8', title: 'Regular 8', classes: 8, validDays: 60, price: 1_200_000 },
+    { id: 'package-24', title: 'Season 24', classes: 24, validDays: 120, price: 3_120_000 },
   ],
 };
 
-export const SAMPLE_CLASS_TYPES: Record<
-  ProgramKind,
-  { title: string; description: string }[]
-> = {
+export const SAMPLE_CLASS_TYPES: Record<ProgramKind, { title: string; description: string }[]> = {
   play: [
     {
       title: 'Little Explorers',
@@ -57,8 +36,7 @@ export const SAMPLE_CLASS_TYPES: Record<
     },
     {
       title: 'Sensory Play',
-      description:
-        'Sand, water and grains to pour and sift. Bring a change of clothes.',
+      description: 'Sand, water and grains to pour and sift. Bring a change of clothes.',
     },
   ],
   music: [
@@ -81,8 +59,7 @@ export const SAMPLE_CLASS_TYPES: Record<
   art: [
     {
       title: 'Colour Lab',
-      description:
-        'Fingers, sponges and brushes. We mix washable paints and take a picture home.',
+      description: 'Fingers, sponges and brushes. We mix washable paints and take a picture home.',
     },
     {
       title: 'Clay Studio',
@@ -91,8 +68,7 @@ export const SAMPLE_CLASS_TYPES: Record<
     },
     {
       title: 'Paper Tales',
-      description:
-        'We hear a short story, then cut, tear and glue its heroes from coloured paper.',
+      description: 'We hear a short story, then cut, tear and glue its heroes from coloured paper.',
     },
   ],
 };

@@ -22,14 +22,6 @@ export const SAMPLE_LOGINS = {
     phone: '+998901119999',
     description: 'a number the CRM does not know',
   },
-  teacher: {
-    role: 'teacher',
-    phone: '+998902220001',
-    description: 'Malika, music teacher',
-  },
-  staff: {
-    role: 'staff',
-    phone: '+998903330001',
-    description: 'Nargiza, front desk',
-  },
+  teacher: { role: 'teacher', phone: '+998902220001', description: 'Malika, music teacher' },
+  staff: { role: 'staff', phone: '+998903330001', description: 'Nargiza, front desk' },
 } satisfies Record<string, SampleLogin>;

@@ -1,11 +1,6 @@
 import { SimpleFaker } from '@faker-js/faker';
 import { range } from 'es-toolkit';
-import {
-  addDays,
-  formatCenterDateTime,
-  getCenterDay,
-  type Instant,
-} from '../../domain/time';
+import { addDays, formatCenterDateTime, getCenterDay, type Instant } from '../../domain/time';
 import type { CrmStore } from '../crm/crmStore';
 import { addSampleFamilies } from './sampleFamilies';
 import { addSampleSchedule } from './sampleSchedule';

@@ -5,11 +5,7 @@ import {
   saveContent,
   saveProgram,
 } from '../../server/src/services/center/saveContent';
-import {
-  SAMPLE_AGE_LEVEL_TEXTS,
-  SAMPLE_PHILOSOPHY,
-  SAMPLE_PROGRAM_TEXTS,
-} from './contentTexts';
+import { SAMPLE_AGE_LEVEL_TEXTS, SAMPLE_PHILOSOPHY, SAMPLE_PROGRAM_TEXTS } from './contentTexts';
 
 const SAMPLE_CENTER_INFO = {
   name: 'Doira',
@@ -24,10 +20,7 @@ const SAMPLE_CENTER_INFO = {
 };
 
 /** Needs the age levels to be synced. The preview at `appUrl` serves the video. */
-export async function addSampleContent(
-  context: Context,
-  appUrl: string,
-): Promise<void> {
+export async function addSampleContent(context: Context, appUrl: string): Promise<void> {
   await Promise.all([
     saveCenterInfo(context, SAMPLE_CENTER_INFO),
     saveContent(context, { body: SAMPLE_PHILOSOPHY }),

@@ -17,8 +17,7 @@ import { getCyclicItem, type WeeklySlot } from './sampleSchedule';
 
 const BOOKING_HORIZON_DAYS = 21;
 
-const getDay = (storedClass: StoredClass): Day =>
-  storedClass.start.slice(0, 10);
+const getDay = (storedClass: StoredClass): Day => storedClass.start.slice(0, 10);
 
 function createLoginFamily(store: CrmStore, today: Day): StoredFamily {
   return {
@@ -26,16 +25,8 @@ function createLoginFamily(store: CrmStore, today: Day): StoredFamily {
     name: 'Dilnoza Karimova',
     phones: [SAMPLE_LOGINS.parent.phone, SAMPLE_LOGINS.secondAdult.phone],
     children: [
-      {
-        id: store.createId('child'),
-        name: 'Madina',
-        birthDate: addDays(today, -1230),
-      },
-      {
-        id: store.createId('child'),
-        name: 'Amir',
-        birthDate: addDays(today, -1840),
-      },
+      { id: store.createId('child'), name: 'Madina', birthDate: addDays(today, -1230) },
+      { id: store.createId('child'), name: 'Amir', birthDate: addDays(today, -1840) },
     ],
   };
 }
@@ -51,18 +42,12 @@ function createFamily(
     id: store.createId('family'),
     name: faker.helpers.arrayElement(PARENT_NAMES),
     // The teacher test login has a child at the center too.
-    phones: [
-      index === 1
-        ? SAMPLE_LOGINS.teacher.phone
-        : `+99893${String(index).padStart(7, '0')}`,
-    ],
-    children: faker.helpers
-      .arrayElements(CHILD_NAMES, childCount)
-      .map(name => ({
-        id: store.createId('child'),
-        name,
-        birthDate: addDays(today, -faker.number.int({ min: 150, max: 2600 })),
-      })),
+    phones: [index === 1 ? SAMPLE_LOGINS.teacher.phone : `+99893${String(index).padStart(7, '0')}`],
+    children: faker.helpers.arrayElements(CHILD_NAMES, childCount).map(name => ({
+      id: store.createId('child'),
+      name,
+      birthDate: addDays(today, -faker.number.int({ min: 150, max: 2600 })),
+    })),
   };
 }
 
@@ -126,18 +111,14 @@ export function addSampleFamilies(
   const loginFamily = createLoginFamily(store, today);
   store.families = [
     loginFamily,
-    ...range(1, familyCount).map(index =>
-      createFamily(store, faker, index, today),
-    ),
+    ...range(1, familyCount).map(index => createFamily(store, faker, index, today)),
   ];
 
   for (const family of store.families) {
     const isLoginFamily = family === loginFamily;
     for (const child of family.children) {
       const ageInMonths = getAgeInMonths(child.birthDate, today);
-      const suitableSlots = slots.filter(slot =>
-        isInAgeRange(ageInMonths, slot.ageLevel),
-      );
+      const suitableSlots = slots.filter(slot => isInAgeRange(ageInMonths, slot.ageLevel));
       const chosenSlots = faker.helpers.arrayElements(
         suitableSlots,
         isLoginFamily ? 2 : { min: 2, max: 3 },
@@ -146,16 +127,11 @@ export function addSampleFamilies(
       const firstDay = isNewcomer ? today : '';
       const lastDay = addDays(
         today,
-        isLoginFamily
-          ? 10
-          : faker.number.int({ min: 4, max: BOOKING_HORIZON_DAYS }),
+        isLoginFamily ? 10 : faker.number.int({ min: 4, max: BOOKING_HORIZON_DAYS }),
       );
       const classes = chosenSlots
         .flatMap(slot => slot.classes)
-        .filter(
-          storedClass =>
-            getDay(storedClass) >= firstDay && getDay(storedClass) <= lastDay,
-        )
+        .filter(storedClass => getDay(storedClass) >= firstDay && getDay(storedClass) <= lastDay)
         .filter(storedClass => storedClass.booked < storedClass.capacity)
         .sort((a, b) => a.start.localeCompare(b.start));
       enrollChild(store, faker, child.id, uniqBy(classes, getDay), now);

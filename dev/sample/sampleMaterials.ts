@@ -23,10 +23,7 @@ const PROGRAM_SAMPLES: ProgramSample[] = [
         'Carry a walnut on a spoon back to the start.',
       ],
     },
-    link: {
-      title: 'How to play hopscotch',
-      url: 'https://en.wikipedia.org/wiki/Hopscotch',
-    },
+    link: { title: 'How to play hopscotch', url: 'https://en.wikipedia.org/wiki/Hopscotch' },
   },
   {
     programId: 'music',
@@ -38,10 +35,7 @@ const PROGRAM_SAMPLES: ProgramSample[] = [
         'Then let your child echo you: bum, bum, bak.',
       ],
     },
-    link: {
-      title: 'Meet the doira',
-      url: 'https://en.wikipedia.org/wiki/Dayereh',
-    },
+    link: { title: 'Meet the doira', url: 'https://en.wikipedia.org/wiki/Dayereh' },
   },
   {
     programId: 'art',
@@ -53,10 +47,7 @@ const PROGRAM_SAMPLES: ProgramSample[] = [
         'Shape it, dry it for two days and paint it. It is not for eating.',
       ],
     },
-    link: {
-      title: 'Mixing colours',
-      url: 'https://en.wikipedia.org/wiki/Color_mixing',
-    },
+    link: { title: 'Mixing colours', url: 'https://en.wikipedia.org/wiki/Color_mixing' },
   },
 ];
 

@@ -21,35 +21,22 @@ function rewindClock(context: Context, hoursAgo: number): Context {
   return { ...context, getNow: () => instant };
 }
 
-async function findCaller(
-  context: Context,
-  login: keyof typeof SAMPLE_LOGINS,
-): Promise<Caller> {
+async function findCaller(context: Context, login: keyof typeof SAMPLE_LOGINS): Promise<Caller> {
   const user = await findUserByPhone(context, SAMPLE_LOGINS[login].phone);
   if (!user) throw new Error(`Sample user not found: login=${login}`);
   return { uid: user.id, role: user.role };
 }
 
-async function findFamilyTeacher(
-  context: Context,
-  parentId: string,
-): Promise<Caller> {
+async function findFamilyTeacher(context: Context, parentId: string): Promise<Caller> {
   const [booking] = await readQuery(
-    context.db
-      .collection('bookings')
-      .where('parentId', '==', parentId)
-      .limit(1),
+    context.db.collection('bookings').where('parentId', '==', parentId).limit(1),
   );
-  if (!booking?.teacherId)
-    throw new Error(`Sample family has no teacher: parentId=${parentId}`);
+  if (!booking?.teacherId) throw new Error(`Sample family has no teacher: parentId=${parentId}`);
   return { uid: booking.teacherId, role: 'teacher' };
 }
 
 /** Signs in a family, other than a test login, that has booked a class of `teacherId`. */
-async function signInBookedFamily(
-  context: Context,
-  teacherId: string,
-): Promise<Caller> {
+async function signInBookedFamily(context: Context, teacherId: string): Promise<Caller> {
   const sessions = await readQuery(
     context.db
       .collection('sessions')
@@ -61,18 +48,13 @@ async function signInBookedFamily(
     context.db.collection('rosters'),
     sessions.map(session => session.id),
   );
-  const attendeeIds = rosters.flatMap(roster =>
-    Object.keys(roster.attendees ?? {}),
-  );
+  const attendeeIds = rosters.flatMap(roster => Object.keys(roster.attendees ?? {}));
   const loginPhones = Object.values(SAMPLE_LOGINS).map(login => login.phone);
   const phone = (await context.crm.listAll('listFamilies', {}))
-    .filter(family =>
-      family.children.some(child => attendeeIds.includes(child.id)),
-    )
+    .filter(family => family.children.some(child => attendeeIds.includes(child.id)))
     .flatMap(family => family.phones)
     .find(candidate => !loginPhones.includes(candidate));
-  if (!phone)
-    throw new Error(`Sample teacher has no family: teacherId=${teacherId}`);
+  if (!phone) throw new Error(`Sample teacher has no family: teacherId=${teacherId}`);
   return { uid: await prepareAccount(context, phone, 'en'), role: 'parent' };
 }
 
@@ -84,11 +66,7 @@ async function addThread(
 ): Promise<string[]> {
   const messageIds = [];
   for (const [author, hoursAgo, text] of messages) {
-    await markThreadRead(
-      context,
-      { ...key, lastMessageAt: context.getNow() },
-      author,
-    );
+    await markThreadRead(context, { ...key, lastMessageAt: context.getNow() }, author);
     const { messageId } = await sendMessage(
       rewindClock(context, hoursAgo),
       { ...key, text, requestId: randomUUID() },
@@ -99,10 +77,7 @@ async function addThread(
   return messageIds;
 }
 
-async function addParentLoginThreads(
-  context: Context,
-  staff: Caller,
-): Promise<void> {
+async function addParentLoginThreads(context: Context, staff: Caller): Promise<void> {
   const parent = await findCaller(context, 'parent');
   const teacher = await findFamilyTeacher(context, parent.uid);
 
@@ -128,8 +103,9 @@ async function addTeacherLoginThread(context: Context): Promise<void> {
   const spamMessageIds = await addThread(context, key, [
     [parent, 28, 'Boots at half price, today only! Pass this on to a friend.'],
   ]);
-  for (const messageId of spamMessageIds)
+  for (const messageId of spamMessageIds) {
     await reportMessage(rewindClock(context, 27), { messageId }, teacher);
+  }
 
   await addThread(context, key, [
     [parent, 3, 'Sorry, that was not meant for you!'],

@@ -1,9 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '../../domain/time';
 import type { Context } from '../../server/src/context';
-import {
-  readQuery,
-  readRequiredDocument,
-} from '../../server/src/database/reads';
+import { readQuery, readRequiredDocument } from '../../server/src/database/reads';
 import { prepareAccount } from '../../server/src/services/auth/prepareAccount';
 import { createInvoice } from '../../server/src/services/payment/createInvoice';
 import {
@@ -35,55 +32,26 @@ async function addPayment(
   simulator: CheckoutSimulator,
 ): Promise<void> {
   const { caller, childId } = await signInBuyer(context, phone);
-  const { invoiceId } = await createInvoice(
-    context,
-    { childId, packageId },
-    caller,
-  );
+  const { invoiceId } = await createInvoice(context, { childId, packageId }, caller);
   await simulator.payInvoice(
-    await readRequiredDocument(
-      context.db.collection('invoices').doc(invoiceId),
-    ),
+    await readRequiredDocument(context.db.collection('invoices').doc(invoiceId)),
   );
 }
 
-async function addRequest(
-  context: Context,
-  phone: string,
-  packageId: string,
-  ageMs: number,
-) {
+async function addRequest(context: Context, phone: string, packageId: string, ageMs: number) {
   const { caller, childId } = await signInBuyer(context, phone);
   const pastContext = { ...context, getNow: () => context.getNow() - ageMs };
   return requestPurchase(pastContext, { childId, packageId }, caller);
 }
 
 /** Gives staff two payments and two open requests, and the sample parent an answered request. */
-export async function addSamplePayments(
-  context: Context,
-  store: CrmStore,
-): Promise<void> {
-  const options = {
-    getFunctionsUrl: () => context.settings.PUBLIC_URL,
-    getNow: context.getNow,
-  };
-  const phones = store.families
-    .slice(-SAMPLE_BUYER_COUNT)
-    .flatMap(family => family.phones);
+export async function addSamplePayments(context: Context, store: CrmStore): Promise<void> {
+  const options = { getFunctionsUrl: () => context.settings.PUBLIC_URL, getNow: context.getNow };
+  const phones = store.families.slice(-SAMPLE_BUYER_COUNT).flatMap(family => family.phones);
   const getPhone = (index: number) => getCyclicItem(phones, index);
 
-  await addPayment(
-    context,
-    getPhone(0),
-    'package-8',
-    new PaymeSimulator(options),
-  );
-  await addPayment(
-    context,
-    getPhone(1),
-    'package-24',
-    new ClickSimulator(options),
-  );
+  await addPayment(context, getPhone(0), 'package-8', new PaymeSimulator(options));
+  await addPayment(context, getPhone(1), 'package-24', new ClickSimulator(options));
   await addRequest(context, getPhone(2), 'package-24', 3 * HOUR_MS);
   await addRequest(context, getPhone(3), 'package-8', 20 * MINUTE_MS);
 

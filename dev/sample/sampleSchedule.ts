@@ -16,17 +16,7 @@ import { TEACHER_NAMES } from './names';
 
 /** Start times for the Play, Music and Art rooms: 25 classes a day. */
 const START_TIMES = [
-  [
-    '09:00',
-    '10:00',
-    '11:00',
-    '12:00',
-    '14:00',
-    '15:00',
-    '16:00',
-    '17:00',
-    '18:00',
-  ],
+  ['09:00', '10:00', '11:00', '12:00', '14:00', '15:00', '16:00', '17:00', '18:00'],
   ['09:30', '10:30', '11:30', '13:30', '15:00', '16:00', '17:00', '18:00'],
   ['09:00', '10:15', '11:30', '13:00', '14:15', '15:30', '16:45', '18:00'],
 ];
@@ -37,19 +27,14 @@ export interface WeeklySlot {
   classes: StoredClass[];
 }
 
-export function getCyclicItem<Item>(
-  items: readonly Item[],
-  index: number,
-): Item {
+export function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
   return items[index % items.length] as Item;
 }
 
 function createTeacher(index: number): StoredEmployee {
   // Index 1 teaches in the music room and is the teacher test login.
   const phone =
-    index === 1
-      ? SAMPLE_LOGINS.teacher.phone
-      : `+99890223${String(index).padStart(4, '0')}`;
+    index === 1 ? SAMPLE_LOGINS.teacher.phone : `+99890223${String(index).padStart(4, '0')}`;
   return {
     id: `teacher-${index + 1}`,
     name: getCyclicItem(TEACHER_NAMES, index),
@@ -67,11 +52,7 @@ export function addSampleSchedule(
   roomCount: number,
 ): WeeklySlot[] {
   const rooms = range(roomCount).map(
-    index =>
-      SAMPLE_CATALOG.rooms[index] ?? {
-        id: `room-${index + 1}`,
-        name: `Room ${index + 1}`,
-      },
+    index => SAMPLE_CATALOG.rooms[index] ?? { id: `room-${index + 1}`, name: `Room ${index + 1}` },
   );
   const teachers = range(roomCount * 2).map(createTeacher);
   store.catalog = { ...structuredClone(SAMPLE_CATALOG), rooms };
@@ -94,10 +75,7 @@ export function addSampleSchedule(
           SAMPLE_CATALOG.ageLevels,
           timeIndex + roomIndex * 2 + weekday,
         );
-        const { id, name } = getCyclicItem(
-          teachers,
-          roomIndex + (time < '14:00' ? 0 : roomCount),
-        );
+        const { id, name } = getCyclicItem(teachers, roomIndex + (time < '14:00' ? 0 : roomCount));
         const template = {
           ...faker.helpers.arrayElement(SAMPLE_CLASS_TYPES[program]),
           seriesId: store.createId('weekly'),
@@ -118,9 +96,7 @@ export function addSampleSchedule(
             start: formatCenterDateTime(toInstant(day, time)),
             end: formatCenterDateTime(toInstant(day, time) + durationMs),
           }));
-        classes.forEach(storedClass =>
-          store.classes.set(storedClass.id, storedClass),
-        );
+        classes.forEach(storedClass => store.classes.set(storedClass.id, storedClass));
         return { ageLevel, classes };
       }),
     ),

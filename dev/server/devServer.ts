@@ -18,10 +18,9 @@ export async function runScheduledFunction(
   address: StackAddress,
   name: z.infer<typeof scheduledNameSchema>,
 ): Promise<number> {
-  const response = await fetch(
-    `${getStackUrls(address).functionsUrl}/${name}-0`,
-    { method: 'POST' },
-  );
+  const response = await fetch(`${getStackUrls(address).functionsUrl}/${name}-0`, {
+    method: 'POST',
+  });
   return response.status;
 }
 
@@ -32,10 +31,7 @@ export function createDevServer(
   isReady: () => boolean,
 ): Express {
   const { appUrl, authUrl, firestoreUrl, functionsUrl } = getStackUrls(address);
-  const logins = Object.values(SAMPLE_LOGINS).map(({ role, phone }) => ({
-    role,
-    phone,
-  }));
+  const logins = Object.values(SAMPLE_LOGINS).map(({ role, phone }) => ({ role, phone }));
   const info = {
     projectId: DEV_PROJECT_ID,
     appUrl,
@@ -55,9 +51,7 @@ export function createDevServer(
   fakes.connectProviders(functionsUrl);
 
   return express()
-    .use(
-      cors({ origin: [appUrl, `http://localhost:${address.ports.preview}`] }),
-    )
+    .use(cors({ origin: [appUrl, `http://localhost:${address.ports.preview}`] }))
     .get('/info', (_request, response) =>
       isReady() ? response.json(info) : response.sendStatus(503),
     )
@@ -67,17 +61,12 @@ export function createDevServer(
     })
     .post('/scheduled/:name', async (request, response) => {
       response.sendStatus(
-        await runScheduledFunction(
-          address,
-          scheduledNameSchema.parse(request.params.name),
-        ),
+        await runScheduledFunction(address, scheduledNameSchema.parse(request.params.name)),
       );
     })
     .post('/desk/:action', async (request, response) => {
       applyDeskAction(fakes.crm, request.params.action as DeskAction);
-      response.sendStatus(
-        await runScheduledFunction(address, 'syncCrmPeriodically'),
-      );
+      response.sendStatus(await runScheduledFunction(address, 'syncCrmPeriodically'));
     })
     .use(fakes.app);
 }

@@ -1,10 +1,7 @@
 import express, { type Express } from 'express';
 import type { Instant } from '../../domain/time';
 import { createCheckoutRouter } from '../checkout/checkoutRouter';
-import {
-  parseClickCheckout,
-  parsePaymeCheckout,
-} from '../checkout/checkoutUrls';
+import { parseClickCheckout, parsePaymeCheckout } from '../checkout/checkoutUrls';
 import { ClickSimulator } from '../checkout/clickSimulator';
 import { createClickApiRouter, FakeClickApi } from '../checkout/fakeClickApi';
 import { PaymeSimulator } from '../checkout/paymeSimulator';
@@ -33,8 +30,7 @@ export function createFakeServices(getNow: () => Instant): FakeServices {
   }
 
   function getFunctionsUrl(): string {
-    if (!functionsUrl)
-      throw new Error('functionsUrl is not set; call connectProviders first');
+    if (!functionsUrl) throw new Error('functionsUrl is not set; call connectProviders first');
     return functionsUrl;
   }
 
@@ -47,23 +43,8 @@ export function createFakeServices(getNow: () => Instant): FakeServices {
   const app = express()
     .use('/crm', createCrmRouter(crm, crmTransport))
     .use('/sms', createSmsRouter(sms))
-    .use(
-      '/checkout/payme',
-      createCheckoutRouter('Payme', parsePaymeCheckout, payme),
-    )
-    .use(
-      '/checkout/click',
-      createCheckoutRouter('Click', parseClickCheckout, click),
-    )
+    .use('/checkout/payme', createCheckoutRouter('Payme', parsePaymeCheckout, payme))
+    .use('/checkout/click', createCheckoutRouter('Click', parseClickCheckout, click))
     .use('/click-api', createClickApiRouter(clickApi));
-  return {
-    crm,
-    crmTransport,
-    sms,
-    payme,
-    click,
-    clickApi,
-    connectProviders,
-    app,
-  };
+  return { crm, crmTransport, sms, payme, click, clickApi, connectProviders, app };
 }

@@ -14,8 +14,9 @@ export function createSmsRouter(sms: FakeSms): Router {
   return Router()
     .get('/', (_request, response) => response.json(sms.messages))
     .post('/', express.json(), (request, response) => {
-      if (request.headers.authorization !== `Bearer ${DEV_SMS_TOKEN}`)
+      if (request.headers.authorization !== `Bearer ${DEV_SMS_TOKEN}`) {
         return response.sendStatus(401);
+      }
       if (sms.isDown) return response.sendStatus(503);
       sms.messages.push(messageSchema.parse(request.body));
       return response.sendStatus(204);

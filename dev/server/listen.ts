@@ -14,10 +14,7 @@ export async function startHttpServer(
   port: number,
 ): Promise<RunningServer> {
   // No idle timeout: closing a kept-alive socket as a client reuses it would look like a dropped response.
-  const server = createServer({ keepAliveTimeout: 0 }, listener).listen(
-    port,
-    host,
-  );
+  const server = createServer({ keepAliveTimeout: 0 }, listener).listen(port, host);
   await once(server, 'listening');
   return {
     url: `http://${host}:${(server.address() as AddressInfo).port}`,

@@ -8,10 +8,7 @@ import { assertInstalled } from './prerequisites';
 import { startProcess, type RunningProcess } from './processes';
 
 /** Points the Admin SDK at the emulators and keeps Google's libraries from probing outside hosts. */
-export function createEmulatorEnvironment({
-  host,
-  ports,
-}: StackAddress): Record<string, string> {
+export function createEmulatorEnvironment({ host, ports }: StackAddress): Record<string, string> {
   return {
     GCLOUD_PROJECT: DEV_PROJECT_ID,
     FIRESTORE_EMULATOR_HOST: `${host}:${ports.firestore}`,
@@ -41,32 +38,19 @@ function createOfflineCliEnvironment(
   };
 }
 
-function writeEmulatorConfig(
-  directory: string,
-  { host, ports }: StackAddress,
-): void {
+function writeEmulatorConfig(directory: string, { host, ports }: StackAddress): void {
   const listeners = mapValues(
     pick(ports, ['auth', 'functions', 'hub', 'logging', 'eventarc', 'tasks']),
     port => ({ host, port }),
   );
-  const firestore = {
-    host,
-    port: ports.firestore,
-    websocketPort: ports.firestoreWebSocket,
-  };
-  const config = {
-    ...baseConfig,
-    emulators: { ...baseConfig.emulators, ...listeners, firestore },
-  };
+  const firestore = { host, port: ports.firestore, websocketPort: ports.firestoreWebSocket };
+  const config = { ...baseConfig, emulators: { ...baseConfig.emulators, ...listeners, firestore } };
   writeFileSync(path.join(directory, 'firebase.json'), JSON.stringify(config));
 
   // The CLI refuses a rules file outside the directory of its configuration.
   const rulesPath = path.join(directory, baseConfig.firestore.rules);
   rmSync(rulesPath, { force: true });
-  symlinkSync(
-    path.join(PROJECT_DIRECTORY, baseConfig.firestore.rules),
-    rulesPath,
-  );
+  symlinkSync(path.join(PROJECT_DIRECTORY, baseConfig.firestore.rules), rulesPath);
 }
 
 /** Starts Auth and Firestore and, with `hasFunctions`, the package in `<directory>/functions`. */

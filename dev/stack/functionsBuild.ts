@@ -3,15 +3,9 @@ import path from 'node:path';
 import * as esbuild from 'esbuild';
 import { PROJECT_DIRECTORY } from './paths';
 
-export const DEV_FUNCTIONS_ENTRY = path.join(
-  PROJECT_DIRECTORY,
-  'dev/functions/index.ts',
-);
+export const DEV_FUNCTIONS_ENTRY = path.join(PROJECT_DIRECTORY, 'dev/functions/index.ts');
 
-export function writeDotenv(
-  filePath: string,
-  environment: Record<string, string>,
-): void {
+export function writeDotenv(filePath: string, environment: Record<string, string>): void {
   const lines = Object.entries(environment).map(
     ([name, value]) => `${name}=${JSON.stringify(value)}\n`,
   );

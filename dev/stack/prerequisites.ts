@@ -8,12 +8,10 @@ export function assertInstalled(command: string, description: string): void {
   }
 }
 
-export async function assertPortsFree({
-  host,
-  ports,
-}: StackAddress): Promise<void> {
+export async function assertPortsFree({ host, ports }: StackAddress): Promise<void> {
   for (const [name, port] of Object.entries(ports)) {
-    if ((await getPort({ host, port })) !== port)
+    if ((await getPort({ host, port })) !== port) {
       throw new Error(`Port ${port} (${name}) is in use.`);
+    }
   }
 }

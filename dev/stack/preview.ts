@@ -7,16 +7,7 @@ import { PROJECT_DIRECTORY } from './paths';
 const SOURCE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'src');
 
 // The .web files are the libraries' own; this project has none.
-const EXTENSIONS = [
-  '.web.tsx',
-  '.web.ts',
-  '.web.js',
-  '.tsx',
-  '.ts',
-  '.mjs',
-  '.js',
-  '.json',
-];
+const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
 // Some React Native libraries publish JSX in .js files.
 const MODULE_TYPES = { '.js': 'jsx' } as const;
@@ -25,11 +16,9 @@ const MODULE_TYPES = { '.js': 'jsx' } as const;
 const workletsPlugin: Plugin = {
   name: 'worklets',
   async transform(code, id) {
-    if (
-      !id.startsWith(SOURCE_DIRECTORY) ||
-      !/react-native-(reanimated|worklets)/.test(code)
-    )
+    if (!id.startsWith(SOURCE_DIRECTORY) || !/react-native-(reanimated|worklets)/.test(code)) {
       return null;
+    }
     const result = await transformAsync(code, {
       filename: id,
       configFile: false,
@@ -46,11 +35,7 @@ export function createPreviewConfig(
   address: StackAddress,
   mode: 'development' | 'production',
 ): InlineConfig {
-  const listener = {
-    host: address.host,
-    port: address.ports.preview,
-    strictPort: true,
-  };
+  const listener = { host: address.host, port: address.ports.preview, strictPort: true };
   return {
     configFile: false,
     envDir: false,
@@ -70,10 +55,7 @@ export function createPreviewConfig(
       extensions: EXTENSIONS,
     },
     optimizeDeps: {
-      rolldownOptions: {
-        moduleTypes: MODULE_TYPES,
-        resolve: { extensions: EXTENSIONS },
-      },
+      rolldownOptions: { moduleTypes: MODULE_TYPES, resolve: { extensions: EXTENSIONS } },
     },
     build: {
       outDir: path.join(directory, 'preview'),

@@ -15,9 +15,7 @@ export interface RunningProcess {
 const runningProcesses = new Set<RunningProcess>();
 
 export async function stopAllProcesses(): Promise<void> {
-  await Promise.all(
-    [...runningProcesses].map(runningProcess => runningProcess.stop()),
-  );
+  await Promise.all([...runningProcesses].map(runningProcess => runningProcess.stop()));
 }
 
 export function startProcess(
@@ -40,11 +38,7 @@ export function startProcess(
   const runningProcess: RunningProcess = {
     async waitForOutput(text) {
       const deadline = Date.now() + START_TIMEOUT_MS;
-      while (
-        child.exitCode === null &&
-        child.signalCode === null &&
-        Date.now() < deadline
-      ) {
+      while (child.exitCode === null && child.signalCode === null && Date.now() < deadline) {
         const log = readFileSync(logPath, 'utf8');
         if (log.includes(text)) return log;
         await delay(POLL_INTERVAL_MS);

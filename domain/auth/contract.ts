@@ -6,10 +6,7 @@ const typedTextSchema = z.string().max(40);
 export const authContract = {
   requestCode: {
     access: 'public',
-    input: z.object({
-      phone: typedTextSchema,
-      language: languageSchema.nullish(),
-    }),
+    input: z.object({ phone: typedTextSchema, language: languageSchema.nullish() }),
     output: z.object({ resendAfterSeconds: z.number() }),
   },
   verifyCode: {

@@ -12,7 +12,5 @@ export function parsePhone(text: string): string | null {
 }
 
 export function formatPhone(e164Phone: string): string {
-  return (
-    parsePhoneNumberFromString(e164Phone)?.formatInternational() ?? e164Phone
-  );
+  return parsePhoneNumberFromString(e164Phone)?.formatInternational() ?? e164Phone;
 }

@@ -22,8 +22,6 @@ export type AuthRefusalReason =
 
 /** Extracts the code from typed or pasted text, such as `123 456` or a whole SMS. */
 export function extractCode(text: string): string {
-  const completeCode = text
-    .split(/\D+/)
-    .find(digits => digits.length === CODE_LENGTH);
+  const completeCode = text.split(/\D+/).find(digits => digits.length === CODE_LENGTH);
   return completeCode ?? text.replace(/\D/g, '').slice(0, CODE_LENGTH);
 }

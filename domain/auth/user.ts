@@ -36,12 +36,7 @@ export interface User {
 export type ProfileChanges = Partial<
   Pick<
     User,
-    | 'name'
-    | 'email'
-    | 'language'
-    | 'hasSmsReminders'
-    | 'noticesSeenAt'
-    | 'announcementsSeenAt'
+    'name' | 'email' | 'language' | 'hasSmsReminders' | 'noticesSeenAt' | 'announcementsSeenAt'
   >
 >;
 

@@ -66,21 +66,13 @@ export function getBookingWindowStart(now: Instant): Instant {
 }
 
 /** Whether the booking holds a place in a class that has not started. */
-export function isUpcoming(
-  booking: Pick<Booking, 'status' | 'start'>,
-  now: Instant,
-): boolean {
+export function isUpcoming(booking: Pick<Booking, 'status' | 'start'>, now: Instant): boolean {
   return booking.status === 'booked' && booking.start > now;
 }
 
 export function canReportRunningLate(booking: Booking, now: Instant): boolean {
   const isToday = getCenterDay(booking.start) === getCenterDay(now);
-  return (
-    booking.status === 'booked' &&
-    !booking.pendingAction &&
-    isToday &&
-    now < booking.end
-  );
+  return booking.status === 'booked' && !booking.pendingAction && isToday && now < booking.end;
 }
 
 /** Whether buying a package would remove the refusal. */

@@ -14,10 +14,7 @@ const seriesOutputSchema = confirmationSchema.extend({
   skipped: z.custom<SeriesResult['skipped']>(),
 });
 
-const childAndClassSchema = z.object({
-  childId: idSchema,
-  sessionId: idSchema,
-});
+const childAndClassSchema = z.object({ childId: idSchema, sessionId: idSchema });
 
 const bookingOutputSchema = confirmationSchema.extend({
   bookingId: idSchema,
@@ -25,26 +22,14 @@ const bookingOutputSchema = confirmationSchema.extend({
 });
 
 export const bookingContract = {
-  bookClass: {
-    access: 'signedIn',
-    input: childAndClassSchema,
-    output: bookingOutputSchema,
-  },
+  bookClass: { access: 'signedIn', input: childAndClassSchema, output: bookingOutputSchema },
   moveBooking: {
     access: 'signedIn',
     input: z.object({ bookingId: idSchema, sessionId: idSchema }),
     output: bookingOutputSchema,
   },
-  joinWaitlist: {
-    access: 'signedIn',
-    input: childAndClassSchema,
-    output: z.void(),
-  },
-  leaveWaitlist: {
-    access: 'signedIn',
-    input: childAndClassSchema,
-    output: z.void(),
-  },
+  joinWaitlist: { access: 'signedIn', input: childAndClassSchema, output: z.void() },
+  leaveWaitlist: { access: 'signedIn', input: childAndClassSchema, output: z.void() },
   bookSeries: {
     access: 'signedIn',
     input: childAndClassSchema.extend({ until: daySchema.nullish() }),
@@ -57,19 +42,12 @@ export const bookingContract = {
   },
   cancelBooking: {
     access: 'signedIn',
-    input: z.object({
-      bookingId: idSchema,
-      isFreeExpected: isFreeExpectedSchema,
-    }),
+    input: z.object({ bookingId: idSchema, isFreeExpected: isFreeExpectedSchema }),
     output: confirmationSchema,
   },
   cancelSeries: {
     access: 'signedIn',
-    input: z.object({
-      seriesId: idSchema,
-      from: daySchema,
-      isFreeExpected: isFreeExpectedSchema,
-    }),
+    input: z.object({ seriesId: idSchema, from: daySchema, isFreeExpected: isFreeExpectedSchema }),
     output: confirmationSchema,
   },
 } as const;

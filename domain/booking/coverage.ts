@@ -6,10 +6,7 @@ import type { Booking } from './booking';
 export const RELEASE_LEAD_MS = 48 * HOUR_MS;
 export const RELEASE_WARNING_LEAD_MS = RELEASE_LEAD_MS + 48 * HOUR_MS;
 
-export type CoverageBooking = Pick<
-  Booking,
-  'id' | 'start' | 'status' | 'isCancelledLate'
->;
+export type CoverageBooking = Pick<Booking, 'id' | 'start' | 'status' | 'isCancelledLate'>;
 
 export interface Coverage {
   /** Unsettled bookings that no membership pays for. */
@@ -38,17 +35,14 @@ export function computeCoverage(
   const bookedCounts = new Map<string, number>();
   const getBookedCount = ({ id }: Membership) => bookedCounts.get(id) ?? 0;
 
-  for (const booking of bookings
-    .filter(isUnsettled)
-    .sort((a, b) => a.start - b.start)) {
+  for (const booking of bookings.filter(isUnsettled).sort((a, b) => a.start - b.start)) {
     const day = getCenterDay(booking.start);
     const membership = sortedMemberships.find(
       candidate =>
         getMembershipStatus(candidate, day) === 'active' &&
         getBookedCount(candidate) < candidate.remaining,
     );
-    if (membership)
-      bookedCounts.set(membership.id, getBookedCount(membership) + 1);
+    if (membership) bookedCounts.set(membership.id, getBookedCount(membership) + 1);
     else uncoveredIds.add(booking.id);
   }
   return { uncoveredIds, bookedCounts };

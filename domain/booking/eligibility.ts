@@ -1,17 +1,9 @@
 import { getAgeInMonths, isInAgeRange } from '../family/age';
 import type { Child } from '../family/child';
 import { getMembershipStatus, type Membership } from '../membership/membership';
-import {
-  countFreePlaces,
-  getClassSummary,
-  type ClassSession,
-} from '../schedule/session';
+import { countFreePlaces, getClassSummary, type ClassSession } from '../schedule/session';
 import type { Day, Instant } from '../time';
-import {
-  getBookingId,
-  type Booking,
-  type IneligibilityReason,
-} from './booking';
+import { getBookingId, type Booking, type IneligibilityReason } from './booking';
 import { computeCoverage, RELEASE_LEAD_MS } from './coverage';
 
 /** Everything that the booking rules need to know about one child. */
@@ -29,10 +21,7 @@ function isHoldingPlace({ status }: Booking): boolean {
   return status === 'booked' || status === 'attended';
 }
 
-export function findBooking(
-  record: ChildRecord,
-  sessionId: string,
-): Booking | undefined {
+export function findBooking(record: ChildRecord, sessionId: string): Booking | undefined {
   return record.bookings.find(booking => booking.sessionId === sessionId);
 }
 
@@ -72,36 +61,27 @@ function findClassRefusal(
 ): IneligibilityReason | undefined {
   if (session.isCancelled) return 'class_cancelled';
   if (session.start <= now) return 'class_started';
-  if (
-    !isInAgeRange(getAgeInMonths(record.child.birthDate, session.day), session)
-  )
+  if (!isInAgeRange(getAgeInMonths(record.child.birthDate, session.day), session)) {
     return 'wrong_age';
+  }
 
   const hasClash = record.bookings.some(
     booking =>
-      isHoldingPlace(booking) &&
-      booking.start < session.end &&
-      session.start < booking.end,
+      isHoldingPlace(booking) && booking.start < session.end && session.start < booking.end,
   );
   if (hasClash) return 'time_clash';
 
   // A late cancellation does not return the place, so the same child can take it again.
   const hasOwnPlace = findBooking(record, session.id)?.isCancelledLate;
-  return countFreePlaces(session, now) > 0 || hasOwnPlace
-    ? undefined
-    : 'class_full';
+  return countFreePlaces(session, now) > 0 || hasOwnPlace ? undefined : 'class_full';
 }
 
 function findMembershipRefusal(
   memberships: readonly Membership[],
   day: Day,
 ): IneligibilityReason | undefined {
-  const latestFirst = [...memberships].sort((a, b) =>
-    b.validTo.localeCompare(a.validTo),
-  );
-  const statuses = latestFirst.map(membership =>
-    getMembershipStatus(membership, day),
-  );
+  const latestFirst = [...memberships].sort((a, b) => b.validTo.localeCompare(a.validTo));
+  const statuses = latestFirst.map(membership => getMembershipStatus(membership, day));
   if (statuses.length === 0) return 'no_membership';
   if (statuses.includes('active')) return undefined;
   if (statuses.includes('frozen')) return 'membership_frozen';
@@ -115,18 +95,13 @@ export function checkEligibility(
   session: ClassSession,
   now: Instant,
 ): Eligibility {
-  const uncoveredBefore = computeCoverage(
-    record.bookings,
-    record.memberships,
-  ).uncoveredIds;
+  const uncoveredBefore = computeCoverage(record.bookings, record.memberships).uncoveredIds;
   const existing = findBooking(record, session.id);
-  if (existing?.pendingAction === 'cancel')
+  if (existing?.pendingAction === 'cancel') {
     return { outcome: 'refused', reason: 'confirmation_pending' };
+  }
   if (existing && isHoldingPlace(existing)) {
-    return {
-      outcome: 'already_booked',
-      needsRenewal: uncoveredBefore.has(existing.id),
-    };
+    return { outcome: 'already_booked', needsRenewal: uncoveredBefore.has(existing.id) };
   }
 
   const reason =
@@ -136,15 +111,10 @@ export function checkEligibility(
 
   const candidate = createPendingBooking(record, session, now);
   const { bookings } = addBooking(record, candidate);
-  const uncoveredAfter = computeCoverage(
-    bookings,
-    record.memberships,
-  ).uncoveredIds;
+  const uncoveredAfter = computeCoverage(bookings, record.memberships).uncoveredIds;
   const leavesImminentClassUncovered = bookings.some(
     ({ id, start }) =>
-      uncoveredAfter.has(id) &&
-      !uncoveredBefore.has(id) &&
-      start - now <= RELEASE_LEAD_MS,
+      uncoveredAfter.has(id) && !uncoveredBefore.has(id) && start - now <= RELEASE_LEAD_MS,
   );
   const needsRenewal = uncoveredAfter.has(candidate.id);
   const isImminent = candidate.start - now <= RELEASE_LEAD_MS;

@@ -2,11 +2,7 @@ import type { ClassSession } from '../schedule/session';
 import type { Instant } from '../time';
 import type { Booking } from './booking';
 import { isLateCancellation } from './cancellation';
-import {
-  checkEligibility,
-  type ChildRecord,
-  type Eligibility,
-} from './eligibility';
+import { checkEligibility, type ChildRecord, type Eligibility } from './eligibility';
 
 export function isMovable(booking: Booking, now: Instant): boolean {
   return booking.status === 'booked' && !isLateCancellation(booking.start, now);
@@ -19,13 +15,9 @@ export function checkMoveEligibility(
   session: ClassSession,
   now: Instant,
 ): Eligibility {
-  if (session.id === booking.sessionId)
-    return checkEligibility(record, session, now);
+  if (session.id === booking.sessionId) return checkEligibility(record, session, now);
   return checkEligibility(
-    {
-      ...record,
-      bookings: record.bookings.filter(({ id }) => id !== booking.id),
-    },
+    { ...record, bookings: record.bookings.filter(({ id }) => id !== booking.id) },
     session,
     now,
   );

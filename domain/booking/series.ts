@@ -1,12 +1,7 @@
 import { hasUsableClasses, type Membership } from '../membership/membership';
 import type { ClassSession, ProgramKind } from '../schedule/session';
 import { addDays, toInstant, type Day, type Instant } from '../time';
-import {
-  getBookingId,
-  isUpcoming,
-  type Booking,
-  type IneligibilityReason,
-} from './booking';
+import { getBookingId, isUpcoming, type Booking, type IneligibilityReason } from './booking';
 import { computeCoverage } from './coverage';
 import {
   addBooking,
@@ -69,16 +64,10 @@ export function getSeriesContinuationStart(series: Series, today: Day): Day {
 }
 
 /** Returns the end of the child's last usable membership, kept within the allowed range. */
-export function getDefaultSeriesEnd(
-  memberships: readonly Membership[],
-  from: Day,
-): Day {
+export function getDefaultSeriesEnd(memberships: readonly Membership[], from: Day): Day {
   const lastValidDay = memberships
     .filter(membership => hasUsableClasses(membership, from))
-    .reduce(
-      (latest, { validTo }) => (validTo > latest ? validTo : latest),
-      from,
-    );
+    .reduce((latest, { validTo }) => (validTo > latest ? validTo : latest), from);
   const maxEnd = getMaxSeriesEnd(from);
   return lastValidDay < maxEnd ? lastValidDay : maxEnd;
 }
@@ -101,10 +90,7 @@ export function planSeries(
   for (const session of [...sessions].sort((a, b) => a.start - b.start)) {
     const occurrence = { sessionId: session.id, start: session.start };
     const eligibility = checkEligibility(record, session, now);
-    const reason =
-      eligibility.outcome === 'refused'
-        ? eligibility.reason
-        : crmRefusals[session.id];
+    const reason = eligibility.outcome === 'refused' ? eligibility.reason : crmRefusals[session.id];
     if (reason) {
       skipped.push({ ...occurrence, reason });
       continue;
@@ -120,9 +106,7 @@ export function planSeries(
   const { uncoveredIds } = computeCoverage(record.bookings, record.memberships);
   const booked = accepted.map(occurrence => ({
     ...occurrence,
-    needsRenewal: uncoveredIds.has(
-      getBookingId(record.child.id, occurrence.sessionId),
-    ),
+    needsRenewal: uncoveredIds.has(getBookingId(record.child.id, occurrence.sessionId)),
   }));
   return { booked, skipped, newBookings };
 }
@@ -136,8 +120,6 @@ export function findSeriesBookingsFrom<B extends Booking>(
 ): B[] {
   return bookings.filter(
     booking =>
-      booking.seriesId === seriesId &&
-      isUpcoming(booking, now) &&
-      booking.start >= toInstant(from),
+      booking.seriesId === seriesId && isUpcoming(booking, now) && booking.start >= toInstant(from),
   );
 }

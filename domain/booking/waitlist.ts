@@ -1,10 +1,6 @@
 import type { ClassSession } from '../schedule/session';
 import type { Instant } from '../time';
-import {
-  checkEligibility,
-  type ChildRecord,
-  type Eligibility,
-} from './eligibility';
+import { checkEligibility, type ChildRecord, type Eligibility } from './eligibility';
 
 export const MAX_WAITLIST_LENGTH = 20;
 
@@ -26,11 +22,7 @@ export function checkWaitlistEligibility(
   session: ClassSession,
   now: Instant,
 ): Eligibility {
-  return checkEligibility(
-    record,
-    { ...session, capacity: 1, booked: 0, waitlistTickets: [] },
-    now,
-  );
+  return checkEligibility(record, { ...session, capacity: 1, booked: 0, waitlistTickets: [] }, now);
 }
 
 /** Returns the 1-based position. A ticket that `session` does not show yet counts as the last. */

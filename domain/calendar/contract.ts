@@ -7,9 +7,5 @@ export const calendarContract = {
     input: emptySchema,
     output: z.object({ url: z.string() }),
   },
-  revokeCalendarLink: {
-    access: 'signedIn',
-    input: emptySchema,
-    output: z.void(),
-  },
+  revokeCalendarLink: { access: 'signedIn', input: emptySchema, output: z.void() },
 } as const;

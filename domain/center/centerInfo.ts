@@ -24,10 +24,7 @@ export function createMapUrl({ lat, lng }: Coordinates): string {
   return `https://www.google.com/maps/search/?api=1&query=${lat}%2C${lng}`;
 }
 
-export function formatSharedLocation(
-  info: CenterInfo,
-  language: Language,
-): string {
+export function formatSharedLocation(info: CenterInfo, language: Language): string {
   const address = pickText(info.addressText, language);
   return [info.name, address, createMapUrl(info)].join('\n');
 }

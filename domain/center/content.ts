@@ -31,19 +31,13 @@ export function getContentId(ageLevelId?: string | null): string {
 }
 
 /** Without `ageLevelId`, returns the philosophy. The text is empty until staff write it. */
-export function getContentBody(
-  contents: readonly Content[],
-  ageLevelId?: string,
-): LocalizedText {
+export function getContentBody(contents: readonly Content[], ageLevelId?: string): LocalizedText {
   const contentId = getContentId(ageLevelId);
   return contents.find(({ id }) => id === contentId)?.body ?? EMPTY_TEXT;
 }
 
 /** The program is empty until staff write it. */
-export function getProgram(
-  programs: readonly Program[],
-  kind: ProgramKind,
-): Program {
+export function getProgram(programs: readonly Program[], kind: ProgramKind): Program {
   return (
     programs.find(program => program.kind === kind) ?? {
       id: kind,

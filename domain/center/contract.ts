@@ -47,8 +47,7 @@ export const centerContract = {
       phone: typedTextSchema,
       website: webUrlSchema.or(z.literal('')),
       coordinates: typedTextSchema,
-      addressText:
-        createLocalizedTextSchema(MAX_ADDRESS_LENGTH).refine(hasAnyLanguage),
+      addressText: createLocalizedTextSchema(MAX_ADDRESS_LENGTH).refine(hasAnyLanguage),
     }),
     output: z.void(),
   },

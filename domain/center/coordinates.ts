@@ -1,16 +1,10 @@
-import {
-  getDistance,
-  isSexagesimal,
-  isValidCoordinate,
-  sexagesimalToDecimal,
-} from 'geolib';
+import { getDistance, isSexagesimal, isValidCoordinate, sexagesimalToDecimal } from 'geolib';
 import type { Coordinates } from './centerInfo';
 
 const METERS_PER_KM = 1000;
 
 // Both numbers need a fraction, or the lone latitude "41,31" would parse as a pair.
-const DECIMAL_PAIR_PATTERN =
-  /^\(?(-?\d+[.,]\d+)°? ?N?[\s,;]+(-?\d+[.,]\d+)°? ?E?\)?$/;
+const DECIMAL_PAIR_PATTERN = /^\(?(-?\d+[.,]\d+)°? ?N?[\s,;]+(-?\d+[.,]\d+)°? ?E?\)?$/;
 const SEXAGESIMAL_PAIR_PATTERN = /^(.+[NS])[\s,;]+(.+[EW])$/;
 
 function parseDegrees(text: string): number {
@@ -24,15 +18,10 @@ function parseDegrees(text: string): number {
 export function parseCoordinates(text: string): Coordinates | null {
   const pair = text.trim();
   const [, latText, lngText] =
-    DECIMAL_PAIR_PATTERN.exec(pair) ??
-    SEXAGESIMAL_PAIR_PATTERN.exec(pair) ??
-    [];
+    DECIMAL_PAIR_PATTERN.exec(pair) ?? SEXAGESIMAL_PAIR_PATTERN.exec(pair) ?? [];
   if (!latText || !lngText) return null;
 
-  const coordinates = {
-    lat: parseDegrees(latText),
-    lng: parseDegrees(lngText),
-  };
+  const coordinates = { lat: parseDegrees(latText), lng: parseDegrees(lngText) };
   return isValidCoordinate(coordinates) ? coordinates : null;
 }
 

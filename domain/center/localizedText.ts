@@ -7,10 +7,7 @@ export const EMPTY_TEXT: LocalizedText = { uz: '', ru: '', en: '' };
 
 /** Falls back to a language that is filled in. */
 export function pickText(text: LocalizedText, language: Language): string {
-  return (
-    [language, ...LANGUAGES].map(candidate => text[candidate]).find(Boolean) ??
-    ''
-  );
+  return [language, ...LANGUAGES].map(candidate => text[candidate]).find(Boolean) ?? '';
 }
 
 export function findMissingLanguages(text: LocalizedText): Language[] {

@@ -20,9 +20,7 @@ export interface AgeLevel extends AgeRange {
 export function getAgeInMonths(birthDate: Day, day: Day): number {
   const birth = toLocalDate(birthDate);
   const monthCount = differenceInCalendarMonths(toLocalDate(day), birth);
-  return fromLocalDate(addMonths(birth, monthCount)) <= day
-    ? monthCount
-    : monthCount - 1;
+  return fromLocalDate(addMonths(birth, monthCount)) <= day ? monthCount : monthCount - 1;
 }
 
 export function isInAgeRange(ageInMonths: number, range: AgeRange): boolean {

@@ -47,9 +47,7 @@ export interface Child extends Partial<ChildAppearance> {
 }
 
 /** The fields that the owner can write. */
-export type ChildDraft = Required<
-  Omit<Child, 'id' | 'parentId' | 'crmId' | 'isArchived'>
->;
+export type ChildDraft = Required<Omit<Child, 'id' | 'parentId' | 'crmId' | 'isArchived'>>;
 
 export type FamilyRefusalReason =
   | 'child_not_found'
@@ -64,17 +62,12 @@ function pickLeastUsed<Option>(
   options: readonly [Option, ...Option[]],
   used: readonly (Option | undefined)[],
 ): Option {
-  const countUses = (option: Option) =>
-    used.filter(value => value === option).length;
-  return options.reduce((best, option) =>
-    countUses(option) < countUses(best) ? option : best,
-  );
+  const countUses = (option: Option) => used.filter(value => value === option).length;
+  return options.reduce((best, option) => (countUses(option) < countUses(best) ? option : best));
 }
 
 /** Returns an avatar and a colour that tell a child from its `siblings`. */
-export function pickAppearance(
-  siblings: readonly Partial<ChildAppearance>[],
-): ChildAppearance {
+export function pickAppearance(siblings: readonly Partial<ChildAppearance>[]): ChildAppearance {
   return {
     avatar: pickLeastUsed(
       CHILD_AVATARS,

@@ -30,18 +30,12 @@ export function validateName(text: string): FieldError | undefined {
 /** The email is optional, so blank `text` is valid. */
 export function validateEmail(text: string): FieldError | undefined {
   const email = text.trim();
-  const isValid =
-    email === '' ||
-    (email.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(email));
+  const isValid = email === '' || (email.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(email));
   return isValid ? undefined : 'email_invalid';
 }
 
-export function validateBirthDate(
-  birthDate: string,
-  today: Day,
-): FieldError | undefined {
-  if (!isValidDay(birthDate) || birthDate < EARLIEST_BIRTH_DATE)
-    return 'birth_date_required';
+export function validateBirthDate(birthDate: string, today: Day): FieldError | undefined {
+  if (!isValidDay(birthDate) || birthDate < EARLIEST_BIRTH_DATE) return 'birth_date_required';
   return birthDate > today ? 'birth_date_in_future' : undefined;
 }
 

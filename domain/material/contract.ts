@@ -9,9 +9,5 @@ export const materialContract = {
     input: materialIdSchema,
     output: z.object({ url: z.string() }),
   },
-  deleteMaterial: {
-    access: ['staff'],
-    input: materialIdSchema,
-    output: z.void(),
-  },
+  deleteMaterial: { access: ['staff'], input: materialIdSchema, output: z.void() },
 } as const;

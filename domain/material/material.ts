@@ -30,7 +30,4 @@ export interface Material {
 export type MaterialDraft = Pick<Material, 'id' | 'sessionId' | 'title'>;
 
 export type MaterialRefusalReason =
-  | 'material_not_found'
-  | 'too_many_materials'
-  | 'file_too_large'
-  | 'file_unreadable';
+  'material_not_found' | 'too_many_materials' | 'file_too_large' | 'file_unreadable';

@@ -20,14 +20,10 @@ export function validateTitle(text: string): MaterialFieldError | undefined {
 export function validateLink(text: string): MaterialFieldError | undefined {
   const url = normalizeWebUrl(text);
   if (url.length > MAX_LINK_LENGTH) return 'link_too_long';
-  return isWebUrl(url) && url.startsWith('https://')
-    ? undefined
-    : 'link_invalid';
+  return isWebUrl(url) && url.startsWith('https://') ? undefined : 'link_invalid';
 }
 
-export function validateFileSize(
-  size: number,
-): 'file_unreadable' | 'file_too_large' | undefined {
+export function validateFileSize(size: number): 'file_unreadable' | 'file_too_large' | undefined {
   if (size === 0) return 'file_unreadable';
   return size > MAX_FILE_SIZE ? 'file_too_large' : undefined;
 }

@@ -14,8 +14,7 @@ export interface Package {
   price: number;
 }
 
-export type MembershipStatus =
-  'active' | 'expired' | 'used_up' | 'frozen' | 'not_started';
+export type MembershipStatus = 'active' | 'expired' | 'used_up' | 'frozen' | 'not_started';
 
 export interface Membership {
   id: string;
@@ -37,10 +36,7 @@ export interface Membership {
   crmId: string | null;
 }
 
-export function getMembershipStatus(
-  membership: Membership,
-  day: Day,
-): MembershipStatus {
+export function getMembershipStatus(membership: Membership, day: Day): MembershipStatus {
   if (membership.remaining <= 0) return 'used_up';
   if (day > membership.validTo) return 'expired';
   if (membership.suspension) return membership.suspension;

@@ -4,10 +4,7 @@ import { idSchema, instantSchema } from '../contractSchemas';
 /** Bounds the work of `validateMessageText`, which enforces the limit that users see. */
 const MAX_INPUT_LENGTH = 100_000;
 
-const threadKeySchema = z.object({
-  parentId: idSchema,
-  teacherId: idSchema.nullable(),
-});
+const threadKeySchema = z.object({ parentId: idSchema, teacherId: idSchema.nullable() });
 
 const textFields = {
   text: z.string().max(MAX_INPUT_LENGTH),
@@ -33,11 +30,7 @@ export const messageContract = {
     input: z.object({ ...textFields, sessionId: idSchema.nullish() }),
     output: z.void(),
   },
-  reportMessage: {
-    access: 'signedIn',
-    input: z.object({ messageId: idSchema }),
-    output: z.void(),
-  },
+  reportMessage: { access: 'signedIn', input: z.object({ messageId: idSchema }), output: z.void() },
   resolveMessageReport: {
     access: ['staff'],
     input: z.object({ reportId: idSchema }),

@@ -75,9 +75,7 @@ export type MessageRefusalReason =
   | 'no_recipients';
 
 export function getThreadId({ parentId, teacherId }: ThreadKey): string {
-  return teacherId === null
-    ? `desk_${parentId}`
-    : `teacher_${teacherId}_${parentId}`;
+  return teacherId === null ? `desk_${parentId}` : `teacher_${teacherId}_${parentId}`;
 }
 
 export function getOppositeSide(side: ThreadSide): ThreadSide {

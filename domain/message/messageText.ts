@@ -9,9 +9,7 @@ export function getMessageLength(text: string): number {
   return Array.from(text.trim()).length;
 }
 
-export function validateMessageText(
-  text: string,
-): MessageTextError | undefined {
+export function validateMessageText(text: string): MessageTextError | undefined {
   const length = getMessageLength(text);
   if (length === 0) return 'message_empty';
   return length > MAX_MESSAGE_LENGTH ? 'message_too_long' : undefined;

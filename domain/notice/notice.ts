@@ -22,14 +22,10 @@ export type ClassNoticeEvent =
         | 'place_open';
     }
   | { kind: 'teacher_changed'; teacherName: string }
-  | {
-      kind: 'booking_refused' | 'week_skipped' | 'waitlist_removed';
-      reason: IneligibilityReason;
-    };
+  | { kind: 'booking_refused' | 'week_skipped' | 'waitlist_removed'; reason: IneligibilityReason };
 
 export type MembershipNoticeEvent =
-  | { kind: 'membership_low'; remaining: number }
-  | { kind: 'membership_ending'; validTo: Day };
+  { kind: 'membership_low'; remaining: number } | { kind: 'membership_ending'; validTo: Day };
 
 export type PaymentNoticeEvent =
   | {
@@ -47,6 +43,4 @@ export type Notice = {
   parentId: string;
   childId: string;
   createdAt: Instant;
-} & (
-  (NoticeClass & ClassNoticeEvent) | MembershipNoticeEvent | PaymentNoticeEvent
-);
+} & ((NoticeClass & ClassNoticeEvent) | MembershipNoticeEvent | PaymentNoticeEvent);

@@ -15,21 +15,9 @@ export const paymentContract = {
       clickUrl: z.string().nullable(),
     }),
   },
-  cancelInvoice: {
-    access: 'signedIn',
-    input: invoiceIdSchema,
-    output: z.void(),
-  },
-  refundInvoice: {
-    access: ['staff'],
-    input: invoiceIdSchema,
-    output: z.void(),
-  },
-  resolveInvoiceFlag: {
-    access: ['staff'],
-    input: invoiceIdSchema,
-    output: z.void(),
-  },
+  cancelInvoice: { access: 'signedIn', input: invoiceIdSchema, output: z.void() },
+  refundInvoice: { access: ['staff'], input: invoiceIdSchema, output: z.void() },
+  resolveInvoiceFlag: { access: ['staff'], input: invoiceIdSchema, output: z.void() },
   requestPurchase: {
     access: 'signedIn',
     input: purchaseSchema,
@@ -37,10 +25,7 @@ export const paymentContract = {
   },
   completePurchaseRequest: {
     access: ['staff'],
-    input: z.object({
-      requestId: idSchema,
-      note: z.string().trim().max(MAX_STAFF_NOTE_LENGTH),
-    }),
+    input: z.object({ requestId: idSchema, note: z.string().trim().max(MAX_STAFF_NOTE_LENGTH) }),
     output: z.void(),
   },
 } as const;

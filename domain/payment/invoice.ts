@@ -9,10 +9,7 @@ export const PAYMENT_PROVIDERS = ['payme', 'click'] as const;
 
 export type PaymentProvider = (typeof PAYMENT_PROVIDERS)[number];
 
-export const PROVIDER_NAMES: Record<PaymentProvider, string> = {
-  payme: 'Payme',
-  click: 'Click',
-};
+export const PROVIDER_NAMES: Record<PaymentProvider, string> = { payme: 'Payme', click: 'Click' };
 
 /** Null for a provider that the center has not connected. */
 export type CheckoutUrls = Record<`${PaymentProvider}Url`, string | null>;

@@ -4,10 +4,7 @@ import type { ChildRecord } from '../booking/eligibility';
 import type { Membership } from '../membership/membership';
 import { getCenterDay, type Instant } from '../time';
 
-function isValidFor(
-  { validFrom, validTo }: Membership,
-  booking: Booking,
-): boolean {
+function isValidFor({ validFrom, validTo }: Membership, booking: Booking): boolean {
   const day = getCenterDay(booking.start);
   return validFrom <= day && day <= validTo;
 }
@@ -18,15 +15,11 @@ export function hasAttributedVisit(
   membership: Membership,
   paidAt: Instant,
 ): boolean {
-  const chargedMemberships = memberships.filter(
-    ({ remaining, total }) => remaining < total,
-  );
+  const chargedMemberships = memberships.filter(({ remaining, total }) => remaining < total);
   return bookings
     .filter(({ status }) => status === 'attended' || status === 'missed')
     .filter(visit => visit.end > paidAt && isValidFor(membership, visit))
-    .some(
-      visit => !chargedMemberships.some(charged => isValidFor(charged, visit)),
-    );
+    .some(visit => !chargedMemberships.some(charged => isValidFor(charged, visit)));
 }
 
 /**
@@ -45,9 +38,7 @@ export function hasUnsettledCharge(
       booking.isCancelledLate ||
       chargeableSessionIds.includes(booking.sessionId),
   );
-  return computeCoverage(chargeableBookings, memberships).bookedCounts.has(
-    membership.id,
-  );
+  return computeCoverage(chargeableBookings, memberships).bookedCounts.has(membership.id);
 }
 
 /** Returns the upcoming app bookings that are covered now, and would not be without `membershipId`. */
@@ -56,17 +47,11 @@ export function findDependentBookings(
   membershipId: string,
   now: Instant,
 ): Booking[] {
-  const bookings = record.bookings.filter(
-    booking => booking.pendingAction !== 'cancel',
-  );
-  const otherMemberships = record.memberships.filter(
-    ({ id }) => id !== membershipId,
-  );
+  const bookings = record.bookings.filter(booking => booking.pendingAction !== 'cancel');
+  const otherMemberships = record.memberships.filter(({ id }) => id !== membershipId);
   const before = computeCoverage(bookings, record.memberships);
   const after = computeCoverage(bookings, otherMemberships);
   return bookings
     .filter(booking => booking.source === 'app' && isUpcoming(booking, now))
-    .filter(
-      ({ id }) => after.uncoveredIds.has(id) && !before.uncoveredIds.has(id),
-    );
+    .filter(({ id }) => after.uncoveredIds.has(id) && !before.uncoveredIds.has(id));
 }

@@ -32,10 +32,7 @@ export interface Review extends Rating {
 }
 
 export function isRatable(booking: Booking, now: Instant): boolean {
-  return (
-    booking.status === 'attended' &&
-    now - booking.start <= REVIEW_PROMPT_WINDOW_MS
-  );
+  return booking.status === 'attended' && now - booking.start <= REVIEW_PROMPT_WINDOW_MS;
 }
 
 export function isReviewEditable(review: Review, now: Instant): boolean {
@@ -46,7 +43,5 @@ export function isReviewEditable(review: Review, now: Instant): boolean {
 export function computeAverageStars(counts: StarCounts): number | null {
   const ratingCount = sum(counts);
   const starCount = sum(counts.map((count, index) => count * (index + 1)));
-  return ratingCount === 0
-    ? null
-    : Math.round((starCount * 10) / ratingCount) / 10;
+  return ratingCount === 0 ? null : Math.round((starCount * 10) / ratingCount) / 10;
 }

@@ -61,9 +61,7 @@ export function isReservedForWaitlist(
   { waitlistTickets = [], start }: ClassSession,
   now: Instant,
 ): boolean {
-  return (
-    waitlistTickets.length > 0 && start - now >= WAITLIST_AUTO_BOOKING_LEAD_MS
-  );
+  return waitlistTickets.length > 0 && start - now >= WAITLIST_AUTO_BOOKING_LEAD_MS;
 }
 
 /** Returns the number of places that any family can book. */
@@ -73,7 +71,6 @@ export function countFreePlaces(session: ClassSession, now: Instant): number {
 }
 
 export function getClassSummary(session: ClassSummary): ClassSummary {
-  const { title, programId, roomId, teacherId, teacherName, start, end } =
-    session;
+  const { title, programId, roomId, teacherId, teacherName, start, end } = session;
   return { title, programId, roomId, teacherId, teacherName, start, end };
 }

@@ -69,8 +69,5 @@ export function listRosterEntries({
 
 /** Attendance can be marked from the day of the class for as long as sync follows it. */
 export function isRegisterOpen(start: Instant, now: Instant): boolean {
-  return (
-    getCenterDay(start) <= getCenterDay(now) &&
-    start >= getBookingWindowStart(now)
-  );
+  return getCenterDay(start) <= getCenterDay(now) && start >= getBookingWindowStart(now);
 }

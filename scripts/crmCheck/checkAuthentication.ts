@@ -1,8 +1,4 @@
-import {
-  isAxiosError,
-  type AxiosInstance,
-  type AxiosRequestConfig,
-} from 'axios';
+import { isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import {
   createCrmClient,
   toCrmRequest,
@@ -18,10 +14,7 @@ const INVALID_CREDENTIALS = [
   { label: 'a wrong token', headers: { Authorization: 'Bearer wrong-token' } },
 ];
 
-async function fetchStatus(
-  client: AxiosInstance,
-  request: AxiosRequestConfig,
-): Promise<number> {
+async function fetchStatus(client: AxiosInstance, request: AxiosRequestConfig): Promise<number> {
   try {
     return (await client.request(request)).status;
   } catch (error) {
@@ -30,21 +23,15 @@ async function fetchStatus(
   }
 }
 
-export async function checkAuthentication(
-  settings: CrmSettings,
-): Promise<Violation[]> {
+export async function checkAuthentication(settings: CrmSettings): Promise<Violation[]> {
   const client = createCrmClient(settings);
   const violations: Violation[] = [];
   for (const { name, input } of READ_REQUESTS) {
     for (const { label, headers } of INVALID_CREDENTIALS) {
-      const status = await fetchStatus(client, {
-        ...toCrmRequest(name, input),
-        headers,
-      });
-      if (status !== 401)
-        violations.push(
-          `${name} with ${label} returns HTTP ${status}, expected 401`,
-        );
+      const status = await fetchStatus(client, { ...toCrmRequest(name, input), headers });
+      if (status !== 401) {
+        violations.push(`${name} with ${label} returns HTTP ${status}, expected 401`);
+      }
     }
   }
   return violations;

@@ -12,38 +12,23 @@ interface FilterCase {
 }
 
 function createFromCase({ lists }: CrmSnapshot, from: Day): FilterCase {
-  const classes = lists.listClasses.filter(
-    ({ start }) => getCenterDay(start) >= from,
-  );
+  const classes = lists.listClasses.filter(({ start }) => getCenterDay(start) >= from);
   const classIds = new Set(classes.map(({ id }) => id));
   return {
     filters: { from },
     expectedLists: {
       listClasses: classes,
-      listBookings: lists.listBookings.filter(({ classId }) =>
-        classIds.has(classId),
-      ),
-      listMemberships: lists.listMemberships.filter(
-        ({ validTo }) => validTo >= from,
-      ),
-      listAccruals: lists.listAccruals.filter(
-        ({ accruedAt }) => getCenterDay(accruedAt) >= from,
-      ),
+      listBookings: lists.listBookings.filter(({ classId }) => classIds.has(classId)),
+      listMemberships: lists.listMemberships.filter(({ validTo }) => validTo >= from),
+      listAccruals: lists.listAccruals.filter(({ accruedAt }) => getCenterDay(accruedAt) >= from),
     },
   };
 }
 
-function createFamilyCases(
-  { from, lists }: CrmSnapshot,
-  familyId: string,
-): FilterCase[] {
+function createFamilyCases({ from, lists }: CrmSnapshot, familyId: string): FilterCase[] {
   const families = lists.listFamilies.filter(({ id }) => id === familyId);
-  const childIds = families.flatMap(({ children }) =>
-    children.map(({ id }) => id),
-  );
-  const bookings = lists.listBookings.filter(({ childId }) =>
-    childIds.includes(childId),
-  );
+  const childIds = families.flatMap(({ children }) => children.map(({ id }) => id));
+  const bookings = lists.listBookings.filter(({ childId }) => childIds.includes(childId));
   const classIds = new Set(bookings.map(({ classId }) => classId));
   return [
     { filters: { familyId }, expectedLists: { listFamilies: families } },
@@ -52,9 +37,7 @@ function createFamilyCases(
       expectedLists: {
         listClasses: lists.listClasses.filter(({ id }) => classIds.has(id)),
         listBookings: bookings,
-        listMemberships: lists.listMemberships.filter(({ childId }) =>
-          childIds.includes(childId),
-        ),
+        listMemberships: lists.listMemberships.filter(({ childId }) => childIds.includes(childId)),
       },
     },
   ];
@@ -62,16 +45,11 @@ function createFamilyCases(
 
 function findBookedFamilyId({ lists }: CrmSnapshot): string | undefined {
   const childIds = new Set(lists.listBookings.map(({ childId }) => childId));
-  return lists.listFamilies.find(({ children }) =>
-    children.some(({ id }) => childIds.has(id)),
-  )?.id;
+  return lists.listFamilies.find(({ children }) => children.some(({ id }) => childIds.has(id)))?.id;
 }
 
 /** A filtered list must equal the same filter applied to `snapshot`. */
-export async function checkFilters(
-  crm: CrmGateway,
-  snapshot: CrmSnapshot,
-): Promise<Violation[]> {
+export async function checkFilters(crm: CrmGateway, snapshot: CrmSnapshot): Promise<Violation[]> {
   const familyId = findBookedFamilyId(snapshot);
   const filterCases = [
     createFromCase(snapshot, addDays(snapshot.from, 7)),

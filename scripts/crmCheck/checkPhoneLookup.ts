@@ -12,22 +12,19 @@ export async function checkPhoneLookup(
   const violations: Violation[] = [];
 
   const unassignedResult = await lookUpPhone(UNASSIGNED_PHONE);
-  if (unassignedResult.family || unassignedResult.employee)
+  if (unassignedResult.family || unassignedResult.employee) {
     violations.push('lookUpPhone returns a record for an unassigned number');
+  }
 
   const family = lists.listFamilies.find(({ phones }) => phones.length > 0);
-  if (family?.phones[0] && !(await lookUpPhone(family.phones[0])).family)
-    violations.push(
-      `lookUpPhone does not find family ${family.id} by its number`,
-    );
+  if (family?.phones[0] && !(await lookUpPhone(family.phones[0])).family) {
+    violations.push(`lookUpPhone does not find family ${family.id} by its number`);
+  }
 
-  const employee = lists.listEmployees.find(
-    ({ isActive, phone }) => isActive && phone,
-  );
-  if (employee?.phone && !(await lookUpPhone(employee.phone)).employee)
-    violations.push(
-      `lookUpPhone does not find employee ${employee.id} by its number`,
-    );
+  const employee = lists.listEmployees.find(({ isActive, phone }) => isActive && phone);
+  if (employee?.phone && !(await lookUpPhone(employee.phone)).employee) {
+    violations.push(`lookUpPhone does not find employee ${employee.id} by its number`);
+  }
 
   return violations;
 }

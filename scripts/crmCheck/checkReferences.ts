@@ -8,19 +8,12 @@ function reportDanglingIds(
   targets: readonly { id: string }[],
 ): Violation[] {
   const targetIds = targets.map(({ id }) => id);
-  return reportIds(
-    `${fieldLabel} refers to unknown ids`,
-    difference(referencedIds, targetIds),
-  );
+  return reportIds(`${fieldLabel} refers to unknown ids`, difference(referencedIds, targetIds));
 }
 
 /** A membership's package may be off sale and an accrual's class older than `from`, so neither is checked. */
 export function checkReferences({ catalog, lists }: CrmSnapshot): Violation[] {
-  const {
-    listClasses: classes,
-    listBookings: bookings,
-    listEmployees: employees,
-  } = lists;
+  const { listClasses: classes, listBookings: bookings, listEmployees: employees } = lists;
   const children = lists.listFamilies.flatMap(family => family.children);
   return [
     reportDanglingIds(

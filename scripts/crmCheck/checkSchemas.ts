@@ -1,8 +1,5 @@
 import type { CrmGateway } from '../../server/src/gateways/crm/crmGateway';
-import {
-  catchGatewayError,
-  GatewayError,
-} from '../../server/src/gateways/gatewayError';
+import { catchGatewayError, GatewayError } from '../../server/src/gateways/gatewayError';
 import { READ_REQUESTS } from './readRequests';
 import type { Violation } from './violations';
 

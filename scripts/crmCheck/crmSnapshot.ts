@@ -1,8 +1,5 @@
 import type { Day } from '../../domain/time';
-import type {
-  CrmGateway,
-  CrmItems,
-} from '../../server/src/gateways/crm/crmGateway';
+import type { CrmGateway, CrmItems } from '../../server/src/gateways/crm/crmGateway';
 import type { CrmListName } from '../../server/src/gateways/crm/operations';
 import type { CrmCatalog } from '../../server/src/gateways/crm/schemas';
 
@@ -21,10 +18,7 @@ export function getRowKey(row: CrmRow): string {
 }
 
 /** Reads sequentially, to stay under the CRM's rate limit. */
-export async function readCrmSnapshot(
-  crm: CrmGateway,
-  from: Day,
-): Promise<CrmSnapshot> {
+export async function readCrmSnapshot(crm: CrmGateway, from: Day): Promise<CrmSnapshot> {
   return {
     from,
     catalog: await crm.call('getCatalog', {}),

@@ -1,13 +1,7 @@
 import { getBookingWindowStart } from '../../domain/booking/booking';
 import { getCenterDay, type Instant } from '../../domain/time';
-import {
-  createCrmGateway,
-  type CrmSettings,
-} from '../../server/src/gateways/crm/crmGateway';
-import {
-  catchGatewayError,
-  GatewayError,
-} from '../../server/src/gateways/gatewayError';
+import { createCrmGateway, type CrmSettings } from '../../server/src/gateways/crm/crmGateway';
+import { catchGatewayError, GatewayError } from '../../server/src/gateways/gatewayError';
 import { checkAuthentication } from './checkAuthentication';
 import { checkFilters } from './checkFilters';
 import { checkPaging } from './checkPaging';
@@ -34,18 +28,13 @@ export interface CrmReport {
   emptyListNames?: string[];
 }
 
-async function collectViolations(
-  check: Promise<Violation[]>,
-): Promise<Violation[]> {
+async function collectViolations(check: Promise<Violation[]>): Promise<Violation[]> {
   const result = await catchGatewayError(check);
   return result instanceof GatewayError ? [result.message] : result;
 }
 
 /** Compares a CRM with the contract through the server's own gateway. Calls no write operation. */
-export async function runChecks(
-  settings: CrmSettings,
-  now: Instant,
-): Promise<CrmReport> {
+export async function runChecks(settings: CrmSettings, now: Instant): Promise<CrmReport> {
   const crm = createCrmGateway(settings);
   const schemas = await checkSchemas(crm);
   if (schemas.length > 0) return { violations: { schemas } };
@@ -54,10 +43,9 @@ export async function runChecks(
   const snapshot = await catchGatewayError(
     readCrmSnapshot(crm, getCenterDay(getBookingWindowStart(now))),
   );
-  if (snapshot instanceof GatewayError)
-    return {
-      violations: { schemas, authentication, paging: [snapshot.message] },
-    };
+  if (snapshot instanceof GatewayError) {
+    return { violations: { schemas, authentication, paging: [snapshot.message] } };
+  }
 
   return {
     violations: {
@@ -68,8 +56,6 @@ export async function runChecks(
       references: checkReferences(snapshot),
       lookup: await collectViolations(checkPhoneLookup(crm, snapshot)),
     },
-    emptyListNames: LIST_NAMES.filter(
-      name => snapshot.lists[name].length === 0,
-    ),
+    emptyListNames: LIST_NAMES.filter(name => snapshot.lists[name].length === 0),
   };
 }

@@ -7,17 +7,12 @@ const MAX_LISTED_IDS = 5;
 export type Violation = string;
 
 /** Returns one violation that lists `ids`, or none if `ids` is empty. */
-export function reportIds(
-  message: string,
-  ids: readonly string[],
-): Violation[] {
+export function reportIds(message: string, ids: readonly string[]): Violation[] {
   const uniqueIds = uniq(ids);
   if (uniqueIds.length === 0) return [];
   const omittedCount = uniqueIds.length - MAX_LISTED_IDS;
   const suffix = omittedCount > 0 ? ` and ${omittedCount} more` : '';
-  return [
-    `${message}: ${uniqueIds.slice(0, MAX_LISTED_IDS).join(', ')}${suffix}`,
-  ];
+  return [`${message}: ${uniqueIds.slice(0, MAX_LISTED_IDS).join(', ')}${suffix}`];
 }
 
 export function compareRows(
@@ -28,13 +23,7 @@ export function compareRows(
   const actualKeys = actualRows.map(getRowKey);
   const expectedKeys = expectedRows.map(getRowKey);
   return [
-    ...reportIds(
-      `${requestLabel} omits rows`,
-      difference(expectedKeys, actualKeys),
-    ),
-    ...reportIds(
-      `${requestLabel} returns unexpected rows`,
-      difference(actualKeys, expectedKeys),
-    ),
+    ...reportIds(`${requestLabel} omits rows`, difference(expectedKeys, actualKeys)),
+    ...reportIds(`${requestLabel} returns unexpected rows`, difference(actualKeys, expectedKeys)),
   ];
 }

@@ -4,10 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import * as functionsLogger from 'firebase-functions/logger';
 import type { Instant } from '../../domain/time';
 import { createDatabase, type Database } from './database/database';
-import {
-  createClickGateway,
-  type ClickGateway,
-} from './gateways/click/clickGateway';
+import { createClickGateway, type ClickGateway } from './gateways/click/clickGateway';
 import { createCrmGateway, type CrmGateway } from './gateways/crm/crmGateway';
 import { createSmsGateway, type SmsGateway } from './gateways/smsGateway';
 import type { Settings } from './settings';
@@ -15,10 +12,7 @@ import type { Settings } from './settings';
 /** Values must be ids, counts or durations: never a code, token, phone number or name. */
 type LogFields = Record<string, string | number | boolean | undefined>;
 
-export type Logger = Record<
-  'info' | 'warn' | 'error',
-  (event: string, fields: LogFields) => void
->;
+export type Logger = Record<'info' | 'warn' | 'error', (event: string, fields: LogFields) => void>;
 
 /** The dependencies of every service. An entry point builds one. */
 export interface Context {
@@ -32,11 +26,7 @@ export interface Context {
   getNow(): Instant;
 }
 
-export function createContext(
-  app: App,
-  settings: Settings,
-  getNow: () => Instant,
-): Context {
+export function createContext(app: App, settings: Settings, getNow: () => Instant): Context {
   return {
     db: createDatabase(getFirestore(app)),
     auth: getAuth(app),

@@ -1,9 +1,7 @@
 import { omitBy } from 'es-toolkit';
 import { z } from 'zod';
 
-const urlSchema = z
-  .url({ protocol: /^https?$/ })
-  .transform(url => url.replace(/\/+$/, ''));
+const urlSchema = z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, ''));
 const textSchema = z.string().trim().min(1);
 const countSchema = z.coerce.number().int().nonnegative();
 

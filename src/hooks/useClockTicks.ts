@@ -12,8 +12,7 @@ export function useClockTicks(): void {
 
   useEffect(() => {
     if (!isAppActive) return;
-    const updateClock = () =>
-      dispatch(clockSlice.setFields({ deviceTime: Date.now() }));
+    const updateClock = () => dispatch(clockSlice.setFields({ deviceTime: Date.now() }));
     updateClock();
     const timer = setInterval(updateClock, TICK_INTERVAL_MS);
     return () => clearInterval(timer);

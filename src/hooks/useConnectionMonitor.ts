@@ -1,9 +1,6 @@
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
-import {
-  connectionSlice,
-  reachabilityListener,
-} from '../store/slices/connectionSlice';
+import { connectionSlice, reachabilityListener } from '../store/slices/connectionSlice';
 import { useAppSelector } from './useAppSelector';
 import { useListener } from './useListener';
 import { useServices } from './useServices';
@@ -15,9 +12,7 @@ export function useConnectionMonitor(isSignedIn: boolean): void {
   const { backend, device } = useServices();
   const dispatch = useDispatch();
   const hasNetwork = useAppSelector(state => state.connection.hasNetwork);
-  const isServerAnswering = useAppSelector(
-    state => state.connection.isServerAnswering,
-  );
+  const isServerAnswering = useAppSelector(state => state.connection.isServerAnswering);
 
   useListener(reachabilityListener, isSignedIn ? undefined : null);
 

@@ -9,8 +9,6 @@ function subscribeToAppState(onChange: () => void) {
 export function useIsAppActive(): boolean {
   return useSyncExternalStore(
     subscribeToAppState,
-    () =>
-      AppState.currentState !== 'background' &&
-      AppState.currentState !== 'inactive',
+    () => AppState.currentState !== 'background' && AppState.currentState !== 'inactive',
   );
 }

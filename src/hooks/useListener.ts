@@ -34,8 +34,7 @@ export function useListener<Argument>(
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
     function clearFailure() {
-      if (failureCount > 0)
-        dispatch(connectionSlice.setFields({ hasListenerFailed: false }));
+      if (failureCount > 0) dispatch(connectionSlice.setFields({ hasListenerFailed: false }));
       failureCount = 0;
     }
 
@@ -47,12 +46,8 @@ export function useListener<Argument>(
         },
         () => {
           // One failure is normal just after a role or family change, before the token is refreshed.
-          if (failureCount > 0)
-            dispatch(connectionSlice.setFields({ hasListenerFailed: true }));
-          const delayMs = Math.min(
-            FIRST_RETRY_DELAY_MS * 2 ** failureCount++,
-            MAX_RETRY_DELAY_MS,
-          );
+          if (failureCount > 0) dispatch(connectionSlice.setFields({ hasListenerFailed: true }));
+          const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount++, MAX_RETRY_DELAY_MS);
           retryTimer = setTimeout(() => (unsubscribe = subscribe()), delayMs);
         },
       );

@@ -12,11 +12,7 @@ export function useLocalization() {
   const language = i18n.language as Language;
   const today = useAppSelector(selectToday);
   return useMemo(
-    () => ({
-      t: t as Translate,
-      language,
-      ...createFormatters(t, language, today),
-    }),
+    () => ({ t: t as Translate, language, ...createFormatters(t, language, today) }),
     [t, language, today],
   );
 }

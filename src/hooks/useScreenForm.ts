@@ -21,9 +21,5 @@ export function useScreenForm<Values extends FieldValues>(
   // Closes in an effect, after `DiscardGuard` has seen that nothing is unsaved.
   useCloseScreenWhen(isSaved);
 
-  return {
-    control,
-    submission,
-    hasUnsavedChanges: formState.isDirty && !isSaved,
-  };
+  return { control, submission, hasUnsavedChanges: formState.isDirty && !isSaved };
 }

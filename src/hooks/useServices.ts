@@ -5,7 +5,6 @@ export const ServicesContext = createContext<AppServices | null>(null);
 
 export function useServices(): AppServices {
   const services = use(ServicesContext);
-  if (!services)
-    throw new Error('useServices was called outside ServicesContext');
+  if (!services) throw new Error('useServices was called outside ServicesContext');
   return services;
 }

@@ -18,31 +18,12 @@ import {
 import type { Translate } from './resources';
 
 const DATE_FORMATS = {
-  en: {
-    locale: enGB,
-    weekday: 'EEE',
-    dayAndMonth: 'd MMMM',
-    fullDate: 'd MMMM yyyy',
-  },
-  ru: {
-    locale: ru,
-    weekday: 'EEEEEE',
-    dayAndMonth: 'd MMMM',
-    fullDate: 'd MMMM yyyy',
-  },
-  uz: {
-    locale: uz,
-    weekday: 'EEE',
-    dayAndMonth: 'd-MMMM',
-    fullDate: "yyyy-'yil' d-MMMM",
-  },
+  en: { locale: enGB, weekday: 'EEE', dayAndMonth: 'd MMMM', fullDate: 'd MMMM yyyy' },
+  ru: { locale: ru, weekday: 'EEEEEE', dayAndMonth: 'd MMMM', fullDate: 'd MMMM yyyy' },
+  uz: { locale: uz, weekday: 'EEE', dayAndMonth: 'd-MMMM', fullDate: "yyyy-'yil' d-MMMM" },
 };
 
-const RELATIVE_DAY_KEYS = [
-  'common.yesterday',
-  'common.today',
-  'common.tomorrow',
-] as const;
+const RELATIVE_DAY_KEYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
 
 /** Every day and time is the center's, whatever zone the phone is in. */
 export function createFormatters(t: Translate, language: Language, today: Day) {
@@ -57,15 +38,12 @@ export function createFormatters(t: Translate, language: Language, today: Day) {
     return language === 'uz' ? text.toLowerCase() : text;
   }
 
-  const formatShortWeekday = (day: Day) =>
-    upperFirst(formatPattern(day, weekday));
+  const formatShortWeekday = (day: Day) => upperFirst(formatPattern(day, weekday));
 
   /** `Today`, `Tomorrow` or `Tue, 2 March`. */
   function formatDay(day: Day): string {
     const relativeKey = RELATIVE_DAY_KEYS[countDaysBetween(today, day) + 1];
-    return relativeKey
-      ? t(relativeKey)
-      : `${formatShortWeekday(day)}, ${formatDate(day)}`;
+    return relativeKey ? t(relativeKey) : `${formatShortWeekday(day)}, ${formatDate(day)}`;
   }
 
   function formatAge(ageInMonths: number): string {
@@ -100,12 +78,9 @@ export function createFormatters(t: Translate, language: Language, today: Day) {
     formatAgeRange,
     formatDuration,
     formatWeekday: (day: Day) => upperFirst(formatPattern(day, 'EEEE')),
-    formatMonth: (month: Month) =>
-      upperFirst(formatPattern(`${month}-01`, 'LLLL yyyy')),
-    formatShortMonth: (month: Month) =>
-      upperFirst(formatPattern(`${month}-01`, 'LLL')),
-    formatDecimal: (value: number) =>
-      value.toFixed(1).replace('.', language === 'en' ? '.' : ','),
+    formatMonth: (month: Month) => upperFirst(formatPattern(`${month}-01`, 'LLLL yyyy')),
+    formatShortMonth: (month: Month) => upperFirst(formatPattern(`${month}-01`, 'LLL')),
+    formatDecimal: (value: number) => value.toFixed(1).replace('.', language === 'en' ? '.' : ','),
     formatDayAndTime: (instant: Instant) =>
       `${formatDay(getCenterDay(instant))}, ${formatCenterTime(instant)}`,
     formatTimeRange: ({ start, end }: { start: Instant; end: Instant }) =>

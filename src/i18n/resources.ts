@@ -56,9 +56,7 @@ export function collectTexts<L extends Language>(language: L) {
   };
 }
 
-type RemovePluralSuffix<Key> = Key extends `${infer Stem}_${'one' | 'other'}`
-  ? Stem
-  : Key;
+type RemovePluralSuffix<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
 
 type KeyPaths<Texts> = {
   [Key in keyof Texts & string]: Texts[Key] extends string
@@ -69,7 +67,4 @@ type KeyPaths<Texts> = {
 export type TextKey = KeyPaths<ReturnType<typeof collectTexts<'en'>>>;
 
 /** Replaces i18next's own key types, which exceed the compiler's depth limit on this many keys. */
-export type Translate = (
-  key: TextKey,
-  values?: Record<string, string | number>,
-) => string;
+export type Translate = (key: TextKey, values?: Record<string, string | number>) => string;

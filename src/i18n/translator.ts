@@ -8,10 +8,7 @@ export function createTranslator(initialLanguage: Language) {
   const translator = createInstance({
     lng: initialLanguage,
     resources: Object.fromEntries(
-      LANGUAGES.map(language => [
-        language,
-        { translation: collectTexts(language) },
-      ]),
+      LANGUAGES.map(language => [language, { translation: collectTexts(language) }]),
     ),
     // React Native renders strings as text, so HTML escaping would only corrupt names such as G'ayrat.
     interpolation: { escapeValue: false },
@@ -19,9 +16,7 @@ export function createTranslator(initialLanguage: Language) {
   });
   void translator.init();
   // `{{time, lowercase}}` puts a day such as "Today" inside a sentence.
-  translator.services.formatter?.add('lowercase', (text: string) =>
-    text.toLowerCase(),
-  );
+  translator.services.formatter?.add('lowercase', (text: string) => text.toLowerCase());
   // `{{phone, nonBreaking}}` keeps a number on one line.
   translator.services.formatter?.add('nonBreaking', (text: string) =>
     text.replaceAll(' ', '\u00A0'),

@@ -23,6 +23,4 @@ export function SignInStack() {
   );
 }
 
-const styles = StyleSheet.create({
-  container: { flex: 1, backgroundColor: colors.surface },
-});
+const styles = StyleSheet.create({ container: { flex: 1, backgroundColor: colors.surface } });

@@ -27,9 +27,7 @@ export function SignedInTabs({ view }: { view: AppView }) {
     <>
       <BackgroundListeners />
       <Tabs.Navigator
-        initialRouteName={
-          view === 'parent' && isNewFamily ? 'ChildrenTab' : undefined
-        }
+        initialRouteName={view === 'parent' && isNewFamily ? 'ChildrenTab' : undefined}
         screenOptions={{ headerShown: false }}
         tabBar={props => <TabBar {...props} tabs={tabs} />}
       >

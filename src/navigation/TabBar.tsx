@@ -17,9 +17,7 @@ export function TabBar({
   const { t } = useLocalization();
 
   const unreadCount = useAppSelector(selectUnreadMessageCount);
-  const messagesTabName = tabs.some(tab => tab.name === 'MessagesTab')
-    ? 'MessagesTab'
-    : 'MoreTab';
+  const messagesTabName = tabs.some(tab => tab.name === 'MessagesTab') ? 'MessagesTab' : 'MoreTab';
 
   function openTab({ name }: TabDefinition) {
     // On this event the focused tab's stack returns to its first screen.
@@ -43,23 +41,12 @@ export function TabBar({
             role="tab"
             aria-selected={isFocused}
             label={t(tab.labelKey)}
-            accessibilityHint={
-              badgeCount > 0 ? t('more.unread', { unreadCount }) : undefined
-            }
+            accessibilityHint={badgeCount > 0 ? t('more.unread', { unreadCount }) : undefined}
             onPress={() => openTab(tab)}
             style={styles.tab}
           >
-            <BadgedIcon
-              name={tab.icons[isFocused ? 1 : 0]}
-              color={color}
-              badgeCount={badgeCount}
-            />
-            <Text
-              preset="small"
-              color={color}
-              numberOfLines={1}
-              allowFontScaling={false}
-            >
+            <BadgedIcon name={tab.icons[isFocused ? 1 : 0]} color={color} badgeCount={badgeCount} />
+            <Text preset="small" color={color} numberOfLines={1} allowFontScaling={false}>
               {t(tab.labelKey)}
             </Text>
           </Touchable>

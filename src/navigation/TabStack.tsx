@@ -8,16 +8,9 @@ const Stack = createStackNavigator();
 
 export function TabStack({ rootScreen }: { rootScreen: keyof StackRoutes }) {
   return (
-    <Stack.Navigator
-      initialRouteName={rootScreen}
-      screenOptions={STACK_OPTIONS}
-    >
+    <Stack.Navigator initialRouteName={rootScreen} screenOptions={STACK_OPTIONS}>
       {Object.entries(STACK_SCREENS).map(([name, screen]) => (
-        <Stack.Screen
-          key={name}
-          name={name}
-          component={screen as ComponentType}
-        />
+        <Stack.Screen key={name} name={name} component={screen as ComponentType} />
       ))}
     </Stack.Navigator>
   );

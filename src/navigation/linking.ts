@@ -1,7 +1,4 @@
-import {
-  findFocusedRoute,
-  type LinkingOptions,
-} from '@react-navigation/native';
+import { findFocusedRoute, type LinkingOptions } from '@react-navigation/native';
 import { delay } from 'es-toolkit';
 import { Linking, Platform } from 'react-native';
 import { APP_LINK_PREFIX } from '../../domain/payment/invoice';
@@ -25,20 +22,14 @@ export function createLinking(): LinkingOptions<ReactNavigation.RootParamList> {
     getInitialURL() {
       if (isLaunchUrlConsumed) return null;
       isLaunchUrlConsumed = true;
-      return Promise.race([
-        Linking.getInitialURL(),
-        delay(LAUNCH_URL_TIMEOUT_MS).then(() => null),
-      ]);
+      return Promise.race([Linking.getInitialURL(), delay(LAUNCH_URL_TIMEOUT_MS).then(() => null)]);
     },
 
     // A launch shows the invoice on the More tab, which every role has.
     getStateFromPath(path) {
       const invoiceId = INVOICE_PATH.exec(path)?.[1];
       if (!invoiceId) return undefined;
-      const routes = [
-        { name: 'More' },
-        { name: 'Invoice', params: { invoiceId } },
-      ];
+      const routes = [{ name: 'More' }, { name: 'Invoice', params: { invoiceId } }];
       return { routes: [{ name: 'MoreTab', state: { index: 1, routes } }] };
     },
 

@@ -41,9 +41,7 @@ import { FeedbackScreen } from '../screens/teacher/FeedbackScreen';
 import { RosterScreen } from '../screens/teacher/RosterScreen';
 import type { ScreenProps, StackRoutes } from './routes';
 
-export const STACK_SCREENS: {
-  [Name in keyof StackRoutes]: ComponentType<ScreenProps<Name>>;
-} = {
+export const STACK_SCREENS: { [Name in keyof StackRoutes]: ComponentType<ScreenProps<Name>> } = {
   Schedule: ScheduleScreen,
   ClassDetail: ClassDetailScreen,
   Bookings: BookingsScreen,

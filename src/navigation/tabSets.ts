@@ -20,15 +20,9 @@ function defineTab(
   return { name, rootScreen, labelKey, icons };
 }
 
-const CALENDAR_ICONS: TabDefinition['icons'] = [
-  'calendar-month-outline',
-  'calendar-month',
-];
+const CALENDAR_ICONS: TabDefinition['icons'] = ['calendar-month-outline', 'calendar-month'];
 
-const PASS_TAB = defineTab('PassTab', 'Pass', 'pass.title', [
-  'qrcode',
-  'qrcode',
-]);
+const PASS_TAB = defineTab('PassTab', 'Pass', 'pass.title', ['qrcode', 'qrcode']);
 const MORE_TAB = defineTab('MoreTab', 'More', 'more.title', [
   'dots-horizontal-circle-outline',
   'dots-horizontal-circle',
@@ -48,41 +42,19 @@ export const TAB_SETS: Record<AppView, readonly TabDefinition[]> = {
     ]),
     MORE_TAB,
   ],
-  carer: [
-    defineTab('BookingsTab', 'Bookings', 'more.classes', CALENDAR_ICONS),
-    PASS_TAB,
-    MORE_TAB,
-  ],
+  carer: [defineTab('BookingsTab', 'Bookings', 'more.classes', CALENDAR_ICONS), PASS_TAB, MORE_TAB],
   teacher: [
     defineTab('ClassesTab', 'Classes', 'teacher.myClassesTab', CALENDAR_ICONS),
-    defineTab('EarningsTab', 'Earnings', 'teacher.earnings', [
-      'wallet-outline',
-      'wallet',
-    ]),
-    defineTab('FeedbackTab', 'Feedback', 'teacher.feedback', [
-      'star-outline',
-      'star',
-    ]),
-    defineTab('MessagesTab', 'Threads', 'more.messages', [
-      'message-outline',
-      'message',
-    ]),
+    defineTab('EarningsTab', 'Earnings', 'teacher.earnings', ['wallet-outline', 'wallet']),
+    defineTab('FeedbackTab', 'Feedback', 'teacher.feedback', ['star-outline', 'star']),
+    defineTab('MessagesTab', 'Threads', 'more.messages', ['message-outline', 'message']),
     MORE_TAB,
   ],
   staff: [
-    defineTab('RequestsTab', 'StaffInbox', 'payment.inbox.title', [
-      'inbox-outline',
-      'inbox',
-    ]),
-    defineTab('CheckInTab', 'CheckIn', 'staff.checkIn', [
-      'qrcode-scan',
-      'qrcode-scan',
-    ]),
+    defineTab('RequestsTab', 'StaffInbox', 'payment.inbox.title', ['inbox-outline', 'inbox']),
+    defineTab('CheckInTab', 'CheckIn', 'staff.checkIn', ['qrcode-scan', 'qrcode-scan']),
     defineTab('ClassesTab', 'Classes', 'more.classes', CALENDAR_ICONS),
-    defineTab('ContentTab', 'ContentMenu', 'staff.content', [
-      'book-edit-outline',
-      'book-edit',
-    ]),
+    defineTab('ContentTab', 'ContentMenu', 'staff.content', ['book-edit-outline', 'book-edit']),
     MORE_TAB,
   ],
 };

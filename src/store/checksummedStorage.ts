@@ -2,9 +2,7 @@ import { str as computeCrc32 } from 'crc-32';
 import type { KeyValueStorage } from '../services/device/deviceServices';
 
 /** Prefixes each value with its checksum. A damaged value reads as absent, so it is loaded afresh. */
-export function createChecksummedStorage(
-  storage: KeyValueStorage,
-): KeyValueStorage {
+export function createChecksummedStorage(storage: KeyValueStorage): KeyValueStorage {
   const addChecksum = (value: string) => `${computeCrc32(value)}:${value}`;
   return {
     async getItem(key) {

@@ -29,10 +29,7 @@ function toCacheKey(key: string): string {
   return `#${key}`;
 }
 
-export function readCache<Value>(
-  cache: Cache<Value>,
-  key: string,
-): Value | undefined {
+export function readCache<Value>(cache: Cache<Value>, key: string): Value | undefined {
   return cache[toCacheKey(key)];
 }
 
@@ -45,21 +42,18 @@ export function defineSlice<State extends object>({
   savedParts,
   cacheLimits,
 }: SliceDefinition<State>) {
-  const setFields = createAction(
-    `${name}/setFields`,
-    (fields: Partial<State>) => ({ payload: fields }),
+  const setFields = createAction(`${name}/setFields`, (fields: Partial<State>) => ({
+    payload: fields,
+  }));
+  const setEntry = createAction<{ field: keyof State; key: string; value: unknown }>(
+    `${name}/setCacheEntry`,
   );
-  const setEntry = createAction<{
-    field: keyof State;
-    key: string;
-    value: unknown;
-  }>(`${name}/setCacheEntry`);
 
   const reducer: Reducer<State> = (state = initialState, action) => {
-    if (clearUserData.match(action))
-      return owner === 'user' ? initialState : state;
-    if (setFields.match(action))
+    if (clearUserData.match(action)) return owner === 'user' ? initialState : state;
+    if (setFields.match(action)) {
       return copyWithStructuralSharing(state, { ...state, ...action.payload });
+    }
     if (!setEntry.match(action)) return state;
 
     const { field, key, value } = action.payload;
@@ -70,9 +64,7 @@ export function defineSlice<State extends object>({
     ];
     return {
       ...state,
-      [field]: Object.fromEntries(
-        entries.slice(-(cacheLimits?.[field] ?? DEFAULT_CACHE_LIMIT)),
-      ),
+      [field]: Object.fromEntries(entries.slice(-(cacheLimits?.[field] ?? DEFAULT_CACHE_LIMIT))),
     };
   };
 

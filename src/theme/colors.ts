@@ -32,28 +32,12 @@ export interface ColorSet {
 }
 
 export const tones = {
-  neutral: {
-    ink: palette.gray600,
-    wash: palette.gray100,
-    accent: palette.gray400,
-  },
+  neutral: { ink: palette.gray600, wash: palette.gray100, accent: palette.gray400 },
   brand: { ink: palette.pinkInk, wash: palette.petal, accent: palette.pink },
   info: { ink: palette.blueInk, wash: palette.blueLight, accent: palette.blue },
-  success: {
-    ink: palette.greenInk,
-    wash: palette.greenLight,
-    accent: palette.green,
-  },
-  warning: {
-    ink: palette.amberInk,
-    wash: palette.yellowLight,
-    accent: palette.yellow,
-  },
-  danger: {
-    ink: palette.redInk,
-    wash: palette.redLight,
-    accent: palette.redInk,
-  },
+  success: { ink: palette.greenInk, wash: palette.greenLight, accent: palette.green },
+  warning: { ink: palette.amberInk, wash: palette.yellowLight, accent: palette.yellow },
+  danger: { ink: palette.redInk, wash: palette.redLight, accent: palette.redInk },
 } satisfies Record<string, ColorSet>;
 
 export type Tone = keyof typeof tones;

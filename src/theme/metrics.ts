@@ -14,13 +14,7 @@ export const space = {
 
 export type SpaceName = keyof typeof space;
 
-export const radii = {
-  tile: 8,
-  control: 12,
-  card: 16,
-  sheet: 20,
-  round: 999,
-} as const;
+export const radii = { tile: 8, control: 12, card: 16, sheet: 20, round: 999 } as const;
 
 export const sizes = { touchTarget: 44, control: 56 } as const;
 

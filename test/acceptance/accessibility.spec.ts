@@ -28,16 +28,12 @@ async function findViolations(page) {
 }
 
 for (const role of Object.keys(WALKS_BY_ROLE)) {
-  test(`every ${role} screen meets WCAG AA and has 44-point targets`, async ({
-    walkScreens,
-  }) => {
+  test(`every ${role} screen meets WCAG AA and has 44-point targets`, async ({ walkScreens }) => {
     test.slow();
 
     await walkScreens(role, SMALLEST_PHONE, async (page, stateName) => {
       expect.soft(await findViolations(page), stateName).toEqual([]);
-      expect
-        .soft(await findSmallTargets(page, MIN_TARGET_SIZE), stateName)
-        .toEqual([]);
+      expect.soft(await findSmallTargets(page, MIN_TARGET_SIZE), stateName).toEqual([]);
     });
   });
 }

@@ -27,9 +27,7 @@ test('a booking stands in the CRM, and a second phone sees one place fewer', asy
   await phone.tap('Book Madina');
 
   await expect(phone.getByText('You are booked!')).toBeVisible();
-  expect(center.crm.findBooking(family.child.crmId, lesson.id).status).toBe(
-    'booked',
-  );
+  expect(center.crm.findBooking(family.child.crmId, lesson.id).status).toBe('booked');
   await expect(otherPhone.getByText('4 places left')).toBeVisible();
 });
 
@@ -65,18 +63,13 @@ test('check 6: a permanent booking skips the full week and books the rest', asyn
   await expect(phone.page.getByRole('dialog')).toContainText(
     /12 classes booked.*Needs renewal: 4.*Skipped: 1.*The class is full/,
   );
-  expect(
-    lessons.filter(({ id }) => center.crm.findBooking(family.child.crmId, id)),
-  ).toEqual(lessons.toSpliced(2, 1));
+  expect(lessons.filter(({ id }) => center.crm.findBooking(family.child.crmId, id))).toEqual(
+    lessons.toSpliced(2, 1),
+  );
 });
 
-test('siblings are booked in one go, with a result for each', async ({
-  center,
-  openPhone,
-}) => {
-  const family = await center.enrollFamily({
-    children: [{ name: 'Hasan' }, { name: 'Husan' }],
-  });
+test('siblings are booked in one go, with a result for each', async ({ center, openPhone }) => {
+  const family = await center.enrollFamily({ children: [{ name: 'Hasan' }, { name: 'Husan' }] });
   await center.publishClass({ booked: 7 });
   const phone = await openClass(openPhone, family);
 
@@ -91,28 +84,16 @@ test('on a 320×568 phone, the child who can be booked shows without scrolling',
   center,
   openPhone,
 }) => {
-  const olderSibling = {
-    name: 'Amir',
-    birthDate: center.desk.getDayFromToday(-2000),
-  };
-  const family = await center.enrollFamily({
-    children: [olderSibling, { name: 'Madina' }],
-  });
+  const olderSibling = { name: 'Amir', birthDate: center.desk.getDayFromToday(-2000) };
+  const family = await center.enrollFamily({ children: [olderSibling, { name: 'Madina' }] });
   await center.publishClass();
 
-  const phone = await openClass(openPhone, family, {
-    viewport: { width: 320, height: 568 },
-  });
+  const phone = await openClass(openPhone, family, { viewport: { width: 320, height: 568 } });
 
-  await expect(phone.getByRole('checkbox', /^Madina/)).toBeInViewport({
-    ratio: 1,
-  });
+  await expect(phone.getByRole('checkbox', /^Madina/)).toBeInViewport({ ratio: 1 });
 });
 
-test('a class that filled meanwhile says so and reloads', async ({
-  center,
-  openPhone,
-}) => {
+test('a class that filled meanwhile says so and reloads', async ({ center, openPhone }) => {
   const family = await center.enrollFamily();
   const lesson = await center.publishClass({ booked: 7 });
   const phone = await openClass(openPhone, family);
@@ -169,11 +150,7 @@ test.describe('a series', () => {
     });
     lessons = center.desk.addWeeklyClasses(5);
     await center.sync();
-    await center.call(
-      'bookSeries',
-      { childId: family.child.id, sessionId: lessons[0].id },
-      family,
-    );
+    await center.call('bookSeries', { childId: family.child.id, sessionId: lessons[0].id }, family);
   });
 
   test('is cancelled from a chosen date, after saying how many classes go', async ({
@@ -188,15 +165,10 @@ test.describe('a series', () => {
     await expect(phone.getByText('2 classes will be cancelled')).toBeVisible();
     await phone.tapInDialog('Stop weekly booking');
 
-    await expect
-      .poll(() => lessons.map(lesson => lesson.booked))
-      .toEqual([1, 1, 0, 0, 0]);
+    await expect.poll(() => lessons.map(lesson => lesson.booked)).toEqual([1, 1, 0, 0, 0]);
   });
 
-  test('continues in one tap after a renewal', async ({
-    center,
-    openPhone,
-  }) => {
+  test('continues in one tap after a renewal', async ({ center, openPhone }) => {
     center.desk.addMembership(family.child.crmId);
     const phone = await openPhone(family.phone);
     await phone.tap('Membership', 'tab');

@@ -31,10 +31,7 @@ test("one parent books, and the class appears in the co-parent's calendar", asyn
   expect(events.map(event => event.summary)).toEqual(['Doira Rhythms (M.)']);
 });
 
-test('adding the calendar opens a webcal subscription', async ({
-  center,
-  openPhone,
-}) => {
+test('adding the calendar opens a webcal subscription', async ({ center, openPhone }) => {
   const family = await center.enrollFamily();
   const phone = await openCalendarScreen(openPhone, family.phone);
 
@@ -46,10 +43,7 @@ test('adding the calendar opens a webcal subscription', async ({
   );
 });
 
-test('a link that was turned off answers 404', async ({
-  center,
-  openPhone,
-}) => {
+test('a link that was turned off answers 404', async ({ center, openPhone }) => {
   const family = await center.enrollFamily();
   const phone = await openCalendarScreen(openPhone, family.phone);
   await phone.tap('Share the link');

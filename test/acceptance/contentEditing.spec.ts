@@ -17,10 +17,7 @@ async function saveForm() {
   await expect(phone.getByRole('heading', 'Content')).toBeVisible();
 }
 
-test('with no content, every page tells a parent so', async ({
-  center,
-  openPhone,
-}) => {
+test('with no content, every page tells a parent so', async ({ center, openPhone }) => {
   const parentPhone = await openPhone((await center.enrollFamily()).phone);
 
   await openCenterPage(parentPhone, 'About us');
@@ -28,14 +25,10 @@ test('with no content, every page tells a parent so', async ({
 
   await parentPhone.tap('Back');
   await parentPhone.tap('Development');
-  await expect(
-    parentPhone.getByText('We have not written this yet'),
-  ).toBeVisible();
+  await expect(parentPhone.getByText('We have not written this yet')).toBeVisible();
 
   await parentPhone.tap('Art');
-  await expect(
-    parentPhone.getByText('We have not described this program'),
-  ).toBeVisible();
+  await expect(parentPhone.getByText('We have not described this program')).toBeVisible();
 });
 
 test('a philosophy written only in Russian is shown to an English reader', async () => {
@@ -56,9 +49,9 @@ test('staff describe an age level', async () => {
 
   await openCenterPage(phone, 'Development');
 
-  await expect(
-    phone.page.getByRole('listitem').filter({ hasText: 'Simple choices' }),
-  ).toHaveText([/2–3/]);
+  await expect(phone.page.getByRole('listitem').filter({ hasText: 'Simple choices' })).toHaveText([
+    /2–3/,
+  ]);
 });
 
 test('staff fill a program from nothing', async () => {
@@ -72,8 +65,9 @@ test('staff fill a program from nothing', async () => {
   await openCenterPage(phone, 'Development');
   await phone.tap('Art, Messy hands');
 
-  for (const text of ['Paint and clay', '4–6 yrs', 'Watch on videos.example'])
+  for (const text of ['Paint and clay', '4–6 yrs', 'Watch on videos.example']) {
     await expect(phone.getByText(text)).toBeVisible();
+  }
 });
 
 test('staff enter contacts with decimal commas and a website without a scheme', async () => {
@@ -89,9 +83,7 @@ test('staff enter contacts with decimal commas and a website without a scheme', 
   await phone.tap('doira.example, Open our website');
 
   await expectOpenedUrl(phone, 'https://doira.example');
-  await expect(phone.getByRole('img', 'The center on the map')).toHaveText(
-    '41.310000, 69.280000',
-  );
+  await expect(phone.getByRole('img', 'The center on the map')).toHaveText('41.310000, 69.280000');
 });
 
 test('each invalid contact field names its cause', async () => {
@@ -122,15 +114,11 @@ test('a text over the limit is kept and focused', async () => {
   await expect(phone.getByRole('textbox', 'Text, English')).toBeFocused();
 });
 
-test("staff are warned before they replace a colleague's change", async ({
-  center,
-}) => {
+test("staff are warned before they replace a colleague's change", async ({ center }) => {
   await phone.tap('Our philosophy, Not filled in yet');
   await phone.fill('Text, English', 'We learn by playing');
 
-  await saveContent(center.context, {
-    body: { ...EMPTY_TEXT, ru: 'Учимся играя' },
-  });
+  await saveContent(center.context, { body: { ...EMPTY_TEXT, ru: 'Учимся играя' } });
 
   await expect(phone.getByText('This page has changed')).toBeVisible();
 });

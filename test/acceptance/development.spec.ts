@@ -1,20 +1,12 @@
 import { expect, test } from '../support/browserTests';
-import {
-  expectOpenedUrl,
-  openCenterPage,
-  publishSampleContent,
-} from '../support/centerPages';
+import { expectOpenedUrl, openCenterPage, publishSampleContent } from '../support/centerPages';
 import { getTestUrls } from '../support/stackCenter';
 
 let phone;
 
 test.beforeEach(async ({ center, openPhone }) => {
   center.desk.addClass({ program: 'music', title: 'Doira Rhythms' });
-  center.desk.addClass({
-    program: 'art',
-    title: 'Clay Studio',
-    roomId: 'room-2',
-  });
+  center.desk.addClass({ program: 'art', title: 'Clay Studio', roomId: 'room-2' });
   await publishSampleContent(center);
   phone = await openPhone((await center.enrollFamily()).phone);
   await openCenterPage(phone, 'Development');
@@ -31,9 +23,7 @@ async function replaceMusicVideo(center, url) {
 }
 
 test('a child is marked in their age level only', async () => {
-  const markedLevels = phone.page
-    .getByRole('listitem')
-    .filter({ hasText: 'Madina' });
+  const markedLevels = phone.page.getByRole('listitem').filter({ hasText: 'Madina' });
 
   await expect(markedLevels).toHaveText([/3–4.*Make-believe/]);
 });
@@ -44,9 +34,7 @@ test('the sample video plays', async () => {
   await phone.tap('Watch: Video 1');
 
   const video = phone.page.locator('video');
-  await expect
-    .poll(() => video.evaluate(element => element.currentTime))
-    .toBeGreaterThan(0.5);
+  await expect.poll(() => video.evaluate(element => element.currentTime)).toBeGreaterThan(0.5);
   await expect(video).toHaveJSProperty('videoWidth', 640);
 });
 
@@ -60,9 +48,7 @@ test('a video stops when its page is covered', async () => {
   await expect(phone.page.locator('video')).toHaveCount(0);
 });
 
-test('a video link that is not a media file opens outside the app', async ({
-  center,
-}) => {
+test('a video link that is not a media file opens outside the app', async ({ center }) => {
   const url = 'https://videos.example/watch?v=1';
   await replaceMusicVideo(center, url);
   await openMusicPage();
@@ -73,9 +59,7 @@ test('a video link that is not a media file opens outside the app', async ({
   await expect(phone.page.locator('video')).toHaveCount(0);
 });
 
-test('a video that fails to play can be opened outside the app', async ({
-  center,
-}) => {
+test('a video that fails to play can be opened outside the app', async ({ center }) => {
   const url = `${getTestUrls().appUrl}/missing.mp4`;
   await replaceMusicVideo(center, url);
   await openMusicPage();

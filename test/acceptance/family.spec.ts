@@ -10,27 +10,17 @@ async function openChildCard(center, openPhone) {
   return { family, phone };
 }
 
-test('check 2: an added child appears with the right age level', async ({
-  center,
-  openPhone,
-}) => {
+test('check 2: an added child appears with the right age level', async ({ center, openPhone }) => {
   // Three adjacent one-month levels, so that an age that is off by a month shows another label.
-  const ageInMonths = getAgeInMonths(
-    '2021-03-10',
-    center.desk.getDayFromToday(0),
-  );
-  center.crm.catalog.ageLevels = ['Younger', 'Owls', 'Older'].map(
-    (label, index) => ({
-      id: label,
-      label,
-      minMonths: ageInMonths + index - 1,
-      maxMonths: ageInMonths + index - 1,
-    }),
-  );
+  const ageInMonths = getAgeInMonths('2021-03-10', center.desk.getDayFromToday(0));
+  center.crm.catalog.ageLevels = ['Younger', 'Owls', 'Older'].map((label, index) => ({
+    id: label,
+    label,
+    minMonths: ageInMonths + index - 1,
+    maxMonths: ageInMonths + index - 1,
+  }));
   await center.sync();
-  const phone = await openPhone('+998901234567', {
-    timezoneId: 'America/Los_Angeles',
-  });
+  const phone = await openPhone('+998901234567', { timezoneId: 'America/Los_Angeles' });
 
   await phone.tap('Children', 'tab');
   await phone.tap('Add a child');
@@ -38,9 +28,7 @@ test('check 2: an added child appears with the right age level', async ({
   await phone.pickDate('Birth date', '2021-03-10');
   await phone.tap('Save');
 
-  await expect(phone.getByRole('button', /^G'ayrat,/)).toContainText(
-    'Level Owls',
-  );
+  await expect(phone.getByRole('button', /^G'ayrat,/)).toContainText('Level Owls');
   expect(await center.readCollection('children')).toMatchObject([
     { name: "G'ayrat", birthDate: '2021-03-10' },
   ]);
@@ -58,10 +46,7 @@ test('an empty child form names what is missing', async ({ openPhone }) => {
   ]);
 });
 
-test('an edited name reaches the CRM with the next sync', async ({
-  center,
-  openPhone,
-}) => {
+test('an edited name reaches the CRM with the next sync', async ({ center, openPhone }) => {
   const { family, phone } = await openChildCard(center, openPhone);
 
   await phone.tap('Edit');
@@ -82,24 +67,17 @@ test('leaving an edited form asks first', async ({ center, openPhone }) => {
   await phone.tap('Back');
   await phone.tapInDialog('Keep editing');
 
-  await expect(phone.getByRole('textbox', 'Notes')).toHaveValue(
-    'Allergic to nuts',
-  );
+  await expect(phone.getByRole('textbox', 'Notes')).toHaveValue('Allergic to nuts');
 });
 
-test('deleting a child warns about unused classes first', async ({
-  center,
-  openPhone,
-}) => {
+test('deleting a child warns about unused classes first', async ({ center, openPhone }) => {
   const { phone } = await openChildCard(center, openPhone);
 
   await phone.tap('Delete this card');
   await expect(phone.getByText('8 paid classes are unused')).toBeVisible();
   await phone.tapInDialog('Delete');
 
-  await expect(
-    phone.getByRole('heading', 'Add your child to start'),
-  ).toBeVisible();
+  await expect(phone.getByRole('heading', 'Add your child to start')).toBeVisible();
 });
 
 test('contact details are saved', async ({ center, openPhone }) => {
@@ -112,7 +90,5 @@ test('contact details are saved', async ({ center, openPhone }) => {
   await phone.tap('Save');
 
   await expect(phone.getByRole('button', /^Ра’но,/)).toBeVisible();
-  expect(await center.readCollection('users')).toMatchObject([
-    { email: 'rano@example.com' },
-  ]);
+  expect(await center.readCollection('users')).toMatchObject([{ email: 'rano@example.com' }]);
 });

@@ -92,10 +92,7 @@ test('a teacher adds a 10 MB file with a Cyrillic name, and a booked family down
   expect(content.equals(await readFile(await download.path()))).toBe(true);
 });
 
-test('an 11 MB file is refused before uploading', async ({
-  center,
-  openPhone,
-}) => {
+test('an 11 MB file is refused before uploading', async ({ center, openPhone }) => {
   await center.publishClass();
   const phone = await openMaterialForm(openPhone);
 
@@ -134,33 +131,22 @@ test.describe('a link', () => {
     return phone;
   }
 
-  test('typed without a scheme is saved as https', async ({
-    center,
-    openPhone,
-  }) => {
+  test('typed without a scheme is saved as https', async ({ center, openPhone }) => {
     const phone = await saveLink(center, openPhone, 'example.com/song ');
 
-    await expect(
-      phone.getByRole('button', 'Our song, example.com'),
-    ).toBeVisible();
+    await expect(phone.getByRole('button', 'Our song, example.com')).toBeVisible();
     expect(await center.readCollection('materials')).toMatchObject([
       { url: 'https://example.com/song' },
     ]);
   });
 
-  test('with http is refused with the reason', async ({
-    center,
-    openPhone,
-  }) => {
+  test('with http is refused with the reason', async ({ center, openPhone }) => {
     const phone = await saveLink(center, openPhone, 'http://example.com');
 
     await expect(phone.getByText('Only https links')).toBeVisible();
   });
 
-  test('that was refused does not block saving a file instead', async ({
-    center,
-    openPhone,
-  }) => {
+  test('that was refused does not block saving a file instead', async ({ center, openPhone }) => {
     const phone = await saveLink(center, openPhone, 'song');
 
     await phone.tap('File', 'radio');

@@ -12,8 +12,7 @@ import {
 let family, teacher, staff, deskKey, teacherKey;
 
 test.beforeEach(async ({ center }) => {
-  ({ family, teacher, staff, deskKey, teacherKey } =
-    await setUpMessaging(center));
+  ({ family, teacher, staff, deskKey, teacherKey } = await setUpMessaging(center));
 });
 
 async function openInboxRow(phone, rowName) {
@@ -47,10 +46,7 @@ test('a parent and a teacher exchange messages live', async ({ openPhone }) => {
   await expect(messagesTab).not.toContainText('1');
 });
 
-test("a co-parent sees the desk's reply to the owner", async ({
-  center,
-  openPhone,
-}) => {
+test("a co-parent sees the desk's reply to the owner", async ({ center, openPhone }) => {
   const coParent = await addSecondAdult(center, family, { isCarer: false });
   await sendText(center, family, deskKey, 'Did we leave a hat?');
   const coParentPhone = await openPhone(coParent.phone);
@@ -92,9 +88,7 @@ test('a lost response keeps the text, and sending again gives one message', asyn
   expect(await readMessageTexts(center)).toEqual(['Are you open today?']);
 });
 
-test('text typed during a send becomes the next draft', async ({
-  openPhone,
-}) => {
+test('text typed during a send becomes the next draft', async ({ openPhone }) => {
   const phone = await openPhone(family.phone);
   await openInboxRow(phone, /^Front desk/);
   await phone.page.route('**/sendMessage', async route => {
@@ -111,12 +105,7 @@ test("a staff member sees their own family's thread only in the family view", as
   center,
   openPhone,
 }) => {
-  await sendText(
-    center,
-    staff,
-    { parentId: staff.uid, teacherId: null },
-    'My son is ill',
-  );
+  await sendText(center, staff, { parentId: staff.uid, teacherId: null }, 'My son is ill');
   const phone = await openPhone(staff.phone);
   await phone.tap(/^More/, 'tab');
   await phone.tap(/^Messages/);
@@ -129,9 +118,7 @@ test("a staff member sees their own family's thread only in the family view", as
   await expect(phone.getByRole('button', /^You, My son is ill/)).toBeVisible();
 });
 
-test('a text over the limit is kept and cannot be sent', async ({
-  openPhone,
-}) => {
+test('a text over the limit is kept and cannot be sent', async ({ openPhone }) => {
   const phone = await openPhone(family.phone);
   await openInboxRow(phone, /^Front desk/);
 
@@ -194,9 +181,7 @@ test('a message stays unread while its thread is open behind another tab', async
   await expect(moreTab).not.toContainText('1');
 });
 
-test("a teacher's announcement reaches a booked family", async ({
-  openPhone,
-}) => {
+test("a teacher's announcement reaches a booked family", async ({ openPhone }) => {
   const parentPhone = await openPhone(family.phone);
   const teacherPhone = await openPhone(teacher.phone);
   await teacherPhone.tap('Tomorrow', 'radio');
@@ -209,16 +194,11 @@ test("a teacher's announcement reaches a booked family", async ({
 
   await openInboxRow(parentPhone, /^Malika Yusupova, 1 unread/);
   await expect(
-    parentPhone.getByRole(
-      'button',
-      /To the class: Doira Rhythms.*Bring an apron/,
-    ),
+    parentPhone.getByRole('button', /To the class: Doira Rhythms.*Bring an apron/),
   ).toBeVisible();
 });
 
-test('an announcement to everyone is unread until a parent opens it', async ({
-  openPhone,
-}) => {
+test('an announcement to everyone is unread until a parent opens it', async ({ openPhone }) => {
   const parentPhone = await openPhone(family.phone);
   const staffPhone = await openPhone(staff.phone);
   await openInboxRow(staffPhone, /^Announcements/);
@@ -232,10 +212,7 @@ test('an announcement to everyone is unread until a parent opens it', async ({
   await expect(parentPhone.getByRole('tab', /^More/)).not.toContainText('1');
 });
 
-test('staff review a message that a parent reports', async ({
-  center,
-  openPhone,
-}) => {
+test('staff review a message that a parent reports', async ({ center, openPhone }) => {
   await sendText(center, teacher, teacherKey, 'Pay me in cash');
   const parentPhone = await openPhone(family.phone);
   const staffPhone = await openPhone(staff.phone);

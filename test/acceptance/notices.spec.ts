@@ -32,9 +32,7 @@ test('permission to notify is asked after the first booking and not before', asy
 
   await phone.tap('Book Madina');
 
-  await expect
-    .poll(async () => (await phone.readNotifierState()).permissionRequestCount)
-    .toBe(1);
+  await expect.poll(async () => (await phone.readNotifierState()).permissionRequestCount).toBe(1);
 });
 
 test("the phone's reminder stands 2 hours before a booked class, and goes with the booking", async ({
@@ -48,9 +46,7 @@ test("the phone's reminder stands 2 hours before a booked class, and goes with t
   );
   const phone = await openPhone(family.phone);
   const readReminderTimes = async () =>
-    Object.values((await phone.readNotifierState()).reminders).map(
-      ({ at }) => at,
-    );
+    Object.values((await phone.readNotifierState()).reminders).map(({ at }) => at);
   await expect
     .poll(readReminderTimes)
     .toEqual([toInstant(center.desk.getDayFromToday(1), '08:00')]);
@@ -68,9 +64,6 @@ test('a parent can choose reminders by SMS', async ({ center, openPhone }) => {
   await phone.tap('Reminders by SMS', 'switch');
 
   await expect
-    .poll(
-      async () =>
-        (await center.readDocument('users', family.uid)).hasSmsReminders,
-    )
+    .poll(async () => (await center.readDocument('users', family.uid)).hasSmsReminders)
     .toBe(true);
 });

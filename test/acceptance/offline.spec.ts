@@ -14,8 +14,9 @@ test.beforeEach(async ({ center, openPhone }) => {
   lesson = await center.publishClass();
   phone = await openPhone(family.phone);
   await phone.tap('Tomorrow', 'radio');
-  for (const text of ['Doira Rhythms', 'attended', 'Regular 8', 'syncedAt'])
+  for (const text of ['Doira Rhythms', 'attended', 'Regular 8', 'syncedAt']) {
     await phone.waitUntilSaved(text);
+  }
 });
 
 test('after a restart with no answer, the saved schedule shows with "Last updated"', async () => {

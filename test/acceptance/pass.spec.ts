@@ -29,10 +29,7 @@ test('check 7: the pass shows in airplane mode, and after a restart with a backe
   await expect.poll(() => scanScreen(phone)).toBe(token);
 });
 
-test('a pass that expired offline asks for a connection', async ({
-  center,
-  openPhone,
-}) => {
+test('a pass that expired offline asks for a connection', async ({ center, openPhone }) => {
   const { phone } = await openWithSavedPass(center, openPhone);
   await phone.page.clock.setSystemTime(Date.now() + 25 * HOUR_MS);
 
@@ -48,24 +45,17 @@ test("a swipe shows the sibling's pass", async ({ center, openPhone }) => {
   });
   await phone.tap('Pass', 'tab');
 
-  await phone.drag(phone.getByRole('img', 'QR pass for Hasan'), {
-    deltaX: -280,
-  });
+  await phone.drag(phone.getByRole('img', 'QR pass for Hasan'), { deltaX: -280 });
 
   await expect(phone.getByRole('checkbox', 'Husan')).toBeChecked();
   await expect
     .poll(
-      async () =>
-        parsePassToken(center.context.settings, (await scanScreen(phone)) ?? '')
-          ?.childId,
+      async () => parsePassToken(center.context.settings, (await scanScreen(phone)) ?? '')?.childId,
     )
     .toBe(family.children[1].id);
 });
 
-test('brightness is full on the pass and returns on leaving it', async ({
-  center,
-  openPhone,
-}) => {
+test('brightness is full on the pass and returns on leaving it', async ({ center, openPhone }) => {
   const { phone } = await openWithSavedPass(center, openPhone);
   const body = phone.page.locator('body');
 

@@ -11,8 +11,7 @@ async function openCheckout(phone, providerName) {
   return checkout;
 }
 
-const submitCheckout = (checkout, action) =>
-  checkout.getByRole('button', { name: action }).click();
+const submitCheckout = (checkout, action) => checkout.getByRole('button', { name: action }).click();
 
 async function openPendingInvoice(center, openPhone) {
   const { family } = await enrollWithInvoice(center);
@@ -50,18 +49,14 @@ test("check 9: a shared link paid through Click shows as paid on the parent's ph
   await relativePage.goto(payLink);
   await relativePage.getByRole('link', { name: 'Pay with Click' }).click();
   await submitCheckout(relativePage, 'Pay');
-  await relativePage
-    .getByRole('link', { name: 'Return to the merchant' })
-    .click();
+  await relativePage.getByRole('link', { name: 'Return to the merchant' }).click();
 
   await expect(relativePage.getByText('Paid. Thank you!')).toBeVisible();
   await expect(phone.getByText(/^Paid$/)).toBeVisible();
   await relativePage.close();
 });
 
-test("the Functions runtime passes Payme's text/json body to the handler", async ({
-  center,
-}) => {
+test("the Functions runtime passes Payme's text/json body to the handler", async ({ center }) => {
   const { invoice } = await enrollWithInvoice(center);
 
   const created = await center.payme.callMethod(
@@ -92,10 +87,7 @@ test('after paying, the parent is back at the class and can book it', async ({
   await expect(phone.getByText('You are booked!')).toBeVisible();
 });
 
-test('a declined card can be followed by another attempt', async ({
-  center,
-  openPhone,
-}) => {
+test('a declined card can be followed by another attempt', async ({ center, openPhone }) => {
   const phone = await openPendingInvoice(center, openPhone);
 
   await submitCheckout(await openCheckout(phone, 'Click'), 'Decline');
@@ -106,18 +98,13 @@ test('a declined card can be followed by another attempt', async ({
   await expect(phone.getByRole('button', /^Pay with/)).toHaveCount(0);
 });
 
-test('a parent cancels an invoice after confirming', async ({
-  center,
-  openPhone,
-}) => {
+test('a parent cancels an invoice after confirming', async ({ center, openPhone }) => {
   const phone = await openPendingInvoice(center, openPhone);
 
   await phone.tap('Cancel invoice');
   await phone.tapInDialog('Cancel invoice');
 
-  await expect(
-    phone.getByText('This invoice can no longer be paid.'),
-  ).toBeVisible();
+  await expect(phone.getByText('This invoice can no longer be paid.')).toBeVisible();
 });
 
 test('paying is disabled offline', async ({ center, openPhone }) => {
@@ -156,16 +143,11 @@ test("a request reaches staff, and their note reaches the parent's history", asy
   await expect(phone.getByText('Paid in cash at the desk')).toBeVisible();
 });
 
-test('staff see a flagged payment first, and refund it', async ({
-  center,
-  openPhone,
-}) => {
+test('staff see a flagged payment first, and refund it', async ({ center, openPhone }) => {
   const { family, invoice } = await enrollWithInvoice(center);
   const transaction = await center.click.payInvoice(invoice);
   await center.click.sendComplete({ ...transaction, error: '-5017' });
-  const paymeId = await center.payme.payInvoice(
-    await createInvoice(center, family),
-  );
+  const paymeId = await center.payme.payInvoice(await createInvoice(center, family));
   const phone = await openPhone(STAFF_MEMBER.phone);
 
   await phone.tap(/^Payments/, 'radio');
@@ -177,7 +159,5 @@ test('staff see a flagged payment first, and refund it', async ({
   await phone.tapInDialog('Refund');
 
   await expect(phone.getByText('Refunded')).toBeVisible();
-  expect(center.clickApi.reversedPaydocIds).toEqual([
-    transaction.click_paydoc_id,
-  ]);
+  expect(center.clickApi.reversedPaydocIds).toEqual([transaction.click_paydoc_id]);
 });

@@ -6,8 +6,7 @@ let phone;
 
 async function restartWithSavedValues(values) {
   await phone.page.addInitScript(
-    entries =>
-      entries.forEach(([key, value]) => localStorage.setItem(key, value)),
+    entries => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
     Object.entries(values),
   );
   await phone.page.reload();
@@ -22,24 +21,15 @@ test.beforeEach(async ({ center, openPhone }) => {
 });
 
 test('saved state that is not JSON is loaded afresh', async () => {
-  await restartWithSavedValues({
-    'persist:family': '{"profile',
-    'persist:booking': '\u0000',
-  });
+  await restartWithSavedValues({ 'persist:family': '{"profile', 'persist:booking': '\u0000' });
 
   await expect(phone.getByText('Madina · Doira Rhythms')).toBeVisible();
 });
 
 test('saved state of the wrong shape is loaded afresh without a tap', async () => {
   await restartWithSavedValues({
-    'persist:booking': JSON.stringify({
-      bookings: '7',
-      bookingsByMonth: 'null',
-    }),
-    'persist:schedule': JSON.stringify({
-      sessionsByDay: 'null',
-      rooms: '[null]',
-    }),
+    'persist:booking': JSON.stringify({ bookings: '7', bookingsByMonth: 'null' }),
+    'persist:schedule': JSON.stringify({ sessionsByDay: 'null', rooms: '[null]' }),
     'persist:reminder': JSON.stringify({ scheduledTimes: 'null' }),
     'persist:preferences': JSON.stringify({ language: '"xx"' }),
   });
@@ -47,17 +37,13 @@ test('saved state of the wrong shape is loaded afresh without a tap', async () =
   await expect(phone.getByText('Madina · Doira Rhythms')).toBeVisible();
 });
 
-test('a revoked sign-in returns to the first screen and clears the phone', async ({
-  center,
-}) => {
+test('a revoked sign-in returns to the first screen and clears the phone', async ({ center }) => {
   await center.context.auth.updateUser(family.uid, { disabled: true });
 
   await phone.page.reload();
 
   await expect(phone.getByRole('button', 'Get a code')).toBeVisible();
-  await expect
-    .poll(async () => JSON.stringify(await phone.readStorage()))
-    .not.toContain('Madina');
+  await expect.poll(async () => JSON.stringify(await phone.readStorage())).not.toContain('Madina');
 });
 
 test("a phone whose clock is three days ahead shows the center's day and a valid pass", async () => {
@@ -71,22 +57,14 @@ test("a phone whose clock is three days ahead shows the center's day and a valid
   await expect(phone.getByRole('img', 'QR pass for Madina')).toBeVisible();
 });
 
-test("after the center's midnight, the open app moves on to the new day", async ({
-  center,
-}) => {
-  await phone.page.clock.setSystemTime(
-    toInstant(center.desk.getDayFromToday(1), '00:01'),
-  );
+test("after the center's midnight, the open app moves on to the new day", async ({ center }) => {
+  await phone.page.clock.setSystemTime(toInstant(center.desk.getDayFromToday(1), '00:01'));
 
   await expect(phone.getByText('Next class: Today, 10:00')).toBeVisible();
-  await expect(
-    phone.getByRole('button', /^Doira Rhythms, 10:00/),
-  ).toBeVisible();
+  await expect(phone.getByRole('button', /^Doira Rhythms, 10:00/)).toBeVisible();
 });
 
-test('deleting the account signs out and frees the booked place', async ({
-  center,
-}) => {
+test('deleting the account signs out and frees the booked place', async ({ center }) => {
   await phone.tap('More', 'tab');
   await phone.tap('Privacy and account');
 

@@ -3,17 +3,10 @@ import { expect, test } from '../support/browserTests';
 const PHONE_NUMBER = '+998901234567';
 
 const getGrid = phone => phone.page.getByTestId('schedule-grid');
-const getTiles = phone =>
-  getGrid(phone).getByRole('button', { name: /\d\d:\d\d–/ });
-const getTile = (phone, title) =>
-  phone.getByRole('button', new RegExp(`^${title},`));
+const getTiles = phone => getGrid(phone).getByRole('button', { name: /\d\d:\d\d–/ });
+const getTile = (phone, title) => phone.getByRole('button', new RegExp(`^${title},`));
 
-async function openTomorrow(
-  center,
-  openPhone,
-  phoneNumber = PHONE_NUMBER,
-  contextOptions,
-) {
+async function openTomorrow(center, openPhone, phoneNumber = PHONE_NUMBER, contextOptions) {
   await center.sync();
   const phone = await openPhone(phoneNumber, contextOptions);
   await phone.tap('Tomorrow', 'radio');
@@ -48,11 +41,7 @@ test('check 3: Music and age 3–4 leave only matching classes, with their free 
 }) => {
   center.desk.addClass({ title: 'Drums', time: '09:00', booked: 3 });
   center.desk.addClass({ title: 'Songs', time: '11:00', booked: 8 });
-  center.desk.addClass({
-    title: 'Older music',
-    time: '12:00',
-    ageLevelId: 'age-4-6',
-  });
+  center.desk.addClass({ title: 'Older music', time: '12:00', ageLevelId: 'age-4-6' });
   center.desk.addClass({ title: 'Painting', program: 'art', roomId: 'room-3' });
   const phone = await openTomorrow(center, openPhone);
 
@@ -65,31 +54,17 @@ test('check 3: Music and age 3–4 leave only matching classes, with their free 
   ]);
 });
 
-test("a child's chip leaves the classes for that child's age", async ({
-  center,
-  openPhone,
-}) => {
+test("a child's chip leaves the classes for that child's age", async ({ center, openPhone }) => {
   center.desk.addClass({ title: 'Drums' });
-  center.desk.addClass({
-    title: 'Older music',
-    time: '12:00',
-    ageLevelId: 'age-4-6',
-  });
-  const phone = await openTomorrow(
-    center,
-    openPhone,
-    (await center.enrollFamily()).phone,
-  );
+  center.desk.addClass({ title: 'Older music', time: '12:00', ageLevelId: 'age-4-6' });
+  const phone = await openTomorrow(center, openPhone, (await center.enrollFamily()).phone);
 
   await phone.tap('Madina', 'checkbox');
 
   await expect(getTiles(phone)).toHaveText([/^Drums/]);
 });
 
-test('a filter that matches nothing says so and can be cleared', async ({
-  center,
-  openPhone,
-}) => {
+test('a filter that matches nothing says so and can be cleared', async ({ center, openPhone }) => {
   center.desk.addClass();
   const phone = await openTomorrow(center, openPhone);
 
@@ -100,10 +75,7 @@ test('a filter that matches nothing says so and can be cleared', async ({
   await expect(getTiles(phone)).toHaveCount(1);
 });
 
-test('a 10:00 class reads 10:00 in Los Angeles', async ({
-  center,
-  openPhone,
-}) => {
+test('a 10:00 class reads 10:00 in Los Angeles', async ({ center, openPhone }) => {
   center.desk.addClass({ time: '10:00' });
 
   const phone = await openTomorrow(center, openPhone, PHONE_NUMBER, {
@@ -117,10 +89,7 @@ test.describe('gestures', () => {
   let phone;
   test.beforeEach(async ({ center, openPhone }) => {
     addFullDay(center);
-    center.desk.addClass({
-      title: 'Next day',
-      day: center.desk.getDayFromToday(2),
-    });
+    center.desk.addClass({ title: 'Next day', day: center.desk.getDayFromToday(2) });
     phone = await openTomorrow(center, openPhone);
   });
 
@@ -128,14 +97,10 @@ test.describe('gestures', () => {
     const initialHeight = await measureHourHeight(phone);
 
     await phone.pinch(getGrid(phone), { fromDistance: 40, toDistance: 340 });
-    await expect
-      .poll(() => measureHourHeight(phone))
-      .toBeCloseTo(initialHeight * 2, 0);
+    await expect.poll(() => measureHourHeight(phone)).toBeCloseTo(initialHeight * 2, 0);
     await phone.pinch(getGrid(phone), { fromDistance: 40, toDistance: 340 });
 
-    await expect
-      .poll(() => measureHourHeight(phone))
-      .toBeCloseTo(initialHeight * 2, 0);
+    await expect.poll(() => measureHourHeight(phone)).toBeCloseTo(initialHeight * 2, 0);
   });
 
   test('pinching in stops at 0.5×', async () => {
@@ -143,31 +108,21 @@ test.describe('gestures', () => {
 
     await phone.pinch(getGrid(phone), { fromDistance: 340, toDistance: 40 });
 
-    await expect
-      .poll(() => measureHourHeight(phone))
-      .toBeCloseTo(initialHeight / 2, 0);
+    await expect.poll(() => measureHourHeight(phone)).toBeCloseTo(initialHeight / 2, 0);
   });
 
   test('the grid scales while the fingers are still down', async () => {
     const initialHeight = await measureHourHeight(phone);
 
-    await phone.pinch(
-      getGrid(phone),
-      { fromDistance: 100, toDistance: 200 },
-      () =>
-        expect
-          .poll(() => measureHourHeight(phone))
-          .toBeGreaterThan(initialHeight * 1.2),
+    await phone.pinch(getGrid(phone), { fromDistance: 100, toDistance: 200 }, () =>
+      expect.poll(() => measureHourHeight(phone)).toBeGreaterThan(initialHeight * 1.2),
     );
   });
 
   test('the class between the fingers stays there', async () => {
     const focalPoint = await phone.findCenterPoint(getTile(phone, 'B11'));
 
-    await phone.pinch(getTile(phone, 'B11'), {
-      fromDistance: 40,
-      toDistance: 300,
-    });
+    await phone.pinch(getTile(phone, 'B11'), { fromDistance: 40, toDistance: 300 });
 
     await expect(phone.getByRole('button', 'Zoom in')).toBeDisabled();
     const { x, y } = await phone.findCenterPoint(getTile(phone, 'B11'));
@@ -179,9 +134,7 @@ test.describe('gestures', () => {
 
     await phone.tap('Zoom in');
 
-    await expect
-      .poll(() => measureHourHeight(phone))
-      .toBeCloseTo(initialHeight * 1.5, 0);
+    await expect.poll(() => measureHourHeight(phone)).toBeCloseTo(initialHeight * 1.5, 0);
   });
 
   test('a swipe opens the next day', async () => {

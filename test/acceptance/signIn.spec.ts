@@ -4,15 +4,10 @@ const PHONE_NUMBER = '+998901234567';
 
 async function requestCode(phone, typedNumber) {
   await phone.requestCode(typedNumber);
-  await expect(
-    phone.getByText('We sent a 6-digit code to +998 90 123 45 67'),
-  ).toBeVisible();
+  await expect(phone.getByText('We sent a 6-digit code to +998 90 123 45 67')).toBeVisible();
 }
 
-test('check 1: a new number opens an empty family profile', async ({
-  center,
-  openPhone,
-}) => {
+test('check 1: a new number opens an empty family profile', async ({ center, openPhone }) => {
   const phone = await openPhone();
   await requestCode(phone, '90 123-45-67');
 
@@ -20,12 +15,8 @@ test('check 1: a new number opens an empty family profile', async ({
     .getByRole('textbox', 'Code from the SMS')
     .pressSequentially(center.readLastCode(PHONE_NUMBER));
 
-  await expect(
-    phone.getByRole('heading', 'Add your child to start'),
-  ).toBeVisible();
-  await expect(
-    phone.getByRole('button', 'Add your name, +998 90 123 45 67'),
-  ).toBeVisible();
+  await expect(phone.getByRole('heading', 'Add your child to start')).toBeVisible();
+  await expect(phone.getByRole('button', 'Add your name, +998 90 123 45 67')).toBeVisible();
 });
 
 test('pasting the whole SMS signs in', async ({ center, openPhone }) => {
@@ -37,10 +28,7 @@ test('pasting the whole SMS signs in', async ({ center, openPhone }) => {
   await expect(phone.getByRole('tab', 'Schedule')).toBeVisible();
 });
 
-test('a wrong code is explained under the field', async ({
-  center,
-  openPhone,
-}) => {
+test('a wrong code is explained under the field', async ({ center, openPhone }) => {
   const phone = await openPhone();
   await requestCode(phone, PHONE_NUMBER);
 
@@ -52,9 +40,7 @@ test('a wrong code is explained under the field', async ({
   await expect(phone.getByText('That code is not right')).toBeVisible();
 });
 
-test('a new code can be requested when the timer ends', async ({
-  openPhone,
-}) => {
+test('a new code can be requested when the timer ends', async ({ openPhone }) => {
   const phone = await openPhone();
   await phone.page.clock.install();
   await requestCode(phone, PHONE_NUMBER);
@@ -95,7 +81,5 @@ test('signing out leaves no child, pass or reminder on the phone', async ({
   await expect(phone.getByRole('button', 'Get a code')).toBeVisible();
   await expect
     .poll(async () => JSON.stringify(await phone.readStorage()))
-    .not.toMatch(
-      new RegExp(`Madina|issuedAt|${family.uid}|${family.child.id}`),
-    );
+    .not.toMatch(new RegExp(`Madina|issuedAt|${family.uid}|${family.child.id}`));
 });

@@ -16,9 +16,7 @@ test('one tap shows the pass', async ({ center, openPhone }) => {
 
   await phone.tap('Pass', 'tab');
 
-  await expect(phone.getByRole('img', 'QR pass for Madina')).toBeInViewport({
-    ratio: 1,
-  });
+  await expect(phone.getByRole('img', 'QR pass for Madina')).toBeInViewport({ ratio: 1 });
 });
 
 test("two taps book today's class", async ({ center, openPhone }) => {
@@ -27,29 +25,19 @@ test("two taps book today's class", async ({ center, openPhone }) => {
   await phone.tap(/^Doira Rhythms, 10:00/);
   await phone.tap('Book Madina');
 
-  await expect(phone.getByRole('dialog', 'You are booked!')).toContainText(
-    'Today, 10:00',
-  );
+  await expect(phone.getByRole('dialog', 'You are booked!')).toContainText('Today, 10:00');
 });
 
-test("after today's last class, two taps book tomorrow's", async ({
-  center,
-  openPhone,
-}) => {
+test("after today's last class, two taps book tomorrow's", async ({ center, openPhone }) => {
   const phone = await openAppAt(center, openPhone, '20:00');
 
   await phone.tap(/^Doira Rhythms, 10:00/);
   await phone.tap('Book Madina');
 
-  await expect(phone.getByRole('dialog', 'You are booked!')).toContainText(
-    'Tomorrow, 10:00',
-  );
+  await expect(phone.getByRole('dialog', 'You are booked!')).toContainText('Tomorrow, 10:00');
 });
 
-test('three taps open the checkout for the last package', async ({
-  center,
-  openPhone,
-}) => {
+test('three taps open the checkout for the last package', async ({ center, openPhone }) => {
   const phone = await openAppAt(center, openPhone, '08:00');
   const checkoutOpening = phone.page.context().waitForEvent('page');
 

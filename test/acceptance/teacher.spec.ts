@@ -13,10 +13,7 @@ async function enrollWithVisitYesterday(center) {
 /** The class lasts all of today, so that it is today's at any hour of the test run. */
 function moveClassToToday(center, lesson) {
   const today = center.desk.getDayFromToday(0);
-  Object.assign(lesson, {
-    start: `${today}T00:00:00`,
-    end: `${today}T23:59:59`,
-  });
+  Object.assign(lesson, { start: `${today}T00:00:00`, end: `${today}T23:59:59` });
   return center.sync();
 }
 
@@ -37,8 +34,7 @@ async function submitReview(phone, comment) {
 
 async function openOwnReview(center, phone) {
   await phone.tap('Membership', 'tab');
-  if (center.desk.getDayFromToday(0).endsWith('-01'))
-    await phone.tap('Previous month');
+  if (center.desk.getDayFromToday(0).endsWith('-01')) await phone.tap('Previous month');
   await phone.tap(/^Your review/);
 }
 
@@ -46,9 +42,7 @@ test("check 10: a review appears in the teacher's Feedback, and a second one is 
   center,
   openPhone,
 }) => {
-  const parent = await openPhone(
-    (await enrollWithVisitYesterday(center)).phone,
-  );
+  const parent = await openPhone((await enrollWithVisitYesterday(center)).phone);
   const teacher = await openPhone(TEACHER.phone);
   await teacher.tap('Feedback', 'tab');
   await expect(teacher.getByText('No ratings yet')).toBeVisible();
@@ -66,10 +60,7 @@ test("check 10: a review appears in the teacher's Feedback, and a second one is 
   expect(await center.readCollection('reviews')).toHaveLength(1);
 });
 
-test('after 24 hours a review can only be read', async ({
-  center,
-  openPhone,
-}) => {
+test('after 24 hours a review can only be read', async ({ center, openPhone }) => {
   const family = await enrollWithVisitYesterday(center);
   const [{ id, teacherId }] = await center.readCollection('bookings');
   const review = {
@@ -94,14 +85,14 @@ test("check 12: monthly totals equal the sums of each month's accruals", async (
   openPhone,
 }) => {
   const lastMonth = addMonths(getMonth(center.desk.getDayFromToday(0)), -1);
-  for (const amount of [150_000, 150_000, -50_000])
-    center.desk.addAccrual({ amount });
+  for (const amount of [150_000, 150_000, -50_000]) center.desk.addAccrual({ amount });
   // More than one page, so that the total cannot come from the loaded rows.
-  for (let day = 1; day <= 25; day++)
+  for (let day = 1; day <= 25; day++) {
     center.desk.addAccrual({
       amount: 100_000,
       accruedAt: `${lastMonth}-${String(day).padStart(2, '0')} 12:00`,
     });
+  }
   await center.sync();
   const phone = await openPhone(TEACHER.phone);
 
@@ -152,11 +143,7 @@ test('a keyboard scanner gets an answer for one code after another', async ({
   openPhone,
 }) => {
   const family = await center.enrollFamily();
-  const { token } = await center.call(
-    'issuePass',
-    { childId: family.child.id },
-    family,
-  );
+  const { token } = await center.call('issuePass', { childId: family.child.id }, family);
   const desk = await openPhone(STAFF_MEMBER.phone);
   await desk.tap('Check-in', 'tab');
   await desk.tap('Scanner', 'radio');
@@ -169,10 +156,7 @@ test('a keyboard scanner gets an answer for one code after another', async ({
   await expect(desk.getByText('Nothing is booked for today')).toBeVisible();
 });
 
-test('one tap on the register marks the visit in the CRM', async ({
-  center,
-  openPhone,
-}) => {
+test('one tap on the register marks the visit in the CRM', async ({ center, openPhone }) => {
   const { family, lesson } = await enrollWithClassToday(center);
   const teacher = await openPhone(TEACHER.phone);
   await teacher.tap(/^Doira Rhythms/);
@@ -185,10 +169,7 @@ test('one tap on the register marks the visit in the CRM', async ({
   await expect(teacher.getByRole('checkbox', 'Madina, Attended')).toBeChecked();
 });
 
-test('"Running 10 minutes late" shows on the roster', async ({
-  center,
-  openPhone,
-}) => {
+test('"Running 10 minutes late" shows on the roster', async ({ center, openPhone }) => {
   const { family } = await enrollWithClassToday(center);
   const teacher = await openPhone(TEACHER.phone);
   await teacher.tap(/^Doira Rhythms/);
@@ -200,10 +181,7 @@ test('"Running 10 minutes late" shows on the roster', async ({
   await expect(teacher.getByText('Running 10 minutes late')).toBeVisible();
 });
 
-test('a teacher switches to their family and back', async ({
-  center,
-  openPhone,
-}) => {
+test('a teacher switches to their family and back', async ({ center, openPhone }) => {
   center.desk.addFamily({ phones: [TEACHER.phone] });
   const phone = await openPhone(TEACHER.phone);
 
@@ -217,10 +195,7 @@ test('a teacher switches to their family and back', async ({
   await expect(phone.getByRole('tab', 'Earnings')).toBeVisible();
 });
 
-test("a dismissed teacher's open app becomes a parent's", async ({
-  center,
-  openPhone,
-}) => {
+test("a dismissed teacher's open app becomes a parent's", async ({ center, openPhone }) => {
   const phone = await openPhone(TEACHER.phone);
   center.crm.employees[0].isActive = false;
 

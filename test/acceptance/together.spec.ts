@@ -45,11 +45,7 @@ test('a carer sees the pass and upcoming classes, and nothing else of the family
 
   await expect(carer.getByText('Doira Rhythms')).toBeVisible();
   await expect(carer.getByRole('button', /^(Cancel|Move)/)).toHaveCount(0);
-  await expect(carer.page.getByRole('tab')).toHaveText([
-    /Classes/,
-    /Pass/,
-    /More/,
-  ]);
+  await expect(carer.page.getByRole('tab')).toHaveText([/Classes/, /Pass/, /More/]);
   await carer.tap('Pass', 'tab');
   await expect(carer.getByRole('img', 'QR pass for Madina')).toBeVisible();
 });
@@ -59,9 +55,7 @@ test("a revoked adult's phone drops its saved copy when it is next online", asyn
   openPhone,
 }) => {
   const family = await center.enrollFamily();
-  const coparent = await openPhone(
-    (await center.addAdult(family, 'coparent')).phone,
-  );
+  const coparent = await openPhone((await center.addAdult(family, 'coparent')).phone);
   await coparent.waitUntilSaved('Madina');
   await coparent.setOffline(true);
   const owner = await openPhone(family.phone);
@@ -78,10 +72,7 @@ test("a revoked adult's phone drops its saved copy when it is next online", asyn
     .not.toContain('Madina');
 });
 
-test("one family's cancellation books the family that waits", async ({
-  center,
-  openPhone,
-}) => {
+test("one family's cancellation books the family that waits", async ({ center, openPhone }) => {
   const holder = await center.enrollFamily();
   await center.bookClass(holder, await center.publishClass({ capacity: 1 }));
   const waiting = await openPhone(
@@ -112,9 +103,7 @@ test("a booking moves with one class left, and the co-parent's phone follows", a
   const family = await center.enrollFamily({ membership: { remaining: 1 } });
   center.desk.addClass({ time: '16:00' });
   await center.bookClass(family, await center.publishClass({ time: '10:00' }));
-  const coparent = await openPhone(
-    (await center.addAdult(family, 'coparent')).phone,
-  );
+  const coparent = await openPhone((await center.addAdult(family, 'coparent')).phone);
   const owner = await openPhone(family.phone);
 
   await owner.tap(/^Next class/);

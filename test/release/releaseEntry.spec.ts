@@ -1,12 +1,5 @@
 import { expect, test } from '@playwright/test';
-import {
-  collection,
-  doc,
-  getDoc,
-  getDocs,
-  limit,
-  query,
-} from 'firebase/firestore';
+import { collection, doc, getDoc, getDocs, limit, query } from 'firebase/firestore';
 import { SYNC_STATUS_ID } from '../../domain/schedule/session';
 import { CrmDesk, STAFF_MEMBER } from '../support/crmDesk';
 import { ReleaseStack } from './releaseStack';
@@ -29,10 +22,7 @@ test('the first staff member gets the role from the CRM, before any sync', async
   const staff = await stack.signIn(STAFF_MEMBER.phone);
 
   expect(staff.role).toBe('staff');
-  const staffOnlyQuery = query(
-    collection(staff.firestore, 'purchaseRequests'),
-    limit(1),
-  );
+  const staffOnlyQuery = query(collection(staff.firestore, 'purchaseRequests'), limit(1));
   expect((await getDocs(staffOnlyQuery)).size).toBe(0);
 });
 
@@ -41,9 +31,7 @@ test('a new parent syncs a center that has no content', async () => {
 
   await parent.callFunction('syncCrm', {});
 
-  const status = await getDoc(
-    doc(parent.firestore, 'syncStatus', SYNC_STATUS_ID),
-  );
+  const status = await getDoc(doc(parent.firestore, 'syncStatus', SYNC_STATUS_ID));
   expect(status.exists()).toBe(true);
 });
 
@@ -62,9 +50,6 @@ test('an enrolled parent signs in and books a class', async () => {
   });
 
   const booking = await getDoc(doc(parent.firestore, 'bookings', bookingId));
-  expect(booking.data()).toMatchObject({
-    parentId: parent.uid,
-    status: 'booked',
-  });
+  expect(booking.data()).toMatchObject({ parentId: parent.uid, status: 'booked' });
   expect(stack.crm.findBooking(crmChildId, crmClass.id).status).toBe('booked');
 });

@@ -116,12 +116,7 @@ const FIXTURES = {
     created: { name: 'Dilnoza' },
     changes: { name: 'Dilnoza' },
   },
-  children: {
-    stored: CHILD,
-    filters: [BY_PARENT],
-    created: CHILD,
-    changes: { name: 'Amir' },
-  },
+  children: { stored: CHILD, filters: [BY_PARENT], created: CHILD, changes: { name: 'Amir' } },
   familyAdults: {
     stored: { parentId: 'owner', phone: ACCOUNTS.coparent.user.phone },
     filters: [BY_PARENT, where('phone', '==', ACCOUNTS.coparent.user.phone)],
@@ -143,10 +138,7 @@ const FIXTURES = {
   },
   materials: {
     stored: MATERIAL,
-    filters: [
-      where('sessionId', '==', 'class1'),
-      where('deletedAt', '==', null),
-    ],
+    filters: [where('sessionId', '==', 'class1'), where('deletedAt', '==', null)],
     created: { ...MATERIAL, createdAt: serverTimestamp() },
     changes: { deletedAt: serverTimestamp(), deletedBy: 'teacher' },
   },
@@ -158,9 +150,7 @@ const rules = setUpRules();
 
 function tryQuery(actor, name, filters) {
   return getVerdict(
-    getDocsFromServer(
-      query(collection(rules.getFirestore(actor), name), ...filters),
-    ),
+    getDocsFromServer(query(collection(rules.getFirestore(actor), name), ...filters)),
   );
 }
 
@@ -168,21 +158,14 @@ const OPERATIONS = {
   get: (actor, { name, id }) => rules.tryGet(actor, name, id),
   list: (actor, { name, filters }) => tryQuery(actor, name, filters),
   listAll: (actor, { name }) => tryQuery(actor, name, []),
-  create: (actor, { name, newId, created }) =>
-    rules.trySave(actor, name, newId, created),
-  delete: (actor, { name, id }) =>
-    getVerdict(deleteDoc(doc(rules.getFirestore(actor), name, id))),
-  update: (actor, { name, id, changes }) =>
-    rules.trySave(actor, name, id, changes),
+  create: (actor, { name, newId, created }) => rules.trySave(actor, name, newId, created),
+  delete: (actor, { name, id }) => getVerdict(deleteDoc(doc(rules.getFirestore(actor), name, id))),
+  update: (actor, { name, id, changes }) => rules.trySave(actor, name, id, changes),
 };
 
 async function expectVerdicts(fixture, operation, actors, expected) {
   const verdicts = await Promise.all(
-    actors.map(async actor => [
-      operation,
-      actor,
-      await OPERATIONS[operation](actor, fixture),
-    ]),
+    actors.map(async actor => [operation, actor, await OPERATIONS[operation](actor, fixture)]),
   );
   expect(verdicts).toEqual(actors.map(actor => [operation, actor, expected]));
 }
@@ -195,12 +178,7 @@ async function expectAccess(name, { read, ...row }) {
   for (const operation of Object.keys(OPERATIONS)) {
     const allowed = allowedActors[operation] ?? [];
     // The denied requests go first, because an allowed write changes the fixture.
-    await expectVerdicts(
-      fixture,
-      operation,
-      without(ACTORS, ...allowed),
-      'denied',
-    );
+    await expectVerdicts(fixture, operation, without(ACTORS, ...allowed), 'denied');
     await expectVerdicts(fixture, operation, allowed, 'allowed');
   }
 }
@@ -213,12 +191,10 @@ test('the table has a row for every declared collection', () => {
   expect(Object.keys(ACCESS_TABLE).sort()).toEqual(declaredNames.sort());
 });
 
-test.each(Object.entries(ACCESS_TABLE))(
-  'access to %s equals its row',
-  (name, row) => expectAccess(name, row),
+test.each(Object.entries(ACCESS_TABLE))('access to %s equals its row', (name, row) =>
+  expectAccess(name, row),
 );
 
-test.each(['undeclared', 'users/owner/nested'])(
-  'nobody has access to the collection %s',
-  name => expectAccess(name, SERVER_ONLY),
+test.each(['undeclared', 'users/owner/nested'])('nobody has access to the collection %s', name =>
+  expectAccess(name, SERVER_ONLY),
 );

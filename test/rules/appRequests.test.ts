@@ -79,9 +79,7 @@ const WATCH_CALLS = [
 const rules = setUpRules();
 
 describe('watches', () => {
-  beforeAll(() =>
-    rules.seedDocument('invoices', 'invoice1', { parentId: 'owner' }),
-  );
+  beforeAll(() => rules.seedDocument('invoices', 'invoice1', { parentId: 'owner' }));
 
   test('WATCH_CALLS covers every watch except the one of Firebase Auth', () => {
     const watchNames = Object.keys(rules.getBackend('owner')).filter(name =>
@@ -102,9 +100,7 @@ describe('watches', () => {
 
   test('a family that is not on the roster gets no materials and no error', async () => {
     await rules.seedDocument('materials', 'material1', MATERIAL);
-    const watch = rules
-      .getBackend('otherParent')
-      .watchFamilyMaterials('class1');
+    const watch = rules.getBackend('otherParent').watchFamilyMaterials('class1');
 
     expect(await readFirstValue(watch)).toEqual([]);
   });
@@ -113,17 +109,11 @@ describe('watches', () => {
 describe('writes', () => {
   test('a parent saves their profile', async () => {
     const backend = rules.getBackend('owner');
-    const changes = {
-      name: 'Dilnoza',
-      email: 'dilnoza@mail.example',
-      noticesSeenAt: NOW,
-    };
+    const changes = { name: 'Dilnoza', email: 'dilnoza@mail.example', noticesSeenAt: NOW };
 
     await backend.saveProfile('owner', changes);
 
-    expect(await readFirstValue(backend.watchProfile('owner'))).toMatchObject(
-      changes,
-    );
+    expect(await readFirstValue(backend.watchProfile('owner'))).toMatchObject(changes);
   });
 
   test('a parent adds a child and edits it', async () => {
@@ -157,31 +147,26 @@ describe('writes', () => {
       await backend.createReview(visit, { ...rating, comment: '' });
       await backend.updateReview(visit.id, rating);
 
-      expect(
-        await readFirstValue(backend.watchOwnReviews('owner', LAST_MONTH)),
-      ).toContainEqual(expect.objectContaining({ ...rating, id: visit.id }));
-    },
-  );
-
-  test.each(['teacher', 'staff'])(
-    '%s adds a link and deletes it',
-    async authorId => {
-      const backend = rules.getBackend(authorId);
-      const id = backend.createMaterialId();
-      const readIds = async () =>
-        (await readFirstValue(backend.watchMaterials('class1'))).map(
-          material => material.id,
-        );
-
-      await backend.addMaterialLink(
-        { id, sessionId: 'class1', title: MATERIAL.title },
-        authorId,
-        MATERIAL.url,
+      expect(await readFirstValue(backend.watchOwnReviews('owner', LAST_MONTH))).toContainEqual(
+        expect.objectContaining({ ...rating, id: visit.id }),
       );
-      expect(await readIds()).toContain(id);
-
-      await backend.deleteOwnMaterial({ id, authorId });
-      expect(await readIds()).not.toContain(id);
     },
   );
+
+  test.each(['teacher', 'staff'])('%s adds a link and deletes it', async authorId => {
+    const backend = rules.getBackend(authorId);
+    const id = backend.createMaterialId();
+    const readIds = async () =>
+      (await readFirstValue(backend.watchMaterials('class1'))).map(material => material.id);
+
+    await backend.addMaterialLink(
+      { id, sessionId: 'class1', title: MATERIAL.title },
+      authorId,
+      MATERIAL.url,
+    );
+    expect(await readIds()).toContain(id);
+
+    await backend.deleteOwnMaterial({ id, authorId });
+    expect(await readIds()).not.toContain(id);
+  });
 });

@@ -1,10 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { omit } from 'es-toolkit';
 import { CHILD_AVATARS, CHILD_COLORS } from '../../domain/family/child';
-import {
-  MAX_NAME_LENGTH,
-  MAX_NOTES_LENGTH,
-} from '../../domain/family/validation';
+import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../../domain/family/validation';
 import { DAY_MS, getCenterDay, MINUTE_MS } from '../../domain/time';
 import { CHILD } from '../support/rulesFixtures';
 import { setUpRules } from '../support/rulesTests';
@@ -25,10 +22,7 @@ describe.each([
   ['update', tryUpdate],
 ])('%s', (_, tryWrite) => {
   test.each([
-    ...["G'ayrat", 'Oʻgʻiloy', 'Ра’но', 'A'].map(name => [
-      `the name ${name}`,
-      { name },
-    ]),
+    ...["G'ayrat", 'Oʻgʻiloy', 'Ра’но', 'A'].map(name => [`the name ${name}`, { name }]),
     ...CHILD_AVATARS.map(avatar => [`the avatar ${avatar}`, { avatar }]),
     ...CHILD_COLORS.map(color => [`the color ${color}`, { color }]),
     ['the longest name', { name: 'я'.repeat(MAX_NAME_LENGTH) }],
@@ -67,20 +61,13 @@ test('a child needs only parentId, name and birthDate', async () => {
 });
 
 test.each(Object.keys(CHILD))('a child without %s is denied', async field => {
-  expect(
-    await rules.trySave(
-      'owner',
-      'children',
-      randomUUID(),
-      omit(CHILD, [field]),
-    ),
-  ).toBe('denied');
+  expect(await rules.trySave('owner', 'children', randomUUID(), omit(CHILD, [field]))).toBe(
+    'denied',
+  );
 });
 
 test("the birth date can be the center's today", async () => {
-  expect(await tryCreate({ birthDate: getCenterDay(Date.now()) })).toBe(
-    'allowed',
-  );
+  expect(await tryCreate({ birthDate: getCenterDay(Date.now()) })).toBe('allowed');
 });
 
 test("the birth date cannot be the center's tomorrow", async () => {
@@ -95,17 +82,13 @@ test.each([
   'child_class',
   'two words',
   'a'.repeat(41),
-  ...Object.getOwnPropertyNames(Object.prototype).filter(
-    name => !name.startsWith('__'),
-  ),
+  ...Object.getOwnPropertyNames(Object.prototype).filter(name => !name.startsWith('__')),
 ])('a client cannot choose the id %s', async id => {
   expect(await tryCreate({}, id)).toBe('denied');
 });
 
 test('an imported child can be edited', async () => {
-  expect(
-    await tryUpdate({ name: 'Amir' }, { crmId: 'child-2' }, 'crm-child-2'),
-  ).toBe('allowed');
+  expect(await tryUpdate({ name: 'Amir' }, { crmId: 'child-2' }, 'crm-child-2')).toBe('allowed');
 });
 
 test.each([{ name: 'Amir' }, { isArchived: false }])(
@@ -123,14 +106,8 @@ test.each([
   ['carer', 'denied'],
   ['deletedAccount', 'denied'],
   ['noRole', 'denied'],
-])(
-  'adding a child under their own uid as %s is %s',
-  async (actor, expected) => {
-    expect(
-      await rules.trySave(actor, 'children', randomUUID(), {
-        ...CHILD,
-        parentId: actor,
-      }),
-    ).toBe(expected);
-  },
-);
+])('adding a child under their own uid as %s is %s', async (actor, expected) => {
+  expect(await rules.trySave(actor, 'children', randomUUID(), { ...CHILD, parentId: actor })).toBe(
+    expected,
+  );
+});

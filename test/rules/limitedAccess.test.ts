@@ -1,10 +1,4 @@
-import {
-  ACTORS,
-  buildAccountUser,
-  MATERIAL,
-  REVIEW,
-  VISIT,
-} from '../support/rulesFixtures';
+import { ACTORS, buildAccountUser, MATERIAL, REVIEW, VISIT } from '../support/rulesFixtures';
 import { setUpRules } from '../support/rulesTests';
 
 const rules = setUpRules();
@@ -24,19 +18,18 @@ test('a past visit is hidden from the carer', async () => {
 test.each(['threads', 'messages'])(
   '%s with the front desk are read by the parents and staff',
   async name => {
-    expect(
-      await listReaders(name, { parentId: 'owner', teacherId: null }),
-    ).toEqual(['owner', 'coparent', 'staff']);
+    expect(await listReaders(name, { parentId: 'owner', teacherId: null })).toEqual([
+      'owner',
+      'coparent',
+      'staff',
+    ]);
   },
 );
 
 test("an invitation to a third number is hidden from the family's other adults", async () => {
-  expect(
-    await listReaders('familyAdults', {
-      parentId: 'owner',
-      phone: '+998909999999',
-    }),
-  ).toEqual(['owner']);
+  expect(await listReaders('familyAdults', { parentId: 'owner', phone: '+998909999999' })).toEqual([
+    'owner',
+  ]);
 });
 
 describe.each([
@@ -52,11 +45,7 @@ describe.each([
     await rules.seedDocument(name, id, fields);
     expect(await rules.tryGet('teacher', name, id)).toBe('allowed');
 
-    await rules.seedDocument(
-      'users',
-      'teacher',
-      buildAccountUser('teacher', { role: 'parent' }),
-    );
+    await rules.seedDocument('users', 'teacher', buildAccountUser('teacher', { role: 'parent' }));
 
     expect(await rules.tryGet('teacher', name, id)).toBe('denied');
   });
@@ -73,7 +62,5 @@ test('a promotion grants nothing until the token has the claim', async () => {
 });
 
 test('staff who teach read their own accruals', async () => {
-  expect(await listReaders('accruals', { teacherId: 'staff' })).toEqual([
-    'staff',
-  ]);
+  expect(await listReaders('accruals', { teacherId: 'staff' })).toEqual(['staff']);
 });

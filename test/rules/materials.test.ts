@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { serverTimestamp } from 'firebase/firestore';
-import {
-  MAX_LINK_LENGTH,
-  MAX_TITLE_LENGTH,
-} from '../../domain/material/validation';
+import { MAX_LINK_LENGTH, MAX_TITLE_LENGTH } from '../../domain/material/validation';
 import { MATERIAL, NOW } from '../support/rulesFixtures';
 import { setUpRules } from '../support/rulesTests';
 
@@ -63,24 +60,14 @@ test.each([
   ['and change its link', { url: 'https://other.example' }],
 ])('the author cannot delete a material %s', async (_, fields) => {
   await rules.seedDocument('materials', 'material1', MATERIAL);
-  const changes = {
-    deletedAt: serverTimestamp(),
-    deletedBy: 'teacher',
-    ...fields,
-  };
+  const changes = { deletedAt: serverTimestamp(), deletedBy: 'teacher', ...fields };
 
-  expect(
-    await rules.trySave('teacher', 'materials', 'material1', changes),
-  ).toBe('denied');
+  expect(await rules.trySave('teacher', 'materials', 'material1', changes)).toBe('denied');
 });
 
 describe('a deleted material', () => {
   beforeEach(() =>
-    rules.seedDocument('materials', 'deleted', {
-      ...MATERIAL,
-      deletedAt: NOW,
-      deletedBy: 'staff',
-    }),
+    rules.seedDocument('materials', 'deleted', { ...MATERIAL, deletedAt: NOW, deletedBy: 'staff' }),
   );
 
   test.each([
@@ -95,8 +82,6 @@ describe('a deleted material', () => {
     ['restored', { deletedAt: null, deletedBy: null }],
     ['deleted again', { deletedAt: serverTimestamp(), deletedBy: 'teacher' }],
   ])('cannot be %s by its author', async (_, changes) => {
-    expect(
-      await rules.trySave('teacher', 'materials', 'deleted', changes),
-    ).toBe('denied');
+    expect(await rules.trySave('teacher', 'materials', 'deleted', changes)).toBe('denied');
   });
 });

@@ -1,8 +1,5 @@
 import { deleteField } from 'firebase/firestore';
-import {
-  MAX_EMAIL_LENGTH,
-  MAX_NAME_LENGTH,
-} from '../../domain/family/validation';
+import { MAX_EMAIL_LENGTH, MAX_NAME_LENGTH } from '../../domain/family/validation';
 import { LANGUAGES } from '../../domain/language';
 import { buildAccountUser, NOW } from '../support/rulesFixtures';
 import { setUpRules } from '../support/rulesTests';
@@ -18,9 +15,7 @@ test.each([
   ['the read markers', { noticesSeenAt: NOW, announcementsSeenAt: NOW }],
   ...LANGUAGES.map(language => [`the language ${language}`, { language }]),
 ])('a user can save %s', async (_, changes) => {
-  expect(await rules.trySave('owner', 'users', 'owner', changes)).toBe(
-    'allowed',
-  );
+  expect(await rules.trySave('owner', 'users', 'owner', changes)).toBe('allowed');
 });
 
 test.each([
@@ -35,9 +30,7 @@ test.each([
   ['a string as noticesSeenAt', { noticesSeenAt: 'today' }],
   ['a string as announcementsSeenAt', { announcementsSeenAt: 'today' }],
 ])('a user cannot save %s', async (_, changes) => {
-  expect(await rules.trySave('owner', 'users', 'owner', changes)).toBe(
-    'denied',
-  );
+  expect(await rules.trySave('owner', 'users', 'owner', changes)).toBe('denied');
 });
 
 test.each([
@@ -54,15 +47,11 @@ test.each([
 ])('a user cannot change %s along with their name', async (field, value) => {
   const changes = { name: 'Rustam', [field]: value };
 
-  expect(await rules.trySave('carer', 'users', 'carer', changes)).toBe(
-    'denied',
-  );
+  expect(await rules.trySave('carer', 'users', 'carer', changes)).toBe('denied');
 });
 
 test('a carer cannot remove isCarer', async () => {
-  expect(
-    await rules.trySave('carer', 'users', 'carer', { isCarer: deleteField() }),
-  ).toBe('denied');
+  expect(await rules.trySave('carer', 'users', 'carer', { isCarer: deleteField() })).toBe('denied');
 });
 
 describe('with an invalid name and email from the CRM', () => {
@@ -70,19 +59,11 @@ describe('with an invalid name and email from the CRM', () => {
     rules.seedDocument(
       'users',
       'owner',
-      buildAccountUser('owner', {
-        name: 'я'.repeat(MAX_NAME_LENGTH + 1),
-        email: 'none',
-      }),
+      buildAccountUser('owner', { name: 'я'.repeat(MAX_NAME_LENGTH + 1), email: 'none' }),
     ),
   );
 
-  test.each([{ language: 'uz' }, { email: null }])(
-    'a user can save %j',
-    async changes => {
-      expect(await rules.trySave('owner', 'users', 'owner', changes)).toBe(
-        'allowed',
-      );
-    },
-  );
+  test.each([{ language: 'uz' }, { email: null }])('a user can save %j', async changes => {
+    expect(await rules.trySave('owner', 'users', 'owner', changes)).toBe('allowed');
+  });
 });

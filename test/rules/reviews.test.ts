@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { serverTimestamp } from 'firebase/firestore';
-import {
-  MAX_COMMENT_LENGTH,
-  REVIEW_EDIT_WINDOW_MS,
-  STAR_VALUES,
-} from '../../domain/review/review';
+import { MAX_COMMENT_LENGTH, REVIEW_EDIT_WINDOW_MS, STAR_VALUES } from '../../domain/review/review';
 import { DAY_MS, MINUTE_MS } from '../../domain/time';
 import { NOW, REVIEW, VISIT } from '../support/rulesFixtures';
 import { setUpRules } from '../support/rulesTests';
@@ -40,30 +36,20 @@ describe.each([
   ['update', tryUpdate],
 ])('%s', (_, tryWrite) => {
   test.each(STAR_VALUES)('allows %i stars', async stars => {
-    expect(await tryWrite({ teacherStars: stars, lessonStars: stars })).toBe(
-      'allowed',
-    );
+    expect(await tryWrite({ teacherStars: stars, lessonStars: stars })).toBe('allowed');
   });
 
-  test.each([0, STAR_VALUES.length + 1, 4.5, '5', null])(
-    'denies %j stars',
-    async stars => {
-      expect(await tryWrite({ teacherStars: stars })).toBe('denied');
-      expect(await tryWrite({ lessonStars: stars })).toBe('denied');
-    },
-  );
+  test.each([0, STAR_VALUES.length + 1, 4.5, '5', null])('denies %j stars', async stars => {
+    expect(await tryWrite({ teacherStars: stars })).toBe('denied');
+    expect(await tryWrite({ lessonStars: stars })).toBe('denied');
+  });
 
   test('allows the longest comment', async () => {
-    expect(await tryWrite({ comment: 'я'.repeat(MAX_COMMENT_LENGTH) })).toBe(
-      'allowed',
-    );
+    expect(await tryWrite({ comment: 'я'.repeat(MAX_COMMENT_LENGTH) })).toBe('allowed');
   });
 
   test.each([
-    [
-      'a comment that is too long',
-      { comment: 'я'.repeat(MAX_COMMENT_LENGTH + 1) },
-    ],
+    ['a comment that is too long', { comment: 'я'.repeat(MAX_COMMENT_LENGTH + 1) }],
     ['a list as the comment', { comment: ['Lovely'] }],
     ['another teacher', { teacherId: 'otherTeacher' }],
     ['another family', { parentId: 'otherParent' }],
@@ -77,14 +63,11 @@ describe.each([
   });
 });
 
-test.each(['booked', 'cancelled', 'missed'])(
-  'a %s booking cannot be reviewed',
-  async status => {
-    await rules.seedDocument('bookings', bookingId, { ...VISIT, status });
+test.each(['booked', 'cancelled', 'missed'])('a %s booking cannot be reviewed', async status => {
+  await rules.seedDocument('bookings', bookingId, { ...VISIT, status });
 
-    expect(await tryCreate()).toBe('denied');
-  },
-);
+  expect(await tryCreate()).toBe('denied');
+});
 
 test.each(['otherParent', 'coparent', 'teacher'])(
   "%s cannot review the owner's visit under their own uid",
@@ -94,9 +77,7 @@ test.each(['otherParent', 'coparent', 'teacher'])(
 );
 
 describe('a second review of one booking', () => {
-  beforeEach(() =>
-    rules.seedDocument('reviews', bookingId, { ...REVIEW, bookingId }),
-  );
+  beforeEach(() => rules.seedDocument('reviews', bookingId, { ...REVIEW, bookingId }));
 
   test('is denied under another id', async () => {
     expect(await tryCreate({}, { id: randomUUID() })).toBe('denied');
@@ -108,13 +89,9 @@ describe('a second review of one booking', () => {
 });
 
 test('a review can be edited after 23 h 59', async () => {
-  expect(
-    await tryUpdate({ lessonStars: 5 }, REVIEW_EDIT_WINDOW_MS - MINUTE_MS),
-  ).toBe('allowed');
+  expect(await tryUpdate({ lessonStars: 5 }, REVIEW_EDIT_WINDOW_MS - MINUTE_MS)).toBe('allowed');
 });
 
 test('a review cannot be edited after 24 h 01', async () => {
-  expect(
-    await tryUpdate({ lessonStars: 5 }, REVIEW_EDIT_WINDOW_MS + MINUTE_MS),
-  ).toBe('denied');
+  expect(await tryUpdate({ lessonStars: 5 }, REVIEW_EDIT_WINDOW_MS + MINUTE_MS)).toBe('denied');
 });

@@ -12,11 +12,7 @@ import {
   validateName,
   validateNotes,
 } from '../../domain/family/validation';
-import {
-  MAX_TITLE_LENGTH,
-  validateLink,
-  validateTitle,
-} from '../../domain/material/validation';
+import { MAX_TITLE_LENGTH, validateLink, validateTitle } from '../../domain/material/validation';
 import { getCenterDay } from '../../domain/time';
 import { normalizeWebUrl } from '../../domain/webUrl';
 import { CHILD, MATERIAL, NOW } from '../support/rulesFixtures';
@@ -31,10 +27,7 @@ const anyCharacter = fc.oneof(
   fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }),
 );
 const anyShortText = fc.string({ unit: anyCharacter, maxLength: 4 });
-const anyWord = fc.oneof(
-  fc.constantFrom('doira', 'почта', 'a.b'),
-  anyShortText,
-);
+const anyWord = fc.oneof(fc.constantFrom('doira', 'почта', 'a.b'), anyShortText);
 
 function concatenateParts(...parts) {
   return fc.tuple(...parts).map(values => values.join(''));
@@ -50,9 +43,7 @@ function generateText(maxLength) {
 }
 
 function generateDigits(min, max, digitCount) {
-  return fc
-    .integer({ min, max })
-    .map(value => String(value).padStart(digitCount, '0'));
+  return fc.integer({ min, max }).map(value => String(value).padStart(digitCount, '0'));
 }
 
 const trySaveChild = fields =>
@@ -113,11 +104,8 @@ test('the rules and the form agree on emails', () => {
     anyWord,
   );
 
-  return assertAgreement(
-    fc.oneof(fc.emailAddress(), anyEmail, anyWord),
-    validateEmail,
-    text =>
-      rules.trySave('owner', 'users', 'owner', { email: text.trim() || null }),
+  return assertAgreement(fc.oneof(fc.emailAddress(), anyEmail, anyWord), validateEmail, text =>
+    rules.trySave('owner', 'users', 'owner', { email: text.trim() || null }),
   );
 });
 

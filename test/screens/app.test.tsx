@@ -2,11 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
 import { createApp } from '../../src/App';
 import { buildSignInValues, FILLED_VALUES } from './support/backendValues';
-import {
-  advanceTimers,
-  renderOnPhone,
-  setUpRenderer,
-} from './support/renderScreen';
+import { advanceTimers, renderOnPhone, setUpRenderer } from './support/renderScreen';
 import { createBackend, createDevice } from './support/standIns';
 
 setUpRenderer();
@@ -28,19 +24,14 @@ test('storage that takes 8 seconds to answer still opens the saved pass', async 
   const { storage } = createDevice();
   await startApp(createBackend(SIGNED_IN_VALUES), createDevice({ storage }));
   screen.unmount();
-  const slowStorage = {
-    ...storage,
-    getItem: key => delay(8000).then(() => storage.getItem(key)),
-  };
+  const slowStorage = { ...storage, getItem: key => delay(8000).then(() => storage.getItem(key)) };
 
   await startApp(createBackend({}), createDevice({ storage: slowStorage }));
   await advanceTimers(8000);
   await advanceTimers(200);
   await openTab('Pass');
 
-  expect(
-    screen.getByRole('img', { name: 'QR pass for Madina' }),
-  ).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: 'QR pass for Madina' })).toBeOnTheScreen();
 });
 
 test("another user does not see the previous user's saved children", async () => {

@@ -3,13 +3,7 @@ import { mapValues } from 'es-toolkit';
 import { STACK_SCREENS } from '../../src/navigation/screens';
 import { CodeScreen } from '../../src/screens/auth/CodeScreen';
 import { PhoneScreen } from '../../src/screens/auth/PhoneScreen';
-import {
-  BOOKING,
-  buildSignInValues,
-  FILLED_VALUES,
-  SESSION,
-  VISIT,
-} from './support/backendValues';
+import { BOOKING, buildSignInValues, FILLED_VALUES, SESSION, VISIT } from './support/backendValues';
 import { renderScreen, setUpRenderer } from './support/renderScreen';
 
 setUpRenderer();
@@ -22,10 +16,7 @@ const CLASS = { sessionId: SESSION.id };
 /** For each screen: a text that it shows with data, its parameters, and the role if not a parent's. */
 const CASES = {
   Phone: { text: /Get a code/ },
-  Code: {
-    text: /\+998 90 111 00 01/,
-    params: { phone: '+998901110001', resendAfterSeconds: 60 },
-  },
+  Code: { text: /\+998 90 111 00 01/, params: { phone: '+998901110001', resendAfterSeconds: 60 } },
   Schedule: { text: /Tiny Orchestra/ },
   ClassDetail: { text: /We clap and echo/, params: CLASS },
   Bookings: { text: /Doira Rhythms/ },
@@ -58,11 +49,7 @@ const CASES = {
   More: { text: /Dilnoza/ },
   Classes: { text: /Tiny Orchestra/, role: 'teacher' },
   Roster: { text: /Aziz/, params: CLASS, role: 'teacher' },
-  MaterialForm: {
-    text: /Any file up to 10 MB/,
-    params: CLASS,
-    role: 'teacher',
-  },
+  MaterialForm: { text: /Any file up to 10 MB/, params: CLASS, role: 'teacher' },
   AnnouncementForm: { text: /Doira Rhythms/, params: CLASS, role: 'teacher' },
   Earnings: { text: /150\s000/, role: 'teacher' },
   Feedback: { text: /4\.3/, role: 'teacher' },
@@ -75,9 +62,7 @@ const CASES = {
   CenterInfoForm: { text: /Save/, role: 'staff' },
 };
 
-const EMPTY_VALUES = mapValues(FILLED_VALUES, value =>
-  Array.isArray(value) ? [] : null,
-);
+const EMPTY_VALUES = mapValues(FILLED_VALUES, value => (Array.isArray(value) ? [] : null));
 
 test('every screen has a case', () => {
   expect(Object.keys(CASES).sort()).toEqual(Object.keys(SCREENS).sort());
@@ -85,10 +70,7 @@ test('every screen has a case', () => {
 
 describe.each(Object.entries(CASES))('%s', (name, { text, params, role }) => {
   const renderWith = values =>
-    renderScreen(SCREENS[name], params, {
-      ...buildSignInValues(role),
-      ...values,
-    });
+    renderScreen(SCREENS[name], params, { ...buildSignInValues(role), ...values });
 
   test('shows its data', async () => {
     await renderWith(FILLED_VALUES);

@@ -1,8 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import {
-  createNavigationContainerRef,
-  NavigationContainer,
-} from '@react-navigation/native';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { act, render, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
@@ -38,10 +35,7 @@ async function renderNavigation(linking, launchUrl = null) {
   Linking.getInitialURL.mockResolvedValue(launchUrl);
   const view = render(
     <NavigationContainer ref={navigation} linking={linking}>
-      <Tabs.Navigator
-        tabBar={EmptyScreen}
-        screenOptions={{ headerShown: false }}
-      >
+      <Tabs.Navigator tabBar={EmptyScreen} screenOptions={{ headerShown: false }}>
         <Tabs.Screen name="ScheduleTab" component={TabStack} />
         <Tabs.Screen name="MoreTab" component={TabStack} />
       </Tabs.Navigator>

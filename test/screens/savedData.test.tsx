@@ -13,11 +13,7 @@ import { familySlice } from '../../src/store/slices/familySlice';
 import { noticeSlice } from '../../src/store/slices/noticeSlice';
 import { scheduleSlice } from '../../src/store/slices/scheduleSlice';
 import { createStore } from '../../src/store/store';
-import {
-  buildMembership,
-  buildSession,
-  MONDAY_MORNING,
-} from '../support/entities';
+import { buildMembership, buildSession, MONDAY_MORNING } from '../support/entities';
 import { buildSignInValues, FILLED_VALUES } from './support/backendValues';
 import { createBackend, createMemoryStorage } from './support/standIns';
 
@@ -71,10 +67,7 @@ describe('the catalog', () => {
   });
 
   test('is empty in a center that has never synced', async () => {
-    const { schedule } = await runApp(
-      useCatalogData,
-      createBackend({ watchSyncStatus: null }),
-    );
+    const { schedule } = await runApp(useCatalogData, createBackend({ watchSyncStatus: null }));
 
     expect(schedule).toMatchObject({ rooms: [], ageLevels: [] });
   });
@@ -112,9 +105,7 @@ describe('notices', () => {
   });
 
   test('a second page has no gap after more than a page of new notices', async () => {
-    const state = await runWithNotices(45, [
-      noticeSlice.setFields({ maxCount: 40 }),
-    ]);
+    const state = await runWithNotices(45, [noticeSlice.setFields({ maxCount: 40 })]);
 
     expect(listIds(state)).toEqual(range(45, 5, -1));
   });
@@ -128,16 +119,11 @@ describe('notices', () => {
 
 describe('used-up memberships', () => {
   async function listLoadedRemaining(storedRemaining) {
-    const stored = storedRemaining.map(remaining =>
-      buildMembership({ remaining }),
-    );
-    const watchMemberships =
-      (_familyId, _endingFrom, includesUsedUp) => onValue => {
-        onValue(
-          stored.filter(({ remaining }) => includesUsedUp || remaining > 0),
-        );
-        return () => {};
-      };
+    const stored = storedRemaining.map(remaining => buildMembership({ remaining }));
+    const watchMemberships = (_familyId, _endingFrom, includesUsedUp) => onValue => {
+      onValue(stored.filter(({ remaining }) => includesUsedUp || remaining > 0));
+      return () => {};
+    };
     const { membership } = await runApp(
       useFamilyData,
       createBackend(FILLED_VALUES, { watchMemberships }),
@@ -175,7 +161,5 @@ test('of ten days with 250 classes each, the day of the last sync is the one sav
 
   const { schedule } = await runApp(() => {});
 
-  expect(days.filter(day => readCache(schedule.sessionsByDay, day))).toEqual([
-    '2027-03-01',
-  ]);
+  expect(days.filter(day => readCache(schedule.sessionsByDay, day))).toEqual(['2027-03-01']);
 });

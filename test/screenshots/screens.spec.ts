@@ -18,10 +18,7 @@ const VIEWPORTS = [
 
 /** Reads the keys of `STACK_SCREENS` from its source, because Node cannot import React Native. */
 function readRouteNames() {
-  const source = readFileSync(
-    path.join(PROJECT_DIRECTORY, 'src/navigation/screens.ts'),
-    'utf8',
-  );
+  const source = readFileSync(path.join(PROJECT_DIRECTORY, 'src/navigation/screens.ts'), 'utf8');
   return source.match(/\w+(?=: \w+Screen,)/g);
 }
 
@@ -46,22 +43,15 @@ async function saveScreenshots(page, pathPrefix) {
     const fileName = `${pathPrefix}-${viewport.width}.png`;
     await resizeScreen(page, viewport);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
-    expect
-      .soft(await findOverflowingTexts(page), `overflowing text in ${fileName}`)
-      .toEqual([]);
+    expect.soft(await findOverflowingTexts(page), `overflowing text in ${fileName}`).toEqual([]);
   }
 }
 
 // English comes first, so that the images for the README show the untouched sample center.
 for (const language of LANGUAGES.toSorted()) {
-  test(`every screen fits the phone in ${language}`, async ({
-    walkScreens,
-  }) => {
+  test(`every screen fits the phone in ${language}`, async ({ walkScreens }) => {
     test.setTimeout(15 * MINUTE_MS);
-    rmSync(path.join(OUTPUT_DIRECTORY, language), {
-      recursive: true,
-      force: true,
-    });
+    rmSync(path.join(OUTPUT_DIRECTORY, language), { recursive: true, force: true });
     const visitedRouteNames = [];
 
     for (const role of Object.keys(WALKS_BY_ROLE)) {
@@ -71,9 +61,6 @@ for (const language of LANGUAGES.toSorted()) {
       });
     }
 
-    expect(
-      difference(readRouteNames(), visitedRouteNames),
-      'unvisited routes',
-    ).toEqual([]);
+    expect(difference(readRouteNames(), visitedRouteNames), 'unvisited routes').toEqual([]);
   });
 }

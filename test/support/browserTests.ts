@@ -8,8 +8,7 @@ export { expect };
 
 /** A test names days relative to its start, so it must not run across the center's midnight. */
 async function waitOutMidnight() {
-  const msUntilMidnight =
-    toInstant(addDays(getCenterDay(Date.now()), 1)) - Date.now();
+  const msUntilMidnight = toInstant(addDays(getCenterDay(Date.now()), 1)) - Date.now();
   if (msUntilMidnight < 1.5 * MINUTE_MS) await delay(msUntilMidnight + 1);
 }
 

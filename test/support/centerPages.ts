@@ -17,8 +17,5 @@ export async function openCenterPage(phone, title) {
 }
 
 export function expectOpenedUrl(phone, expectedUrl) {
-  return expect(phone.page.locator('body')).toHaveAttribute(
-    'data-opened-url',
-    expectedUrl,
-  );
+  return expect(phone.page.locator('body')).toHaveAttribute('data-opened-url', expectedUrl);
 }

@@ -23,10 +23,7 @@ const OWN_ACCOUNT = { allowed: SIGNED_IN_ACTORS };
 const OWN_CHILD = { allowed: PARENTS, reason: 'child_not_found' };
 const OWN_BOOKING = { allowed: PARENTS, reason: 'booking_not_found' };
 const OWN_SERIES = { allowed: PARENTS, reason: 'series_not_found' };
-const OWN_THREAD = {
-  allowed: [...PARENTS, 'teacher'],
-  reason: 'thread_not_found',
-};
+const OWN_THREAD = { allowed: [...PARENTS, 'teacher'], reason: 'thread_not_found' };
 const OWN_CLASS = { allowed: ['teacher', 'staff'], reason: 'forbidden' };
 const STAFF_ONLY = { allowed: ['staff'], reason: 'forbidden' };
 
@@ -43,10 +40,7 @@ const CASE_ROWS = [
 
   [
     'inviteAdult',
-    {
-      allowed: without(SIGNED_IN_ACTORS, 'coparent', 'carer'),
-      reason: 'forbidden',
-    },
+    { allowed: without(SIGNED_IN_ACTORS, 'coparent', 'carer'), reason: 'forbidden' },
     () => ({ phone: '90 555-00-05', access: 'carer' }),
   ],
   [
@@ -60,19 +54,11 @@ const CASE_ROWS = [
     ({ adultId }) => ({ adultId }),
   ],
 
-  [
-    'bookClass',
-    OWN_CHILD,
-    ({ childId, openClass }) => ({ childId, sessionId: openClass.id }),
-  ],
+  ['bookClass', OWN_CHILD, ({ childId, openClass }) => ({ childId, sessionId: openClass.id })],
   [
     'bookSeries',
     OWN_CHILD,
-    ({ childId, openClass }) => ({
-      childId,
-      sessionId: openClass.id,
-      until: '2027-03-31',
-    }),
+    ({ childId, openClass }) => ({ childId, sessionId: openClass.id, until: '2027-03-31' }),
   ],
   [
     'moveBooking',
@@ -85,10 +71,7 @@ const CASE_ROWS = [
   [
     'cancelBooking',
     OWN_BOOKING,
-    ({ weeklyBookingIds }) => ({
-      bookingId: weeklyBookingIds[1],
-      isFreeExpected: true,
-    }),
+    ({ weeklyBookingIds }) => ({ bookingId: weeklyBookingIds[1], isFreeExpected: true }),
   ],
   ['continueSeries', OWN_SERIES, ({ seriesId }) => ({ seriesId })],
   [
@@ -96,40 +79,21 @@ const CASE_ROWS = [
     OWN_SERIES,
     ({ seriesId }) => ({ seriesId, from: '2027-03-09', isFreeExpected: true }),
   ],
-  [
-    'leaveWaitlist',
-    OWN_CHILD,
-    ({ childId, fullClass }) => ({ childId, sessionId: fullClass.id }),
-  ],
+  ['leaveWaitlist', OWN_CHILD, ({ childId, fullClass }) => ({ childId, sessionId: fullClass.id })],
   [
     'joinWaitlist',
     OWN_CHILD,
-    ({ siblingId, fullClass }) => ({
-      childId: siblingId,
-      sessionId: fullClass.id,
-    }),
+    ({ siblingId, fullClass }) => ({ childId: siblingId, sessionId: fullClass.id }),
   ],
 
-  [
-    'createInvoice',
-    OWN_CHILD,
-    ({ siblingId }) => ({ childId: siblingId, packageId: 'package-8' }),
-  ],
+  ['createInvoice', OWN_CHILD, ({ siblingId }) => ({ childId: siblingId, packageId: 'package-8' })],
   [
     'cancelInvoice',
     { allowed: PARENTS, reason: 'invoice_not_found' },
     ({ pendingInvoice }) => ({ invoiceId: pendingInvoice.id }),
   ],
-  [
-    'refundInvoice',
-    STAFF_ONLY,
-    ({ paidInvoice }) => ({ invoiceId: paidInvoice.id }),
-  ],
-  [
-    'resolveInvoiceFlag',
-    STAFF_ONLY,
-    ({ paidInvoice }) => ({ invoiceId: paidInvoice.id }),
-  ],
+  ['refundInvoice', STAFF_ONLY, ({ paidInvoice }) => ({ invoiceId: paidInvoice.id })],
+  ['resolveInvoiceFlag', STAFF_ONLY, ({ paidInvoice }) => ({ invoiceId: paidInvoice.id })],
   [
     'requestPurchase',
     OWN_CHILD,
@@ -141,44 +105,25 @@ const CASE_ROWS = [
     ({ requestId }) => ({ requestId, note: 'Paid at the desk' }),
   ],
 
-  [
-    'issuePass',
-    { ...OWN_CHILD, allowed: FAMILY },
-    ({ childId }) => ({ childId }),
-  ],
-  [
-    'reportRunningLate',
-    { ...OWN_BOOKING, allowed: FAMILY },
-    ({ bookingId }) => ({ bookingId }),
-  ],
+  ['issuePass', { ...OWN_CHILD, allowed: FAMILY }, ({ childId }) => ({ childId })],
+  ['reportRunningLate', { ...OWN_BOOKING, allowed: FAMILY }, ({ bookingId }) => ({ bookingId })],
   ['checkPass', STAFF_ONLY, ({ passToken }) => ({ token: passToken })],
   ['checkIn', STAFF_ONLY, ({ bookingId }) => ({ bookingId })],
   [
     'markAttendance',
     OWN_CLASS,
-    ({ todayClass, attendeeId }) => ({
-      sessionId: todayClass.id,
-      attendeeId,
-      status: 'missed',
-    }),
+    ({ todayClass, attendeeId }) => ({ sessionId: todayClass.id, attendeeId, status: 'missed' }),
   ],
 
   [
     'sendMessage',
     OWN_THREAD,
-    ({ threadKey }) => ({
-      ...threadKey,
-      text: 'Madina has a cold',
-      requestId: randomUUID(),
-    }),
+    ({ threadKey }) => ({ ...threadKey, text: 'Madina has a cold', requestId: randomUUID() }),
   ],
   [
     'markThreadRead',
     OWN_THREAD,
-    ({ threadKey }) => ({
-      ...threadKey,
-      lastMessageAt: toInstant('2027-03-01', '09:01'),
-    }),
+    ({ threadKey }) => ({ ...threadKey, lastMessageAt: toInstant('2027-03-01', '09:01') }),
   ],
   [
     'sendAnnouncement',
@@ -189,11 +134,7 @@ const CASE_ROWS = [
       requestId: randomUUID(),
     }),
   ],
-  [
-    'resolveMessageReport',
-    STAFF_ONLY,
-    ({ messageId }) => ({ reportId: messageId }),
-  ],
+  ['resolveMessageReport', STAFF_ONLY, ({ messageId }) => ({ reportId: messageId })],
   [
     'reportMessage',
     { allowed: PARENTS, reason: 'message_not_found' },

@@ -21,9 +21,7 @@ const DEMOTED_EMPLOYEE = {
 /** Returns a caller for `center.call` by actor name. Each former right is lost the way it is in real use. */
 async function createCallers(center) {
   center.crm.employees.push({ ...DEMOTED_EMPLOYEE });
-  const owner = await center.enrollFamily({
-    children: [{ name: 'Madina' }, { name: 'Amir' }],
-  });
+  const owner = await center.enrollFamily({ children: [{ name: 'Madina' }, { name: 'Amir' }] });
   const callers = {
     signedOut: undefined,
     noRole: { uid: owner.uid },
@@ -32,26 +30,15 @@ async function createCallers(center) {
     carer: await center.addAdult(owner, 'carer'),
     revokedAdult: await center.addAdult(owner, 'coparent'),
     invitee: await center.signIn(INVITED_PHONE),
-    otherParent: await center.enrollFamily({
-      name: 'Olga Petrova',
-      children: [{ name: 'Sofia' }],
-    }),
+    otherParent: await center.enrollFamily({ name: 'Olga Petrova', children: [{ name: 'Sofia' }] }),
     deletedAccount: await center.signIn(DELETED_PHONE),
     teacher: await center.signIn(TEACHER.phone),
     otherTeacher: await addOtherTeacher(center),
     staff: await center.signIn(STAFF_MEMBER.phone),
     demotedStaff: await center.signIn(DEMOTED_EMPLOYEE.phone),
   };
-  await center.call(
-    'removeAdult',
-    { adultId: callers.revokedAdult.adultId },
-    owner,
-  );
-  await center.call(
-    'deleteAccount',
-    { isConfirmed: true },
-    callers.deletedAccount,
-  );
+  await center.call('removeAdult', { adultId: callers.revokedAdult.adultId }, owner);
+  await center.call('deleteAccount', { isConfirmed: true }, callers.deletedAccount);
   await dismissEmployee(center, DEMOTED_EMPLOYEE);
   return callers;
 }
@@ -71,11 +58,7 @@ async function createBookings(center, owner) {
     { childId, sessionId: firstWeek.id, until: '2027-03-09' },
     owner,
   );
-  await center.call(
-    'joinWaitlist',
-    { childId, sessionId: fullClass.id },
-    owner,
-  );
+  await center.call('joinWaitlist', { childId, sessionId: fullClass.id }, owner);
   return {
     childId,
     todayClass,
@@ -84,16 +67,12 @@ async function createBookings(center, owner) {
     fullClass,
     bookingId,
     seriesId,
-    weeklyBookingIds: [firstWeek, secondWeek].map(({ id }) =>
-      getBookingId(childId, id),
-    ),
+    weeklyBookingIds: [firstWeek, secondWeek].map(({ id }) => getBookingId(childId, id)),
   };
 }
 
 async function createPurchases(center, owner) {
-  const paidInvoice = await createInvoice(center, owner, {
-    packageId: 'package-24',
-  });
+  const paidInvoice = await createInvoice(center, owner, { packageId: 'package-24' });
   await center.click.payInvoice(paidInvoice);
   await flushPendingQueues(center.context);
   const { requestId } = await center.call(
@@ -101,20 +80,14 @@ async function createPurchases(center, owner) {
     { childId: owner.child.id, packageId: 'package-8' },
     owner,
   );
-  return {
-    paidInvoice,
-    pendingInvoice: await createInvoice(center, owner),
-    requestId,
-  };
+  return { paidInvoice, pendingInvoice: await createInvoice(center, owner), requestId };
 }
 
 /** Gives the owner's family and the teacher one record of each kind that a function takes the id of. */
 async function createRecords(center, { owner, teacher }) {
   const bookings = await createBookings(center, owner);
   const purchases = await createPurchases(center, owner);
-  const material = await uploadFile(center, teacher, {
-    sessionId: bookings.todayClass.id,
-  });
+  const material = await uploadFile(center, teacher, { sessionId: bookings.todayClass.id });
   const threadKey = { parentId: owner.uid, teacherId: teacher.uid };
   await sendText(center, owner, threadKey);
   const { messageId } = await sendText(center, teacher, threadKey);
@@ -124,11 +97,7 @@ async function createRecords(center, { owner, teacher }) {
     { phone: INVITED_PHONE, access: 'carer' },
     owner,
   );
-  const pass = await center.call(
-    'issuePass',
-    { childId: owner.child.id },
-    owner,
-  );
+  const pass = await center.call('issuePass', { childId: owner.child.id }, owner);
   await center.call('requestCode', { phone: NEW_PHONE });
   return {
     ...bookings,
@@ -147,9 +116,7 @@ async function createRecords(center, { owner, teacher }) {
 /** A center on Monday 2027-03-01 09:00 in which every function has a valid call. */
 export class ContractScenario {
   async start() {
-    this.center = await new TestCenter().start({
-      now: toInstant('2027-03-01', '09:00'),
-    });
+    this.center = await new TestCenter().start({ now: toInstant('2027-03-01', '09:00') });
     this.callers = await createCallers(this.center);
     this.records = await createRecords(this.center, this.callers);
   }

@@ -38,12 +38,7 @@ export class CrmDesk {
     return addDays(getCenterDay(this.getNow()), dayCount);
   }
 
-  addClass({
-    day = this.getDayFromToday(1),
-    time = '10:00',
-    minutes = 45,
-    ...fields
-  } = {}) {
+  addClass({ day = this.getDayFromToday(1), time = '10:00', minutes = 45, ...fields } = {}) {
     const start = toInstant(day, time);
     const storedClass = {
       id: this.store.createId('class'),
@@ -64,10 +59,7 @@ export class CrmDesk {
     return storedClass;
   }
 
-  addWeeklyClasses(
-    weekCount,
-    { day = this.getDayFromToday(1), ...fields } = {},
-  ) {
+  addWeeklyClasses(weekCount, { day = this.getDayFromToday(1), ...fields } = {}) {
     return Array.from({ length: weekCount }, (_, weekIndex) =>
       this.addClass({ ...fields, day: addDays(day, weekIndex * 7) }),
     );
@@ -77,9 +69,7 @@ export class CrmDesk {
     const family = {
       id: this.store.createId('family'),
       name: 'Dilnoza Karimova',
-      phones: [
-        `+99893${String(this.store.families.length + 1).padStart(7, '0')}`,
-      ],
+      phones: [`+99893${String(this.store.families.length + 1).padStart(7, '0')}`],
       children: children.map(child => ({
         id: this.store.createId('child'),
         name: 'Madina',

@@ -1,9 +1,5 @@
 import ts from 'typescript';
-import {
-  findNodes,
-  parseSourceDirectory,
-  parseSourceFile,
-} from './sourceFiles';
+import { findNodes, parseSourceDirectory, parseSourceFile } from './sourceFiles';
 
 /**
  * Returns the members of the `…Collections` interfaces, which exist only as types.
@@ -15,9 +11,7 @@ export function listDeclaredCollections() {
     ...parseSourceDirectory('server/src/database'),
   ].flatMap(file => findNodes(file, ts.isInterfaceDeclaration));
   const expiringTypeNames = interfaces
-    .filter(({ members }) =>
-      members.some(({ name }) => name.text === 'deleteAt'),
-    )
+    .filter(({ members }) => members.some(({ name }) => name.text === 'deleteAt'))
     .map(({ name }) => name.text);
 
   return interfaces

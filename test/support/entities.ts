@@ -7,21 +7,10 @@ import { MINUTE_MS, toInstant } from '../../domain/time';
 export const MONDAY_MORNING = toInstant('2027-03-01', '09:00');
 
 export function buildChild(fields = {}) {
-  return {
-    id: 'child1',
-    parentId: 'parent1',
-    name: 'Madina',
-    birthDate: '2023-12-01',
-    ...fields,
-  };
+  return { id: 'child1', parentId: 'parent1', name: 'Madina', birthDate: '2023-12-01', ...fields };
 }
 
-export function buildSession({
-  day = '2027-03-02',
-  time = '10:00',
-  minutes = 45,
-  ...fields
-} = {}) {
+export function buildSession({ day = '2027-03-02', time = '10:00', minutes = 45, ...fields } = {}) {
   const start = toInstant(day, time);
   return {
     id: `class-${day}-${time.replace(':', '')}`,

@@ -14,9 +14,7 @@ export function createHttpFunctionsRouter(getContext) {
     express.raw({ ...options, type: '*/*' }),
   );
   for (const [name, handler] of Object.entries(httpHandlers)) {
-    router.use(`/${name}`, (request, response) =>
-      handler(getContext(), request, response),
-    );
+    router.use(`/${name}`, (request, response) => handler(getContext(), request, response));
   }
   return router;
 }

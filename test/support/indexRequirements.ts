@@ -6,10 +6,10 @@ import { uniq, uniqBy, zip } from 'es-toolkit';
 function listSortedFields({ orderings, inequalityFields, aggregatedFields }) {
   // An inequality implies an ordering, in the direction of the last explicit one.
   const order = orderings.at(-1)?.order ?? 'ASCENDING';
-  const impliedOrderings = [
-    ...inequalityFields.toSorted(),
-    ...aggregatedFields,
-  ].map(fieldPath => ({ fieldPath, order }));
+  const impliedOrderings = [...inequalityFields.toSorted(), ...aggregatedFields].map(fieldPath => ({
+    fieldPath,
+    order,
+  }));
   return uniqBy([...orderings, ...impliedOrderings], field => field.fieldPath);
 }
 
@@ -20,17 +20,12 @@ function matchesFieldPath(queriedPath, indexedPath) {
 }
 
 export function listQueriedFields(query) {
-  return uniq([
-    ...query.equalityFields,
-    ...listSortedFields(query).map(field => field.fieldPath),
-  ]);
+  return uniq([...query.equalityFields, ...listSortedFields(query).map(field => field.fieldPath)]);
 }
 
 /** Automatic indexes serve a query on one field and, merged, any number of `==` and `in` filters. */
 export function needsCompositeIndex(query) {
-  return (
-    listSortedFields(query).length > 0 && listQueriedFields(query).length > 1
-  );
+  return listSortedFields(query).length > 0 && listQueriedFields(query).length > 1;
 }
 
 /** Whether `index` holds the query's equality fields in any order, then its sorted fields, and no other. */
@@ -42,14 +37,11 @@ export function servesQuery(index, query) {
   return (
     index.collectionGroup === collectionName &&
     index.queryScope === 'COLLECTION' &&
-    equalityFields.every(path =>
-      prefix.some(field => matchesFieldPath(path, field.fieldPath)),
-    ) &&
+    equalityFields.every(path => prefix.some(field => matchesFieldPath(path, field.fieldPath))) &&
     suffix.length === sortedFields.length &&
     zip(sortedFields, suffix).every(
       ([queried, indexed]) =>
-        matchesFieldPath(queried.fieldPath, indexed.fieldPath) &&
-        queried.order === indexed.order,
+        matchesFieldPath(queried.fieldPath, indexed.fieldPath) && queried.order === indexed.order,
     )
   );
 }

@@ -4,8 +4,7 @@ import { randomUUID } from 'node:crypto';
 function createIdToken(center, { uid, role }) {
   const { projectId } = center.firebaseApp.options;
   const issuedAtSeconds = Math.floor(Date.now() / 1000);
-  const encodePart = part =>
-    Buffer.from(JSON.stringify(part)).toString('base64url');
+  const encodePart = part => Buffer.from(JSON.stringify(part)).toString('base64url');
   const claims = {
     iss: `https://securetoken.google.com/${projectId}`,
     aud: projectId,
@@ -24,26 +23,15 @@ export function postToMaterialFiles(center, caller, body, headers = {}) {
     method: 'POST',
     body,
     headers: {
-      ...(caller && {
-        Authorization: `Bearer ${createIdToken(center, caller)}`,
-      }),
+      ...(caller && { Authorization: `Bearer ${createIdToken(center, caller)}` }),
       ...headers,
     },
   });
 }
 
 /** Uploads a file as the app does. Resolves to its material id, the HTTP status and the refusal's details. */
-export async function uploadFile(
-  center,
-  caller,
-  { content = 'bum, bak', ...overrides },
-) {
-  const fields = {
-    id: randomUUID(),
-    title: 'Song sheet',
-    fileName: 'song.pdf',
-    ...overrides,
-  };
+export async function uploadFile(center, caller, { content = 'bum, bak', ...overrides }) {
+  const fields = { id: randomUUID(), title: 'Song sheet', fileName: 'song.pdf', ...overrides };
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
   form.append('content', new Blob([content]), 'file');

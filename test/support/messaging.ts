@@ -5,9 +5,7 @@ import { STAFF_MEMBER, TEACHER } from './crmDesk';
 
 /** Enrolls a family and books it into a class. Returns the people involved and the keys of the family's two threads. */
 export async function setUpMessaging(center) {
-  const family = await center.enrollFamily({
-    children: [{ name: 'Madina' }, { name: 'Amir' }],
-  });
+  const family = await center.enrollFamily({ children: [{ name: 'Madina' }, { name: 'Amir' }] });
   const lesson = await center.publishClass();
   const { bookingId } = await center.bookClass(family, lesson);
   const teacher = await center.signIn(TEACHER.phone);
@@ -33,27 +31,17 @@ export async function addSecondAdult(center, family, { isCarer }) {
 
 export function addOtherTeacher(center) {
   const phone = '+998902220002';
-  center.crm.employees.push({
-    ...TEACHER,
-    id: 'teacher-2',
-    name: 'Olga Kim',
-    phone,
-  });
+  center.crm.employees.push({ ...TEACHER, id: 'teacher-2', name: 'Olga Kim', phone });
   return center.signIn(phone);
 }
 
 export function dismissEmployee(center, { phone }) {
-  center.crm.employees.find(employee => employee.phone === phone).isActive =
-    false;
+  center.crm.employees.find(employee => employee.phone === phone).isActive = false;
   return center.sync();
 }
 
 export function sendText(center, caller, threadKey, text = 'Hello') {
-  return center.call(
-    'sendMessage',
-    { ...threadKey, text, requestId: randomUUID() },
-    caller,
-  );
+  return center.call('sendMessage', { ...threadKey, text, requestId: randomUUID() }, caller);
 }
 
 export function announceText(center, caller, fields = {}) {

@@ -1,10 +1,4 @@
-const LEDGER_COLLECTIONS = [
-  'invoices',
-  'paymentAttempts',
-  'memberships',
-  'notices',
-  'crmQueues',
-];
+const LEDGER_COLLECTIONS = ['invoices', 'paymentAttempts', 'memberships', 'notices', 'crmQueues'];
 
 /** Creates an invoice through the function, by default for "Regular 8", and returns its document. */
 export async function createInvoice(center, family, input = {}) {
@@ -18,19 +12,14 @@ export async function createInvoice(center, family, input = {}) {
 
 /** Enrolls a family that has no membership and one pending invoice. */
 export async function enrollWithInvoice(center, familyFields) {
-  const family = await center.enrollFamily({
-    membership: null,
-    ...familyFields,
-  });
+  const family = await center.enrollFamily({ membership: null, ...familyFields });
   await center.sync();
   return { family, invoice: await createInvoice(center, family) };
 }
 
 /** Returns every document that a provider's call can change. */
 export function readLedger(center) {
-  return Promise.all(
-    LEDGER_COLLECTIONS.map(name => center.readCollection(name)),
-  );
+  return Promise.all(LEDGER_COLLECTIONS.map(name => center.readCollection(name)));
 }
 
 /** Returns the memberships that the app shows to `family`. */

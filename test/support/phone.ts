@@ -65,10 +65,7 @@ export class Phone {
   }
 
   tapInDialog(name) {
-    return this.page
-      .getByRole('dialog')
-      .getByRole('button', { name, exact: true })
-      .tap();
+    return this.page.getByRole('dialog').getByRole('button', { name, exact: true }).tap();
   }
 
   fill(label, text) {
@@ -93,8 +90,7 @@ export class Phone {
     await this.fill(this.t('auth.code'), this.center.readLastCode(phoneNumber));
     // A new family opens on its profile. Every test starts from the first tab.
     const firstTab = this.page.getByRole('tab').first();
-    if ((await firstTab.getAttribute('aria-selected')) !== 'true')
-      await firstTab.tap();
+    if ((await firstTab.getAttribute('aria-selected')) !== 'true') await firstTab.tap();
   }
 
   /** Moves one finger along each of `paths`, given as `{ from: {x, y}, to: {x, y} }`. */
@@ -110,8 +106,9 @@ export class Phone {
       }));
 
     await sendTouch('touchStart', getPoints(0));
-    for (const step of range(1, GESTURE_STEP_COUNT + 1))
+    for (const step of range(1, GESTURE_STEP_COUNT + 1)) {
       await sendTouch('touchMove', getPoints(step / GESTURE_STEP_COUNT));
+    }
     await beforeRelease?.();
     await sendTouch('touchEnd', []);
   }
@@ -170,15 +167,12 @@ export class Phone {
   }
 
   async waitUntilSaved(text) {
-    await expect
-      .poll(async () => JSON.stringify(await this.readStorage()))
-      .toContain(text);
+    await expect.poll(async () => JSON.stringify(await this.readStorage())).toContain(text);
   }
 
   async readNotifierState() {
     return JSON.parse(
-      (await this.readStorage())['dev:notifier'] ??
-        '{"permissionRequestCount":0,"reminders":{}}',
+      (await this.readStorage())['dev:notifier'] ?? '{"permissionRequestCount":0,"reminders":{}}',
     );
   }
 }

@@ -8,10 +8,7 @@ export const NOW = Date.now();
 export const ACCOUNTS = {
   noRole: { user: {} },
   owner: { claim: 'parent', user: {} },
-  coparent: {
-    claim: 'parent',
-    user: { familyId: 'owner', phone: '+998901110002' },
-  },
+  coparent: { claim: 'parent', user: { familyId: 'owner', phone: '+998901110002' } },
   carer: { claim: 'parent', user: { familyId: 'owner', isCarer: true } },
   revokedAdult: { claim: 'parent', user: { familyId: 'owner' } },
   otherParent: { claim: 'parent', user: {} },
@@ -25,20 +22,12 @@ export const ACCOUNTS = {
 export const ACTORS = ['signedOut', ...Object.keys(ACCOUNTS)];
 
 export function buildAccountUser(uid, fields = {}) {
-  return {
-    ...buildUser(uid, '+998901110001', NOW),
-    ...ACCOUNTS[uid].user,
-    ...fields,
-  };
+  return { ...buildUser(uid, '+998901110001', NOW), ...ACCOUNTS[uid].user, ...fields };
 }
 
 // These belong to `owner` and to the class that `teacher` teaches.
 
-export const CHILD = {
-  parentId: 'owner',
-  name: 'Madina',
-  birthDate: '2021-03-10',
-};
+export const CHILD = { parentId: 'owner', name: 'Madina', birthDate: '2021-03-10' };
 
 export const UPCOMING_BOOKING = {
   parentId: 'owner',
@@ -48,11 +37,7 @@ export const UPCOMING_BOOKING = {
   status: 'booked',
 };
 
-export const VISIT = {
-  ...UPCOMING_BOOKING,
-  start: NOW - 2 * DAY_MS,
-  status: 'attended',
-};
+export const VISIT = { ...UPCOMING_BOOKING, start: NOW - 2 * DAY_MS, status: 'attended' };
 
 export const REVIEW = {
   parentId: 'owner',

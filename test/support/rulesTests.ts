@@ -40,9 +40,7 @@ function seedAccountsAndClass(db) {
   }
   revokeAccess({ db }, batch, buildAccountUser('revokedAdult'), 'owner');
   batch.set(db.collection('sessions').doc('class1'), { teacherId: 'teacher' });
-  batch.set(db.collection('rosters').doc('class1'), {
-    parentIds: { child1: 'owner' },
-  });
+  batch.set(db.collection('rosters').doc('class1'), { parentIds: { child1: 'owner' } });
   return batch.commit();
 }
 
@@ -71,31 +69,21 @@ export function setUpRules() {
   const getFirestore = memoize(actor =>
     actor === 'signedOut'
       ? environment.unauthenticatedContext().firestore()
-      : environment
-          .authenticatedContext(actor, { role: ACCOUNTS[actor].claim })
-          .firestore(),
+      : environment.authenticatedContext(actor, { role: ACCOUNTS[actor].claim }).firestore(),
   );
 
   return {
     getFirestore,
     getBackend: actor => createBackend({ firestore: getFirestore(actor) }),
     /** Writes with the server's rights. */
-    seedDocument: (collectionName, id, fields) =>
-      db.collection(collectionName).doc(id).set(fields),
-    removeDocument: (collectionName, id) =>
-      db.collection(collectionName).doc(id).delete(),
+    seedDocument: (collectionName, id, fields) => db.collection(collectionName).doc(id).set(fields),
+    removeDocument: (collectionName, id) => db.collection(collectionName).doc(id).delete(),
     /** Creates or merges a document as the app does, and resolves to the verdict. */
     trySave: (actor, collectionName, id, fields) =>
       getVerdict(
-        createFirestoreClient(getFirestore(actor)).saveDocument(
-          collectionName,
-          id,
-          fields,
-        ),
+        createFirestoreClient(getFirestore(actor)).saveDocument(collectionName, id, fields),
       ),
     tryGet: (actor, collectionName, id) =>
-      getVerdict(
-        getDocFromServer(doc(getFirestore(actor), collectionName, id)),
-      ),
+      getVerdict(getDocFromServer(doc(getFirestore(actor), collectionName, id))),
   };
 }

@@ -1,16 +1,11 @@
 import { toInstant } from '../../domain/time';
-import {
-  handleChildEdit,
-  handleProfileEdit,
-} from '../../server/src/services/family/clientEdits';
+import { handleChildEdit, handleProfileEdit } from '../../server/src/services/family/clientEdits';
 import { TestCenter } from './testCenter';
 
 /** Gives each test of the file an empty center whose clock stands at Monday 2027-03-01 09:00. */
 export function setUpCenter(options = {}) {
   const center = new TestCenter();
-  beforeEach(() =>
-    center.start({ now: toInstant('2027-03-01', '09:00'), ...options }),
-  );
+  beforeEach(() => center.start({ now: toInstant('2027-03-01', '09:00'), ...options }));
   afterEach(() => center.stop());
   return center;
 }
@@ -28,10 +23,7 @@ export async function getOutcome(call) {
 
 async function mergeDocument(center, collectionName, id, fields) {
   const before = await center.readDocument(collectionName, id);
-  await center.context.db
-    .collection(collectionName)
-    .doc(id)
-    .set(fields, { merge: true });
+  await center.context.db.collection(collectionName).doc(id).set(fields, { merge: true });
   return [before, await center.readDocument(collectionName, id)];
 }
 

@@ -19,9 +19,7 @@ export function parseSourceFile(filePath) {
 }
 
 export function parseSourceDirectory(directory) {
-  return readdirSync(path.join(PROJECT_DIRECTORY, directory), {
-    recursive: true,
-  })
+  return readdirSync(path.join(PROJECT_DIRECTORY, directory), { recursive: true })
     .filter(name => name.endsWith('.ts'))
     .map(name => parseSourceFile(path.join(directory, name)));
 }

@@ -16,15 +16,11 @@ function getLocation(node) {
 }
 
 function throwUnsupported(node) {
-  throw new Error(
-    `Unsupported query expression at ${getLocation(node)}: ${node.getText()}`,
-  );
+  throw new Error(`Unsupported query expression at ${getLocation(node)}: ${node.getText()}`);
 }
 
 function getCalleeName({ expression }) {
-  return ts.isPropertyAccessExpression(expression)
-    ? expression.name.text
-    : expression.text;
+  return ts.isPropertyAccessExpression(expression) ? expression.name.text : expression.text;
 }
 
 function isCallTo(node, names) {
@@ -32,17 +28,13 @@ function isCallTo(node, names) {
 }
 
 function isMethodCall(node) {
-  return (
-    ts.isCallExpression(node) && ts.isPropertyAccessExpression(node.expression)
-  );
+  return ts.isCallExpression(node) && ts.isPropertyAccessExpression(node.expression);
 }
 
 /** Returns the declaration of `identifier` in the nearest enclosing node that has one. */
 function findDeclaration(identifier) {
   const isMatch = node =>
-    (ts.isVariableDeclaration(node) ||
-      ts.isFunctionDeclaration(node) ||
-      ts.isParameter(node)) &&
+    (ts.isVariableDeclaration(node) || ts.isFunctionDeclaration(node) || ts.isParameter(node)) &&
     node.name.text === identifier.text;
   for (let scope = identifier.parent; scope; scope = scope.parent) {
     const [declaration] = findNodes(scope, isMatch);
@@ -70,38 +62,33 @@ function expandConstraints(nodes) {
 
 function expandConstraint(node) {
   if (isCallTo(node, CONSTRAINT_FUNCTIONS)) return [[node]];
-  if (ts.isSpreadElement(node) || ts.isParenthesizedExpression(node))
+  if (ts.isSpreadElement(node) || ts.isParenthesizedExpression(node)) {
     return expandConstraint(node.expression);
-  if (ts.isArrayLiteralExpression(node))
-    return expandConstraints(node.elements);
-  if (ts.isConditionalExpression(node))
+  }
+  if (ts.isArrayLiteralExpression(node)) return expandConstraints(node.elements);
+  if (ts.isConditionalExpression(node)) {
     return [node.whenTrue, node.whenFalse].flatMap(expandConstraint);
-  if (ts.isCallExpression(node) && ts.isIdentifier(node.expression))
-    return listReturnedExpressions(findDeclaration(node.expression)).flatMap(
-      expandConstraint,
-    );
+  }
+  if (ts.isCallExpression(node) && ts.isIdentifier(node.expression)) {
+    return listReturnedExpressions(findDeclaration(node.expression)).flatMap(expandConstraint);
+  }
   return throwUnsupported(node);
 }
 
 /** Returns the calls of the Admin SDK method chain that ends at `node`, following variables. */
 function listChainCalls(node) {
   if (isCallTo(node, ['collection'])) return [node];
-  if (isMethodCall(node))
-    return [...listChainCalls(node.expression.expression), node];
+  if (isMethodCall(node)) return [...listChainCalls(node.expression.expression), node];
   if (!ts.isIdentifier(node)) return throwUnsupported(node);
   const { initializer, type } = findDeclaration(node);
   if (initializer) return listChainCalls(initializer);
-  return type?.getText().startsWith('CollectionReference')
-    ? []
-    : throwUnsupported(node);
+  return type?.getText().startsWith('CollectionReference') ? [] : throwUnsupported(node);
 }
 
 /** A computed last segment, as in `counts.${side}`, becomes "counts.*". */
 function getFieldPath({ arguments: [node] }) {
   if (ts.isStringLiteral(node)) return node.text;
-  return ts.isTemplateExpression(node)
-    ? `${node.head.text}*`
-    : throwUnsupported(node);
+  return ts.isTemplateExpression(node) ? `${node.head.text}*` : throwUnsupported(node);
 }
 
 function describeQuery(node, collectionNode, calls) {
@@ -112,19 +99,15 @@ function describeQuery(node, collectionNode, calls) {
       .map(getFieldPath);
   const equalityFields = listFilteredFields(EQUALITY_OPERATORS);
   const inequalityFields = listFilteredFields(INEQUALITY_OPERATORS);
-  if (
-    equalityFields.length + inequalityFields.length <
-    filterCalls('where').length
-  )
+  if (equalityFields.length + inequalityFields.length < filterCalls('where').length) {
     throwUnsupported(node);
+  }
 
   return {
     location: getLocation(node),
     /** Undefined if the collection is chosen at run time. */
     collectionName:
-      collectionNode && ts.isStringLiteral(collectionNode)
-        ? collectionNode.text
-        : undefined,
+      collectionNode && ts.isStringLiteral(collectionNode) ? collectionNode.text : undefined,
     equalityFields,
     inequalityFields,
     orderings: filterCalls('orderBy').map(call => ({
@@ -132,25 +115,17 @@ function describeQuery(node, collectionNode, calls) {
       order: call.arguments[1]?.text === 'desc' ? 'DESCENDING' : 'ASCENDING',
     })),
     aggregatedFields: filterCalls('aggregate')
-      .flatMap(call =>
-        findNodes(call.arguments[0], child =>
-          isCallTo(child, ['sum', 'average']),
-        ),
-      )
+      .flatMap(call => findNodes(call.arguments[0], child => isCallTo(child, ['sum', 'average'])))
       .map(getFieldPath),
   };
 }
 
 /** Returns the queries that `file` passes to `FirestoreClient.watchQuery`. */
 export function findAppQueries(file) {
-  return findNodes(file, node => isCallTo(node, ['watchQuery'])).flatMap(
-    node => {
-      const [collectionNode, ...constraints] = node.arguments;
-      return expandConstraints(constraints).map(calls =>
-        describeQuery(node, collectionNode, calls),
-      );
-    },
-  );
+  return findNodes(file, node => isCallTo(node, ['watchQuery'])).flatMap(node => {
+    const [collectionNode, ...constraints] = node.arguments;
+    return expandConstraints(constraints).map(calls => describeQuery(node, collectionNode, calls));
+  });
 }
 
 /** Returns the Admin SDK queries of `file`. */

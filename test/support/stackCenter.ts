@@ -12,9 +12,7 @@ export async function startStackCenter() {
     `${firestoreUrl}/emulator/v1/projects/${DEV_PROJECT_ID}/databases/(default)/documents`,
     { method: 'DELETE' },
   );
-  await fetch(`${authUrl}/emulator/v1/projects/${DEV_PROJECT_ID}/accounts`, {
-    method: 'DELETE',
-  });
+  await fetch(`${authUrl}/emulator/v1/projects/${DEV_PROJECT_ID}/accounts`, { method: 'DELETE' });
   return new TestCenter().start({
     projectId: DEV_PROJECT_ID,
     port: getTestAddress().ports.devServer,

@@ -22,21 +22,10 @@ import { createHttpFunctionsRouter } from './httpFunctions';
  */
 export class TestCenter {
   /** Without `now` the center follows the system clock. By default it has a Firebase project of its own. */
-  async start({
-    now,
-    projectId = `demo-${randomUUID()}`,
-    port = 0,
-    functionsUrl,
-    settings,
-  } = {}) {
+  async start({ now, projectId = `demo-${randomUUID()}`, port = 0, functionsUrl, settings } = {}) {
     // Without these variables the Admin SDK would contact Google's real services.
-    if (
-      !process.env.FIRESTORE_EMULATOR_HOST ||
-      !process.env.FIREBASE_AUTH_EMULATOR_HOST
-    ) {
-      throw new Error(
-        'Emulator hosts are not set; run the tests with "npm run test:jest".',
-      );
+    if (!process.env.FIRESTORE_EMULATOR_HOST || !process.env.FIREBASE_AUTH_EMULATOR_HOST) {
+      throw new Error('Emulator hosts are not set; run the tests with "npm run test:jest".');
     }
     this.now = now;
     this.logEntries = [];
@@ -54,8 +43,7 @@ export class TestCenter {
       functionsUrl: functionsUrl ?? `${this.server.url}/functions`,
     };
     this.connectProviders(urls.functionsUrl);
-    const recordLogEntry = (event, fields) =>
-      this.logEntries.push({ event, ...fields });
+    const recordLogEntry = (event, fields) => this.logEntries.push({ event, ...fields });
     this.firebaseApp = initializeApp({ projectId }, randomUUID());
     this.context = {
       ...createContext(
@@ -63,11 +51,7 @@ export class TestCenter {
         readSettings({ ...createDevEnvironment(urls), ...settings }),
         getNow,
       ),
-      logger: {
-        info: recordLogEntry,
-        warn: recordLogEntry,
-        error: recordLogEntry,
-      },
+      logger: { info: recordLogEntry, warn: recordLogEntry, error: recordLogEntry },
     };
     return this;
   }
@@ -107,16 +91,12 @@ export class TestCenter {
   async readDatabase() {
     const collections = await getFirestore(this.firebaseApp).listCollections();
     return Object.fromEntries(
-      await Promise.all(
-        collections.map(async ({ id }) => [id, await this.readCollection(id)]),
-      ),
+      await Promise.all(collections.map(async ({ id }) => [id, await this.readCollection(id)])),
     );
   }
 
   readLastCode(phone) {
-    return extractCode(
-      this.sms.messages.findLast(message => message.to === phone).text,
-    );
+    return extractCode(this.sms.messages.findLast(message => message.to === phone).text);
   }
 
   /** Does what `verifyCode` does after a correct code. Returns a caller for `call`. */
@@ -134,12 +114,7 @@ export class TestCenter {
       name,
       crmMembership: membership && this.desk.addMembership(id, membership),
     }));
-    return {
-      ...(await this.signIn(crmFamily.phones[0])),
-      crmFamily,
-      children,
-      child: children[0],
-    };
+    return { ...(await this.signIn(crmFamily.phones[0])), crmFamily, children, child: children[0] };
   }
 
   /** Invites a number into `owner`'s family as a 'coparent' or a 'carer', and accepts. */
@@ -148,11 +123,7 @@ export class TestCenter {
     access,
     phone = `+99894${String(this.sms.messages.length).padStart(7, '0')}`,
   ) {
-    const { adultId } = await this.call(
-      'inviteAdult',
-      { phone, access },
-      owner,
-    );
+    const { adultId } = await this.call('inviteAdult', { phone, access }, owner);
     const adult = await this.signIn(phone);
     await this.call('acceptInvitation', { adultId }, adult);
     return { ...adult, adultId };
@@ -166,10 +137,6 @@ export class TestCenter {
   }
 
   bookClass(family, storedClass, child = family.child) {
-    return this.call(
-      'bookClass',
-      { childId: child.id, sessionId: storedClass.id },
-      family,
-    );
+    return this.call('bookClass', { childId: child.id, sessionId: storedClass.id }, family);
   }
 }

@@ -3,14 +3,8 @@ import express from 'express';
 import { getStackUrls } from '../../dev/addresses';
 import { createDevEnvironment } from '../../dev/devSettings';
 import { startHttpServer } from '../../dev/server/listen';
-import {
-  createEmulatorEnvironment,
-  startEmulators,
-} from '../../dev/stack/emulators';
-import {
-  buildFunctions,
-  DEV_FUNCTIONS_ENTRY,
-} from '../../dev/stack/functionsBuild';
+import { createEmulatorEnvironment, startEmulators } from '../../dev/stack/emulators';
+import { buildFunctions, DEV_FUNCTIONS_ENTRY } from '../../dev/stack/functionsBuild';
 import { getRuntimeDirectory } from '../../dev/stack/paths';
 import { createPreviewConfig } from '../../dev/stack/preview';
 import { findFreeAddress } from './freePorts';
@@ -19,10 +13,7 @@ import { findFreeAddress } from './freePorts';
  * Starts all three emulators and serves a production build of the browser preview, on free ports.
  * `previewRoot` is a directory with an index.html to build in place of the dev entry.
  */
-export async function startTestStack(
-  functionsEntry = DEV_FUNCTIONS_ENTRY,
-  previewRoot,
-) {
+export async function startTestStack(functionsEntry = DEV_FUNCTIONS_ENTRY, previewRoot) {
   const directory = getRuntimeDirectory(`test-${process.pid}`);
   const address = await findFreeAddress();
   const functionsBuild = await buildFunctions(

@@ -1,17 +1,11 @@
 import ts from 'typescript';
 import { listDeclaredCollections } from '../support/declaredCollections';
-import {
-  listQueriedFields,
-  needsCompositeIndex,
-  servesQuery,
-} from '../support/indexRequirements';
+import { listQueriedFields, needsCompositeIndex, servesQuery } from '../support/indexRequirements';
 import { parseSourceDirectory, readProjectFile } from '../support/sourceFiles';
 import { findAppQueries, findServerQueries } from '../support/sourceQueries';
 
 describe('firestore.indexes.json', () => {
-  const { indexes, fieldOverrides } = JSON.parse(
-    readProjectFile('firestore.indexes.json'),
-  );
+  const { indexes, fieldOverrides } = JSON.parse(readProjectFile('firestore.indexes.json'));
   const collections = listDeclaredCollections();
   const queries = [
     ...parseSourceDirectory('src/services/firebase').flatMap(findAppQueries),
@@ -40,9 +34,7 @@ describe('firestore.indexes.json', () => {
       // The exemption of a map also covers its subfields.
       const isExempt = path => `${path}.`.startsWith(`${fieldPath}.`);
       const affectedQueries = queries
-        .filter(({ collectionName }) =>
-          [collectionGroup, undefined].includes(collectionName),
-        )
+        .filter(({ collectionName }) => [collectionGroup, undefined].includes(collectionName))
         .filter(query => listQueriedFields(query).some(isExempt));
 
       expect(collections.map(({ name }) => name)).toContain(collectionGroup);
@@ -53,9 +45,7 @@ describe('firestore.indexes.json', () => {
   test('has a TTL policy on every deleteAt field and on no other', () => {
     const ttlFields = fieldOverrides
       .filter(override => override.ttl)
-      .map(
-        ({ collectionGroup, fieldPath }) => `${collectionGroup}.${fieldPath}`,
-      );
+      .map(({ collectionGroup, fieldPath }) => `${collectionGroup}.${fieldPath}`);
     const expectedFields = collections
       .filter(collection => collection.hasDeleteAt)
       .map(({ name }) => `${name}.deleteAt`);
@@ -92,28 +82,23 @@ describe('the index check', () => {
     [false, "where('a', '==', 1).where('b', '>', 2)"],
     [false, "where('b', '==', 2).orderBy('a', 'desc')"],
     [false, "where('a', '==', 1).where('c', '==', 3).orderBy('b', 'desc')"],
-  ])(
-    'reports servesQuery=%s for (a, b descending) and %s',
-    (expected, chain) => {
-      const index = {
-        collectionGroup: 'items',
-        queryScope: 'COLLECTION',
-        fields: [
-          { fieldPath: 'a', order: 'ASCENDING' },
-          { fieldPath: 'b', order: 'DESCENDING' },
-        ],
-      };
+  ])('reports servesQuery=%s for (a, b descending) and %s', (expected, chain) => {
+    const index = {
+      collectionGroup: 'items',
+      queryScope: 'COLLECTION',
+      fields: [
+        { fieldPath: 'a', order: 'ASCENDING' },
+        { fieldPath: 'b', order: 'DESCENDING' },
+      ],
+    };
 
-      expect(servesQuery(index, parseQuery(chain))).toBe(expected);
-    },
-  );
+    expect(servesQuery(index, parseQuery(chain))).toBe(expected);
+  });
 
   test.each(["where(fieldName, '==', 1)", "where('a', 'array-contains', 1)"])(
     'throws on %s instead of skipping it',
     chain => {
-      expect(() => parseQuery(chain)).toThrow(
-        'Unsupported query expression at query.ts:1',
-      );
+      expect(() => parseQuery(chain)).toThrow('Unsupported query expression at query.ts:1');
     },
   );
 });

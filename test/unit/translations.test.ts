@@ -10,22 +10,15 @@ test.each([
   [5, '5 мест'],
   [21, '21 место'],
 ])('%i places read "%s" in Russian', (count, expected) => {
-  expect(createTranslator('ru').t('schedule.placesLeft', { count })).toBe(
-    expected,
-  );
+  expect(createTranslator('ru').t('schedule.placesLeft', { count })).toBe(expected);
 });
 
-test.each(['ru', 'uz'])(
-  'every %s text has the placeholders of the English one',
-  language => {
-    const translated = flattenObject(collectTexts(language));
+test.each(['ru', 'uz'])('every %s text has the placeholders of the English one', language => {
+  const translated = flattenObject(collectTexts(language));
 
-    const mismatches = Object.entries(flattenObject(collectTexts('en'))).filter(
-      ([key, text]) =>
-        listPlaceholders(text).join() !==
-        listPlaceholders(translated[key]).join(),
-    );
+  const mismatches = Object.entries(flattenObject(collectTexts('en'))).filter(
+    ([key, text]) => listPlaceholders(text).join() !== listPlaceholders(translated[key]).join(),
+  );
 
-    expect(mismatches).toEqual([]);
-  },
-);
+  expect(mismatches).toEqual([]);
+});

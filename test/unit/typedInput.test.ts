@@ -35,12 +35,9 @@ describe('phone numbers', () => {
     expect(parsePhone('+7 916 123-45-67')).toBe('+79161234567');
   });
 
-  test.each(['', '90 123 45', 'call me', '+998 90 123 45 678'])(
-    '"%s" is not a number',
-    text => {
-      expect(parsePhone(text)).toBeNull();
-    },
-  );
+  test.each(['', '90 123 45', 'call me', '+998 90 123 45 678'])('"%s" is not a number', text => {
+    expect(parsePhone(text)).toBeNull();
+  });
 });
 
 test.each(['123456', '123 456', 'Doira: 123456. Valid for 5 minutes.'])(
@@ -52,10 +49,7 @@ test.each(['123456', '123 456', 'Doira: 123456. Valid for 5 minutes.'])(
 
 describe('names', () => {
   test.each(["G'ayrat", 'Oʻgʻiloy', 'Ра’но'])('%s passes as typed', name => {
-    expect([validateName(name), normalizeName(` ${name} `)]).toEqual([
-      undefined,
-      name,
-    ]);
+    expect([validateName(name), normalizeName(` ${name} `)]).toEqual([undefined, name]);
   });
 
   test.each([
@@ -76,15 +70,11 @@ test.each([
 });
 
 test('a future birth date is refused', () => {
-  expect(validateBirthDate('2027-03-02', '2027-03-01')).toBe(
-    'birth_date_in_future',
-  );
+  expect(validateBirthDate('2027-03-02', '2027-03-01')).toBe('birth_date_in_future');
 });
 
 test("money reads 1 200 000 so'm", () => {
-  expect(formatMoney(1_200_000, 'en').replace(/\s/g, ' ')).toBe(
-    "1 200 000 so'm",
-  );
+  expect(formatMoney(1_200_000, 'en').replace(/\s/g, ' ')).toBe("1 200 000 so'm");
 });
 
 test.each([

@@ -1,9 +1,4 @@
-import {
-  isMediaUrl,
-  isWebUrl,
-  normalizeWebUrl,
-  normalizeWebUrlLines,
-} from '../../domain/webUrl';
+import { isMediaUrl, isWebUrl, normalizeWebUrl, normalizeWebUrlLines } from '../../domain/webUrl';
 
 test.each([
   ['doira.example', 'https://doira.example'],
@@ -29,9 +24,10 @@ test.each([
 });
 
 test('blank and repeated lines are dropped from a list of links', () => {
-  expect(
-    normalizeWebUrlLines('a.example/1\r\n\n b.example/2\nhttps://a.example/1'),
-  ).toEqual(['https://a.example/1', 'https://b.example/2']);
+  expect(normalizeWebUrlLines('a.example/1\r\n\n b.example/2\nhttps://a.example/1')).toEqual([
+    'https://a.example/1',
+    'https://b.example/2',
+  ]);
 });
 
 test.each([

@@ -1,9 +1,4 @@
-import type {
-  DocumentData,
-  DocumentReference,
-  Query,
-  WriteBatch,
-} from 'firebase-admin/firestore';
+import type { DocumentData, DocumentReference, Query, WriteBatch } from 'firebase-admin/firestore';
 import { encodeFields } from './converter';
 import { MAX_BATCH_SIZE } from './database';
 
@@ -26,11 +21,6 @@ export function deleteDocuments<T>(query: Query<T>): Promise<void> {
   return writeInPages(query, (batch, reference) => batch.delete(reference));
 }
 
-export function updateDocuments<T>(
-  query: Query<T>,
-  fields: DocumentData,
-): Promise<void> {
-  return writeInPages(query, (batch, reference) =>
-    batch.update(reference, encodeFields(fields)),
-  );
+export function updateDocuments<T>(query: Query<T>, fields: DocumentData): Promise<void> {
+  return writeInPages(query, (batch, reference) => batch.update(reference, encodeFields(fields)));
 }

@@ -14,9 +14,7 @@ export function toTimestamp(instant: Instant): Timestamp {
 /** Converts instants to Timestamps. Every `update` needs it, because updates bypass the converter. */
 export function encodeFields(fields: DocumentData): DocumentData {
   return mapValues(fields, (value: unknown, name) =>
-    typeof value === 'number' && isInstantField(String(name))
-      ? toTimestamp(value)
-      : value,
+    typeof value === 'number' && isInstantField(String(name)) ? toTimestamp(value) : value,
   );
 }
 

@@ -1,8 +1,4 @@
-import type {
-  CollectionReference,
-  DocumentReference,
-  Firestore,
-} from 'firebase-admin/firestore';
+import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { ClientCollections } from '../../../domain/collections';
 import { documentConverter } from './converter';
 import type { ServerCollections } from './serverCollections';
@@ -17,22 +13,15 @@ export interface Writer {
   set<T>(reference: DocumentReference<T>, document: T): unknown;
 }
 
-export interface Database extends Pick<
-  Firestore,
-  'batch' | 'runTransaction' | 'getAll'
-> {
-  collection<Name extends keyof Collections>(
-    name: Name,
-  ): CollectionReference<Collections[Name]>;
+export interface Database extends Pick<Firestore, 'batch' | 'runTransaction' | 'getAll'> {
+  collection<Name extends keyof Collections>(name: Name): CollectionReference<Collections[Name]>;
 }
 
 /** Wraps Firestore so that every collection is typed and converted. */
 export function createDatabase(firestore: Firestore): Database {
   return {
     collection: <Name extends keyof Collections>(name: Name) =>
-      firestore
-        .collection(name)
-        .withConverter(documentConverter) as CollectionReference<
+      firestore.collection(name).withConverter(documentConverter) as CollectionReference<
         Collections[Name]
       >,
     batch: firestore.batch.bind(firestore),

@@ -1,8 +1,4 @@
-import {
-  GrpcStatus,
-  type DocumentSnapshot,
-  type WriteBatch,
-} from 'firebase-admin/firestore';
+import { GrpcStatus, type DocumentSnapshot, type WriteBatch } from 'firebase-admin/firestore';
 import { Refusal } from '../../../domain/refusal';
 import { documentConverter } from './converter';
 
@@ -33,16 +29,12 @@ export function setIfUnchanged<T extends object>(
 }
 
 /** Commits `batch` and throws `ConflictError` if a precondition failed. */
-export async function commitOrConflict(
-  batch: WriteBatch,
-): ReturnType<WriteBatch['commit']> {
+export async function commitOrConflict(batch: WriteBatch): ReturnType<WriteBatch['commit']> {
   try {
     return await batch.commit();
   } catch (error) {
     const isConflict =
-      error instanceof Error &&
-      'code' in error &&
-      CONFLICT_CODES.includes(error.code);
+      error instanceof Error && 'code' in error && CONFLICT_CODES.includes(error.code);
     throw isConflict ? new ConflictError(error.message) : error;
   }
 }
@@ -51,9 +43,7 @@ export async function commitOrConflict(
  * Repeats a read-then-commit `operation` until it does not conflict. Unlike a
  * transaction it holds no locks, so concurrent callers never wait for a lock timeout.
  */
-export async function retryOnConflict<T>(
-  operation: () => Promise<T>,
-): Promise<T> {
+export async function retryOnConflict<T>(operation: () => Promise<T>): Promise<T> {
   for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
     try {
       return await operation();

@@ -5,16 +5,12 @@ import type {
   Query,
 } from 'firebase-admin/firestore';
 
-export async function readDocument<T>(
-  reference: DocumentReference<T>,
-): Promise<T | undefined> {
+export async function readDocument<T>(reference: DocumentReference<T>): Promise<T | undefined> {
   return (await reference.get()).data();
 }
 
 /** For documents whose absence is a bug, not a user's mistake. */
-export async function readRequiredDocument<T>(
-  reference: DocumentReference<T>,
-): Promise<T> {
+export async function readRequiredDocument<T>(reference: DocumentReference<T>): Promise<T> {
   const document = await readDocument(reference);
   if (!document) throw new Error(`Document not found: path=${reference.path}`);
   return document;
@@ -30,10 +26,6 @@ export async function readByIds<T extends DocumentData>(
   ids: readonly string[],
 ): Promise<T[]> {
   if (ids.length === 0) return [];
-  const snapshots = await collection.firestore.getAll(
-    ...ids.map(id => collection.doc(id)),
-  );
-  return snapshots
-    .filter(snapshot => snapshot.exists)
-    .map(snapshot => snapshot.data() as T);
+  const snapshots = await collection.firestore.getAll(...ids.map(id => collection.doc(id)));
+  return snapshots.filter(snapshot => snapshot.exists).map(snapshot => snapshot.data() as T);
 }

@@ -1,17 +1,11 @@
 import type { Booking } from '../../../domain/booking/booking';
 import type { Language } from '../../../domain/language';
 import type { NoticeClass } from '../../../domain/notice/notice';
-import type {
-  AttendanceStatus,
-  Attendee,
-} from '../../../domain/teacher/roster';
+import type { AttendanceStatus, Attendee } from '../../../domain/teacher/roster';
 import type { Instant } from '../../../domain/time';
 import type { CrmFamily } from '../gateways/crm/schemas';
 import type { MaterialCollections } from './materialCollections';
-import type {
-  PaymentCollections,
-  PaymentCrmRequest,
-} from './paymentCollections';
+import type { PaymentCollections, PaymentCrmRequest } from './paymentCollections';
 
 /** Keyed by a keyed hash of the phone number. */
 export interface SignInCode {
@@ -59,12 +53,7 @@ export type CrmRequest =
   | { kind: 'book'; items: BookingItem[]; isFromWaitlist?: boolean }
   | { kind: 'cancel'; items: CancellationItem[] }
   | { kind: 'move'; from: CancellationItem; to: BookingItem }
-  | {
-      kind: 'attendance';
-      sessionId: string;
-      start: Instant;
-      status: AttendanceStatus;
-    }
+  | { kind: 'attendance'; sessionId: string; start: Instant; status: AttendanceStatus }
   | PaymentCrmRequest;
 
 /** `reference` is the idempotency key. */
@@ -97,8 +86,7 @@ export interface SyncIndexChunk {
 }
 
 /** Collections that the rules close to every client. */
-export interface ServerCollections
-  extends PaymentCollections, MaterialCollections {
+export interface ServerCollections extends PaymentCollections, MaterialCollections {
   signInCodes: SignInCode;
   rateLimits: RateLimitState;
   familyLinks: FamilyLink;

@@ -2,10 +2,9 @@ import { isAxiosError } from 'axios';
 import { ZodError } from 'zod';
 
 function describeCause(cause: unknown): string {
-  if (isAxiosError(cause))
-    return cause.response
-      ? `HTTP ${cause.response.status}`
-      : String(cause.code);
+  if (isAxiosError(cause)) {
+    return cause.response ? `HTTP ${cause.response.status}` : String(cause.code);
+  }
   if (cause instanceof ZodError) {
     const issues = cause.issues
       .slice(0, 5)
@@ -28,9 +27,7 @@ export class GatewayError extends Error {
 }
 
 /** Resolves to the `GatewayError` instead of rejecting with it. Other errors still reject. */
-export async function catchGatewayError<T>(
-  call: Promise<T>,
-): Promise<T | GatewayError> {
+export async function catchGatewayError<T>(call: Promise<T>): Promise<T | GatewayError> {
   try {
     return await call;
   } catch (error) {

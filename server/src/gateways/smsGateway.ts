@@ -9,9 +9,7 @@ export interface SmsGateway {
   sendSms(to: string, text: string): Promise<void>;
 }
 
-export function createSmsGateway(
-  settings: Pick<Settings, 'SMS_URL' | 'SMS_TOKEN'>,
-): SmsGateway {
+export function createSmsGateway(settings: Pick<Settings, 'SMS_URL' | 'SMS_TOKEN'>): SmsGateway {
   const client = axios.create({
     headers: { Authorization: `Bearer ${settings.SMS_TOKEN}` },
     timeout: SMS_TIMEOUT_MS,

@@ -13,28 +13,14 @@ import { bookClass } from '../services/booking/bookClass';
 import { bookSeries, continueSeries } from '../services/booking/bookSeries';
 import { cancelBooking, cancelSeries } from '../services/booking/cancelBooking';
 import { moveBooking } from '../services/booking/moveBooking';
-import {
-  createCalendarLink,
-  revokeCalendarLink,
-} from '../services/calendar/calendarLinks';
-import {
-  saveCenterInfo,
-  saveContent,
-  saveProgram,
-} from '../services/center/saveContent';
+import { createCalendarLink, revokeCalendarLink } from '../services/calendar/calendarLinks';
+import { saveCenterInfo, saveContent, saveProgram } from '../services/center/saveContent';
 import { deleteChild } from '../services/family/deleteChild';
-import {
-  acceptInvitation,
-  inviteAdult,
-  removeAdult,
-} from '../services/family/invitations';
+import { acceptInvitation, inviteAdult, removeAdult } from '../services/family/invitations';
 import { deleteMaterial } from '../services/material/deleteMaterial';
 import { getMaterialLink } from '../services/material/getMaterialLink';
 import { markThreadRead } from '../services/message/markThreadRead';
-import {
-  reportMessage,
-  resolveMessageReport,
-} from '../services/message/messageReports';
+import { reportMessage, resolveMessageReport } from '../services/message/messageReports';
 import { sendAnnouncement } from '../services/message/sendAnnouncement';
 import { sendMessage } from '../services/message/sendMessage';
 import { checkIn } from '../services/pass/checkIn';
@@ -43,18 +29,12 @@ import { issuePass } from '../services/pass/issuePass';
 import { cancelInvoice } from '../services/payment/cancelInvoice';
 import { createInvoice } from '../services/payment/createInvoice';
 import { resolveInvoiceFlag } from '../services/payment/invoiceFlags';
-import {
-  completePurchaseRequest,
-  requestPurchase,
-} from '../services/payment/purchaseRequests';
+import { completePurchaseRequest, requestPurchase } from '../services/payment/purchaseRequests';
 import { refundInvoice } from '../services/payment/refundInvoice';
 import { refreshForCaller } from '../services/sync/refreshForCaller';
 import { markAttendance } from '../services/teacher/markAttendance';
 import { reportRunningLate } from '../services/teacher/reportRunningLate';
-import {
-  joinWaitlist,
-  leaveWaitlist,
-} from '../services/waitlist/waitlistEntries';
+import { joinWaitlist, leaveWaitlist } from '../services/waitlist/waitlistEntries';
 
 export type CallableService<Name extends FunctionName> = (
   context: Context,
@@ -63,9 +43,7 @@ export type CallableService<Name extends FunctionName> = (
 ) => Promise<FunctionOutput<Name>>;
 
 /** The service behind each function of the contract. */
-export const callableServices: {
-  [Name in FunctionName]: CallableService<Name>;
-} = {
+export const callableServices: { [Name in FunctionName]: CallableService<Name> } = {
   requestCode,
   verifyCode,
   deleteChild,

@@ -1,21 +1,12 @@
 import { mapValues, once } from 'es-toolkit';
-import {
-  onDocumentUpdated,
-  onDocumentWritten,
-} from 'firebase-functions/firestore';
+import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
-import {
-  setGlobalOptions,
-  type GlobalOptions,
-} from 'firebase-functions/options';
+import { setGlobalOptions, type GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { functionContract } from '../../../domain/contract';
 import { FILE_TRANSFER_TIMEOUT_SECONDS } from '../../../domain/material/material';
 import type { Context } from '../context';
-import {
-  handleChildEdit,
-  handleProfileEdit,
-} from '../services/family/clientEdits';
+import { handleChildEdit, handleProfileEdit } from '../services/family/clientEdits';
 import { sendReminders } from '../services/notice/sendReminders';
 import { handleInvoiceChange } from '../services/payment/invoiceChanges';
 import { retryReversals } from '../services/payment/reversals';
@@ -33,16 +24,9 @@ const SYNC_OPTIONS = {
 } as const;
 
 /** Builds every Cloud Function. Discovery runs without settings, so the context is built on first use. */
-export function createFunctions(
-  buildContext: () => Context,
-  options: GlobalOptions,
-) {
+export function createFunctions(buildContext: () => Context, options: GlobalOptions) {
   const getContext = once(buildContext);
-  setGlobalOptions({
-    memory: '512MiB',
-    maxInstances: MAX_INSTANCES,
-    ...options,
-  });
+  setGlobalOptions({ memory: '512MiB', maxInstances: MAX_INSTANCES, ...options });
 
   return {
     ...mapValues(functionContract, (_, name) =>
@@ -51,19 +35,14 @@ export function createFunctions(
 
     ...mapValues(httpHandlers, (handler, name) =>
       onRequest(
-        name === 'materialFiles'
-          ? { timeoutSeconds: FILE_TRANSFER_TIMEOUT_SECONDS }
-          : {},
+        name === 'materialFiles' ? { timeoutSeconds: FILE_TRANSFER_TIMEOUT_SECONDS } : {},
         (request, response) => handler(getContext(), request, response),
       ),
     ),
 
-    retryClickReversals: onSchedule('*/10 * * * *', () =>
-      retryReversals(getContext()),
-    ),
-    syncCrmPeriodically: onSchedule(
-      { ...SYNC_OPTIONS, schedule: '*/10 * * * *' },
-      () => runSync(getContext(), 'full'),
+    retryClickReversals: onSchedule('*/10 * * * *', () => retryReversals(getContext())),
+    syncCrmPeriodically: onSchedule({ ...SYNC_OPTIONS, schedule: '*/10 * * * *' }, () =>
+      runSync(getContext(), 'full'),
     ),
     auditCrmNightly: onSchedule(
       // The audit holds every stored document beside its CRM row.
@@ -72,41 +51,18 @@ export function createFunctions(
     ),
     sendReminders: onSchedule('*/5 * * * *', () => sendReminders(getContext())),
 
-    onChildWritten: onDocumentWritten(
-      'children/{childId}',
-      ({ data, params }) =>
-        handleChildEdit(
-          getContext(),
-          params.childId,
-          data?.before.data(),
-          data?.after.data(),
-        ),
+    onChildWritten: onDocumentWritten('children/{childId}', ({ data, params }) =>
+      handleChildEdit(getContext(), params.childId, data?.before.data(), data?.after.data()),
     ),
     onReviewWritten: onDocumentWritten(
       { document: 'reviews/{reviewId}', retry: true },
-      ({ data }) =>
-        recomputeFeedback(
-          getContext(),
-          data?.after.data() ?? data?.before.data(),
-        ),
+      ({ data }) => recomputeFeedback(getContext(), data?.after.data() ?? data?.before.data()),
     ),
-    onInvoiceUpdated: onDocumentUpdated(
-      'invoices/{invoiceId}',
-      ({ data, params }) =>
-        handleInvoiceChange(
-          getContext(),
-          params.invoiceId,
-          data?.before.data(),
-          data?.after.data(),
-        ),
+    onInvoiceUpdated: onDocumentUpdated('invoices/{invoiceId}', ({ data, params }) =>
+      handleInvoiceChange(getContext(), params.invoiceId, data?.before.data(), data?.after.data()),
     ),
     onUserUpdated: onDocumentUpdated('users/{userId}', ({ data, params }) =>
-      handleProfileEdit(
-        getContext(),
-        params.userId,
-        data?.before.data(),
-        data?.after.data(),
-      ),
+      handleProfileEdit(getContext(), params.userId, data?.before.data(), data?.after.data()),
     ),
   };
 }

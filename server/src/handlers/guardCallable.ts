@@ -12,9 +12,9 @@ function isDecodable(value: unknown, depth = 0): boolean {
  * The SDK decodes a callable's input before any handler runs, and answers INTERNAL to deep nesting
  * or an unknown `@type`. Such input is replaced with a value that every input schema refuses.
  */
-export function guardCallable<
-  Callable extends (request: Request, response: never) => unknown,
->(callable: Callable): Callable {
+export function guardCallable<Callable extends (request: Request, response: never) => unknown>(
+  callable: Callable,
+): Callable {
   // A proxy keeps the properties by which deployment discovers the function.
   return new Proxy(callable, {
     apply(target, _this, [request, response]: [Request, never]) {

@@ -1,10 +1,6 @@
 import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
 import { functionContract, type FunctionName } from '../../../domain/contract';
-import {
-  Refusal,
-  type RefusalDetails,
-  type RefusalReason,
-} from '../../../domain/refusal';
+import { Refusal, type RefusalDetails, type RefusalReason } from '../../../domain/refusal';
 import type { Context } from '../context';
 import { GatewayError } from '../gateways/gatewayError';
 import { authorizeCaller, type AuthClaims } from '../services/auth/access';
@@ -23,19 +19,9 @@ const ERROR_CODES: Partial<Record<RefusalReason, FunctionsErrorCode>> = {
   sms_unavailable: 'unavailable',
 };
 
-function toHttpsError({
-  reason,
-  retryAfterSeconds,
-  message,
-}: Refusal): HttpsError {
-  const details: RefusalDetails = retryAfterSeconds
-    ? { reason, retryAfterSeconds }
-    : { reason };
-  return new HttpsError(
-    ERROR_CODES[reason] ?? 'failed-precondition',
-    message,
-    details,
-  );
+function toHttpsError({ reason, retryAfterSeconds, message }: Refusal): HttpsError {
+  const details: RefusalDetails = retryAfterSeconds ? { reason, retryAfterSeconds } : { reason };
+  return new HttpsError(ERROR_CODES[reason] ?? 'failed-precondition', message, details);
 }
 
 /** Checks the caller and the input, calls the function's service and translates its refusal. */
@@ -47,17 +33,11 @@ export async function handleCall(
   const { access, input } = functionContract[name];
   try {
     const caller =
-      access === 'public'
-        ? undefined
-        : await authorizeCaller(context, request.auth, access);
+      access === 'public' ? undefined : await authorizeCaller(context, request.auth, access);
     const parsedInput = input.safeParse(request.data ?? {});
     if (!parsedInput.success) throw new Refusal('invalid_input');
     // The compiler cannot correlate the two lookups by `name`; the type of callableServices does.
-    return await callableServices[name](
-      context,
-      parsedInput.data as never,
-      caller as never,
-    );
+    return await callableServices[name](context, parsedInput.data as never, caller as never);
   } catch (error) {
     if (error instanceof Refusal) throw toHttpsError(error);
     if (!(error instanceof GatewayError)) throw error;

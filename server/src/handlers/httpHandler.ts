@@ -3,8 +3,4 @@ import type { Request } from 'firebase-functions/https';
 import type { Context } from '../context';
 
 /** `request.path` is relative to the function's own address. */
-export type HttpHandler = (
-  context: Context,
-  request: Request,
-  response: Response,
-) => Promise<void>;
+export type HttpHandler = (context: Context, request: Request, response: Response) => Promise<void>;

@@ -1,16 +1,8 @@
 import type { WriteBatch } from 'firebase-admin/firestore';
-import {
-  appendEvent,
-  getRetryAfterSeconds,
-  type RateLimit,
-} from '../../../domain/rateLimit';
+import { appendEvent, getRetryAfterSeconds, type RateLimit } from '../../../domain/rateLimit';
 import { Refusal } from '../../../domain/refusal';
 import type { Context } from '../context';
-import {
-  commitOrConflict,
-  retryOnConflict,
-  setIfUnchanged,
-} from '../database/optimisticWrites';
+import { commitOrConflict, retryOnConflict, setIfUnchanged } from '../database/optimisticWrites';
 
 /** Counts one event under `key` as part of `batch`, or throws `too_many_requests` with the time to wait. */
 export async function addRateLimitEvent(
@@ -23,8 +15,7 @@ export async function addRateLimitEvent(
   const events = snapshot.data()?.events ?? [];
   const now = context.getNow();
   const retryAfterSeconds = getRetryAfterSeconds(events, limits, now);
-  if (retryAfterSeconds > 0)
-    throw new Refusal('too_many_requests', retryAfterSeconds);
+  if (retryAfterSeconds > 0) throw new Refusal('too_many_requests', retryAfterSeconds);
 
   setIfUnchanged(batch, snapshot, {
     events: appendEvent(events, limits, now),

@@ -11,8 +11,7 @@ interface SmsTexts {
 /** Operators in Uzbekistan deliver only approved texts, so a change here needs a new approval. */
 export const SMS_TEXTS: Record<Language, SmsTexts> = {
   en: {
-    formatSignInCode: code =>
-      `Your code to sign in to the Doira app: ${code}. Do not share it.`,
+    formatSignInCode: code => `Your code to sign in to the Doira app: ${code}. Do not share it.`,
     formatReminder: (childNames, title, time) =>
       `Doira: ${title} starts at ${time}. See you there, ${childNames}!`,
     formatWaitlistBooking: (childName, title, time) =>
@@ -23,8 +22,7 @@ export const SMS_TEXTS: Record<Language, SmsTexts> = {
       `Doira: ${inviterPhone} invited you to their family. Sign in to the Doira app within 7 days to accept.`,
   },
   ru: {
-    formatSignInCode: code =>
-      `Код для входа в приложение Doira: ${code}. Никому его не сообщайте.`,
+    formatSignInCode: code => `Код для входа в приложение Doira: ${code}. Никому его не сообщайте.`,
     formatReminder: (childNames, title, time) =>
       `Doira: «${title}» начнётся в ${time}. ${childNames}, до встречи!`,
     formatWaitlistBooking: (childName, title, time) =>
@@ -35,8 +33,7 @@ export const SMS_TEXTS: Record<Language, SmsTexts> = {
       `Doira: ${inviterPhone} приглашает вас в свою семью. Чтобы принять, войдите в приложение Doira в течение 7 дней.`,
   },
   uz: {
-    formatSignInCode: code =>
-      `Doira ilovasiga kirish kodi: ${code}. Uni hech kimga bermang.`,
+    formatSignInCode: code => `Doira ilovasiga kirish kodi: ${code}. Uni hech kimga bermang.`,
     formatReminder: (childNames, title, time) =>
       `Doira: ${title} soat ${time} da boshlanadi. ${childNames}, kutamiz!`,
     formatWaitlistBooking: (childName, title, time) =>

@@ -14,35 +14,11 @@ export function BlocksDrawing({ transform }: { transform: string }) {
         strokeWidth={5}
         strokeLinejoin="round"
       />
-      <Rect
-        x={-26}
-        y={-46}
-        width={52}
-        height={46}
-        rx={5}
-        fill={palette.yellow}
-      />
-      <Path
-        d="M-11 0 V-18 Q-11 -27 0 -33 Q11 -27 11 -18 V0 Z"
-        fill={palette.white}
-      />
-      <Rect
-        x={-20}
-        y={-62}
-        width={40}
-        height={14}
-        rx={4}
-        fill={palette.pinkLight}
-      />
+      <Rect x={-26} y={-46} width={52} height={46} rx={5} fill={palette.yellow} />
+      <Path d="M-11 0 V-18 Q-11 -27 0 -33 Q11 -27 11 -18 V0 Z" fill={palette.white} />
+      <Rect x={-20} y={-62} width={40} height={14} rx={4} fill={palette.pinkLight} />
       <Path d="M-19 -64 Q-28 -88 0 -104 Q28 -88 19 -64 Z" fill={palette.blue} />
-      <Rect
-        x={28}
-        y={-28}
-        width={28}
-        height={28}
-        rx={5}
-        fill={palette.blueInk}
-      />
+      <Rect x={28} y={-28} width={28} height={28} rx={5} fill={palette.blueInk} />
       <Rect x={30} y={-54} width={24} height={24} rx={5} fill={palette.green} />
       <Circle cx={42} cy={-66} r={10} fill={palette.pink} />
     </G>

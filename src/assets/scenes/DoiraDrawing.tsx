@@ -25,12 +25,7 @@ export function DoiraDrawing({ transform }: { transform: string }) {
             ry={12}
             fill={angle % 90 === 0 ? palette.pink : palette.pinkLight}
           />
-          <Circle
-            cy={-34}
-            r={2.2}
-            fill={palette.blue}
-            transform="rotate(22.5)"
-          />
+          <Circle cy={-34} r={2.2} fill={palette.blue} transform="rotate(22.5)" />
         </G>
       ))}
       <Circle r={8} fill={palette.yellow} />

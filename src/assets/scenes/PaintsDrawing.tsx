@@ -17,22 +17,8 @@ export function PaintsDrawing({ transform }: { transform: string }) {
       <Circle cx={27} cy={-17} r={9} fill={palette.blue} />
       <Circle cx={-10} cy={26} r={7} fill={palette.petal} />
       <G transform="translate(46 8) rotate(28)">
-        <Rect
-          x={-3.5}
-          y={-14}
-          width={7}
-          height={58}
-          rx={3.5}
-          fill={palette.wood}
-        />
-        <Rect
-          x={-4.5}
-          y={-24}
-          width={9}
-          height={12}
-          rx={1.5}
-          fill={palette.blueInk}
-        />
+        <Rect x={-3.5} y={-14} width={7} height={58} rx={3.5} fill={palette.wood} />
+        <Rect x={-4.5} y={-24} width={9} height={12} rx={1.5} fill={palette.blueInk} />
         <Path
           d="M-4.5 -24 C-12 -34 -4 -42 2 -52 C4 -42 12 -34 4.5 -24 Z"
           fill={palette.pinkBright}

@@ -19,12 +19,7 @@ export function ConsentSheet({ onAgree, onClose }: Props) {
   const footer = (
     <>
       <Button label={t('privacy.agree')} onPress={onAgree} />
-      <Button
-        variant="plain"
-        isCompact
-        label={t('privacy.read')}
-        onPress={openPrivacyPage}
-      />
+      <Button variant="plain" isCompact label={t('privacy.read')} onPress={openPrivacyPage} />
     </>
   );
   return (

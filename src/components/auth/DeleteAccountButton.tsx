@@ -36,10 +36,7 @@ export function DeleteAccountButton() {
           onDismiss={() => setIsConfirming(false)}
         >
           {bookingCount > 0 && (
-            <Callout
-              tone="warning"
-              text={t('booking.willBeCancelled', { count: bookingCount })}
-            />
+            <Callout tone="warning" text={t('booking.willBeCancelled', { count: bookingCount })} />
           )}
         </ConfirmDialog>
       )}

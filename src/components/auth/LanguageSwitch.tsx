@@ -10,10 +10,7 @@ export function LanguageSwitch() {
   return (
     <SegmentedControl
       label={t('more.language')}
-      options={LANGUAGES.map(value => ({
-        value,
-        label: LANGUAGE_NAMES[value],
-      }))}
+      options={LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] }))}
       value={currentLanguage}
       onChange={language => dispatch(preferencesSlice.setFields({ language }))}
     />

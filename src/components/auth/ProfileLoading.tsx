@@ -24,6 +24,4 @@ export function ProfileLoading() {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { justifyContent: 'center' },
-});
+const styles = StyleSheet.create({ content: { justifyContent: 'center' } });

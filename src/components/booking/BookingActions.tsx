@@ -34,9 +34,7 @@ export function BookingActions({ booking }: { booking: FamilyBooking }) {
             isGrowing
             label={t('booking.move')}
             spokenLabel={`${t('booking.move')}, ${description}`}
-            onPress={() =>
-              navigation.navigate('MoveBooking', { bookingId: booking.id })
-            }
+            onPress={() => navigation.navigate('MoveBooking', { bookingId: booking.id })}
           />
         )}
         <Button
@@ -49,10 +47,7 @@ export function BookingActions({ booking }: { booking: FamilyBooking }) {
         />
       </Row>
       {isCancelling && (
-        <CancelBookingDialog
-          booking={booking}
-          onClose={() => setIsCancelling(false)}
-        />
+        <CancelBookingDialog booking={booking} onClose={() => setIsCancelling(false)} />
       )}
     </Column>
   );

@@ -24,26 +24,16 @@ function BookingBadges({ booking }: { booking: FamilyBooking }) {
   return (
     <Row gap="xs" isWrapping>
       {seriesId !== null && (
-        <Badge
-          icon="repeat"
-          label={t('booking.everyWeek')}
-          colorSet={tones.neutral}
-        />
+        <Badge icon="repeat" label={t('booking.everyWeek')} colorSet={tones.neutral} />
       )}
       {needsRenewal && (
-        <Badge
-          icon="autorenew"
-          label={t('booking.needsRenewal')}
-          colorSet={tones.warning}
-        />
+        <Badge icon="autorenew" label={t('booking.needsRenewal')} colorSet={tones.warning} />
       )}
       {pendingAction && (
         <Badge
           icon="timer-sand"
           label={t(
-            pendingAction === 'book'
-              ? 'booking.confirming'
-              : 'booking.confirmingCancellation',
+            pendingAction === 'book' ? 'booking.confirming' : 'booking.confirmingCancellation',
           )}
           colorSet={tones.info}
         />
@@ -65,15 +55,9 @@ export function BookingCard({ booking, showsDay }: Props) {
       <Touchable
         disabled={isCarer}
         label={`${booking.title}, ${formatDayAndTime(booking.start)}`}
-        onPress={() =>
-          navigation.navigate('ClassDetail', { sessionId, childId })
-        }
+        onPress={() => navigation.navigate('ClassDetail', { sessionId, childId })}
       >
-        <ClassHeading
-          summary={booking}
-          showsDay={showsDay}
-          child={booking.child}
-        />
+        <ClassHeading summary={booking} showsDay={showsDay} child={booking.child} />
       </Touchable>
       <BookingBadges booking={booking} />
       <RunningLateButton booking={booking} />

@@ -4,15 +4,7 @@ import type { BookingOutcome } from '../../hooks/booking/useBookingSubmission';
 import { useLocalization } from '../../hooks/useLocalization';
 import { AnimalAvatar } from '../family/AnimalAvatar';
 import { ClassHeading } from '../schedule/ClassHeading';
-import {
-  Button,
-  Callout,
-  Column,
-  FailureMessage,
-  Row,
-  Sheet,
-  Text,
-} from '../ui';
+import { Button, Callout, Column, FailureMessage, Row, Sheet, Text } from '../ui';
 import { BuyPackageButton } from './BuyPackageButton';
 import { SeriesDates } from './SeriesDates';
 
@@ -24,13 +16,7 @@ interface Props {
   onDone: () => void;
 }
 
-function OutcomeDetails({
-  outcome,
-  onClose,
-}: {
-  outcome: BookingOutcome;
-  onClose: () => void;
-}) {
+function OutcomeDetails({ outcome, onClose }: { outcome: BookingOutcome; onClose: () => void }) {
   const { t } = useLocalization();
   if (outcome.kind === 'failed') {
     return (
@@ -65,25 +51,15 @@ function OutcomeDetails({
   );
 }
 
-export function BookingResultSheet({
-  session,
-  outcomes,
-  onClose,
-  onDone,
-}: Props) {
+export function BookingResultSheet({ session, outcomes, onClose, onDone }: Props) {
   const { t } = useLocalization();
   const accepted = outcomes.filter(outcome => outcome.kind !== 'failed');
   const hasFailure = accepted.length < outcomes.length;
 
   function getTitle(): string {
-    if (hasFailure)
-      return t(
-        accepted.length > 0 ? 'booking.partlyBooked' : 'booking.notBooked',
-      );
+    if (hasFailure) return t(accepted.length > 0 ? 'booking.partlyBooked' : 'booking.notBooked');
     return t(
-      accepted.every(outcome => outcome.isConfirmed)
-        ? 'booking.allBooked'
-        : 'booking.confirming',
+      accepted.every(outcome => outcome.isConfirmed) ? 'booking.allBooked' : 'booking.confirming',
     );
   }
 

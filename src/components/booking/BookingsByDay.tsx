@@ -4,10 +4,7 @@ import { getCenterDay } from '../../../domain/time';
 import type { Action } from '../../hooks/useAction';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
-import {
-  selectChildRecords,
-  type FamilyBooking,
-} from '../../store/selectors/booking';
+import { selectChildRecords, type FamilyBooking } from '../../store/selectors/booking';
 import { selectIsCarer } from '../../store/selectors/role';
 import { EmptyMessage, ItemList, LoadingState, Section } from '../ui';
 import { BookingCard } from './BookingCard';
@@ -25,9 +22,9 @@ export function BookingsByDay({ bookings, childId, header, refresh }: Props) {
   const { t, formatDay } = useLocalization();
   const isLoaded = useAppSelector(state => selectChildRecords(state) !== null);
   const isCarer = useAppSelector(selectIsCarer);
-  const days = Object.entries(
-    groupBy(bookings, booking => getCenterDay(booking.start)),
-  ).map(([id, dayBookings]) => ({ id, dayBookings }));
+  const days = Object.entries(groupBy(bookings, booking => getCenterDay(booking.start))).map(
+    ([id, dayBookings]) => ({ id, dayBookings }),
+  );
 
   const emptyContent = isLoaded ? (
     <EmptyMessage

@@ -15,28 +15,17 @@ interface Props {
 export function CancelBookingDialog({ booking, onClose }: Props) {
   const { t, formatDayAndTime } = useLocalization();
   const { backend } = useServices();
-  const isLate = useAppSelector(state =>
-    isLateCancellation(booking.start, selectNow(state)),
-  );
+  const isLate = useAppSelector(state => isLateCancellation(booking.start, selectNow(state)));
   const cancellation = useAction(async () => {
-    await backend.callFunction('cancelBooking', {
-      bookingId: booking.id,
-      isFreeExpected: !isLate,
-    });
+    await backend.callFunction('cancelBooking', { bookingId: booking.id, isFreeExpected: !isLate });
     onClose();
   });
 
   return (
     <ConfirmDialog
       title={t('booking.cancelTitle')}
-      message={[
-        booking.child.name,
-        booking.title,
-        formatDayAndTime(booking.start),
-      ].join(' · ')}
-      confirmLabel={t(
-        isLate ? 'booking.cancelAnyway' : 'booking.cancelBooking',
-      )}
+      message={[booking.child.name, booking.title, formatDayAndTime(booking.start)].join(' · ')}
+      confirmLabel={t(isLate ? 'booking.cancelAnyway' : 'booking.cancelBooking')}
       dismissLabel={t('booking.keep')}
       onConfirm={cancellation}
       onDismiss={onClose}

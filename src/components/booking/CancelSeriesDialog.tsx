@@ -1,9 +1,6 @@
 import { useState } from 'react';
 import { isLateCancellation } from '../../../domain/booking/cancellation';
-import {
-  findSeriesBookingsFrom,
-  type Series,
-} from '../../../domain/booking/series';
+import { findSeriesBookingsFrom, type Series } from '../../../domain/booking/series';
 import { useAction } from '../../hooks/useAction';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -27,9 +24,7 @@ export function CancelSeriesDialog({ series, description, onClose }: Props) {
   const [from, setFrom] = useState(today);
 
   const affected = findSeriesBookingsFrom(upcoming, series.id, from, now);
-  const lateBookings = affected.filter(booking =>
-    isLateCancellation(booking.start, now),
-  );
+  const lateBookings = affected.filter(booking => isLateCancellation(booking.start, now));
   const cancellation = useAction(async () => {
     await backend.callFunction('cancelSeries', {
       seriesId: series.id,
@@ -56,10 +51,7 @@ export function CancelSeriesDialog({ series, description, onClose }: Props) {
         maxDay={series.until}
         onChange={setFrom}
       />
-      <Callout
-        tone="info"
-        text={t('booking.willBeCancelled', { count: affected.length })}
-      />
+      <Callout tone="info" text={t('booking.willBeCancelled', { count: affected.length })} />
       {lateBookings.map(({ id, start }) => (
         <Callout
           key={id}

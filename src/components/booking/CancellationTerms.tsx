@@ -2,11 +2,7 @@ import {
   getFreeCancellationDeadline,
   isLateCancellation,
 } from '../../../domain/booking/cancellation';
-import {
-  formatCenterTime,
-  getCenterDay,
-  type Instant,
-} from '../../../domain/time';
+import { formatCenterTime, getCenterDay, type Instant } from '../../../domain/time';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
 import { selectNow, selectToday } from '../../store/selectors/device';
@@ -15,16 +11,14 @@ import { Fact } from '../ui';
 
 export function CancellationTerms({ start }: { start: Instant }) {
   const { t, formatDate } = useLocalization();
-  const isLate = useAppSelector(state =>
-    isLateCancellation(start, selectNow(state)),
-  );
+  const isLate = useAppSelector(state => isLateCancellation(start, selectNow(state)));
   const hasStarted = useAppSelector(state => start <= selectNow(state));
   const deadline = getFreeCancellationDeadline(start);
   const deadlineDay = getCenterDay(deadline);
   const isDeadlineToday = useAppSelector(selectToday) === deadlineDay;
 
   if (hasStarted) return null;
-  if (isLate)
+  if (isLate) {
     return (
       <Fact
         icon="timer-alert-outline"
@@ -32,18 +26,14 @@ export function CancellationTerms({ start }: { start: Instant }) {
         text={t('booking.freeCancellationEnded')}
       />
     );
+  }
   return (
     <Fact
       icon="timer-outline"
-      text={t(
-        isDeadlineToday
-          ? 'booking.freeCancellationToday'
-          : 'booking.freeCancellationUntil',
-        {
-          time: formatCenterTime(deadline),
-          date: formatDate(deadlineDay),
-        },
-      )}
+      text={t(isDeadlineToday ? 'booking.freeCancellationToday' : 'booking.freeCancellationUntil', {
+        time: formatCenterTime(deadline),
+        date: formatDate(deadlineDay),
+      })}
     />
   );
 }

@@ -22,19 +22,11 @@ interface Props {
 }
 
 export function isWrongAge({ eligibility }: BookingCandidate): boolean {
-  return (
-    eligibility.outcome === 'refused' && eligibility.reason === 'wrong_age'
-  );
+  return eligibility.outcome === 'refused' && eligibility.reason === 'wrong_age';
 }
 
 /** One child on the class screen: a check box, the reason why the child cannot be booked, or the booking. */
-export function CandidateRow({
-  candidate,
-  session,
-  isSelected,
-  offersPurchase,
-  onToggle,
-}: Props) {
+export function CandidateRow({ candidate, session, isSelected, offersPurchase, onToggle }: Props) {
   const { t } = useLocalization();
   const { record, eligibility, plan, isBookable } = candidate;
   const { child } = record;
@@ -42,22 +34,19 @@ export function CandidateRow({
   const booking = findBooking(record, session.id);
 
   function getStatus(): { text: string; color: string } {
-    if (booking?.pendingAction)
-      return { text: t('booking.confirming'), color: colors.warning };
-    if (isBookable && plan)
-      return { text: membershipSummary, color: colors.textMuted };
-    if (eligibility.outcome === 'refused')
+    if (booking?.pendingAction) return { text: t('booking.confirming'), color: colors.warning };
+    if (isBookable && plan) return { text: membershipSummary, color: colors.textMuted };
+    if (eligibility.outcome === 'refused') {
       return {
         text: t(`booking.ineligibility.${eligibility.reason}`),
         color: isWrongAge(candidate) ? colors.textMuted : colors.warning,
       };
+    }
     const isBooked = eligibility.outcome === 'already_booked';
     const text = isBooked ? t('booking.booked') : membershipSummary;
-    if (eligibility.needsRenewal)
-      return {
-        text: `${text} · ${t('booking.needsRenewal')}`,
-        color: colors.warning,
-      };
+    if (eligibility.needsRenewal) {
+      return { text: `${text} · ${t('booking.needsRenewal')}`, color: colors.warning };
+    }
     return { text, color: isBooked ? colors.success : colors.textMuted };
   }
 
@@ -89,30 +78,16 @@ export function CandidateRow({
   return (
     <Column gap="sm" style={styles.row}>
       <Row>{content}</Row>
-      {offersPurchase && candidate.needsPackage && (
-        <BuyPackageButton child={child} />
-      )}
-      <WaitlistControl
-        session={session}
-        child={child}
-        canJoin={candidate.canJoinWaitlist}
-      />
+      {offersPurchase && candidate.needsPackage && <BuyPackageButton child={child} />}
+      <WaitlistControl session={session} child={child} canJoin={candidate.canJoinWaitlist} />
       {eligibility.outcome === 'already_booked' && booking && (
         <>
           <CancellationTerms start={booking.start} />
-          <BookingActions
-            booking={{
-              ...booking,
-              child,
-              needsRenewal: eligibility.needsRenewal,
-            }}
-          />
+          <BookingActions booking={{ ...booking, child, needsRenewal: eligibility.needsRenewal }} />
         </>
       )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { paddingVertical: space.md },
-});
+const styles = StyleSheet.create({ row: { paddingVertical: space.md } });

@@ -8,14 +8,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import type { FamilyRecord } from '../../store/selectors/booking';
 import { NoChildrenMessage } from '../family/NoChildrenMessage';
 import { MaterialsSection } from '../material/MaterialsSection';
-import {
-  Card,
-  ListGroup,
-  Page,
-  SegmentedControl,
-  SubmitButton,
-  Text,
-} from '../ui';
+import { Card, ListGroup, Page, SegmentedControl, SubmitButton, Text } from '../ui';
 import { BookingResultSheet } from './BookingResultSheet';
 import { BuyPackageButton } from './BuyPackageButton';
 import { CancellationTerms } from './CancellationTerms';
@@ -29,29 +22,19 @@ interface Props {
   preferredChildId: string | undefined;
 }
 
-export function ClassBookingPage({
-  session,
-  records,
-  preferredChildId,
-}: Props) {
+export function ClassBookingPage({ session, records, preferredChildId }: Props) {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const form = useBookingForm(session, records, preferredChildId);
-  const { submission, outcomes, clearOutcomes } = useBookingSubmission(
-    session.id,
-    form,
-  );
+  const { submission, outcomes, clearOutcomes } = useBookingSubmission(session.id, form);
   const { candidates, selected } = form;
 
   const isOnRoster = records.some(record => {
     const booking = findBooking(record, session.id);
     return booking && booking.status !== 'cancelled' && !booking.pendingAction;
   });
-  const canBook =
-    submission.isRunning || candidates.some(candidate => candidate.isBookable);
-  const mainPurchase = canBook
-    ? undefined
-    : candidates.find(candidate => candidate.needsPackage);
+  const canBook = submission.isRunning || candidates.some(candidate => candidate.isBookable);
+  const mainPurchase = canBook ? undefined : candidates.find(candidate => candidate.needsPackage);
   const names = selected.map(({ record }) => record.child.name).join(', ');
   const footer = canBook ? (
     <SubmitButton
@@ -60,9 +43,7 @@ export function ClassBookingPage({
       action={submission}
     />
   ) : (
-    mainPurchase && (
-      <BuyPackageButton child={mainPurchase.record.child} isPrimary />
-    )
+    mainPurchase && <BuyPackageButton child={mainPurchase.record.child} isPrimary />
   );
 
   function leaveScreen() {

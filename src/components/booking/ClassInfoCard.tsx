@@ -14,9 +14,7 @@ const MIN_HEIGHT_FOR_SCENE = 720;
 
 export function ClassInfoCard({ session }: { session: ClassSession }) {
   const { t, formatDay, formatTimeRange, formatAgeRange } = useLocalization();
-  const roomName = useAppSelector(state =>
-    selectRoomName(state, session.roomId),
-  );
+  const roomName = useAppSelector(state => selectRoomName(state, session.roomId));
   const places = usePlacesLabel(session);
   const { height, fontScale } = useWindowDimensions();
   const { programId } = session;
@@ -39,10 +37,7 @@ export function ClassInfoCard({ session }: { session: ClassSession }) {
         />
         <Fact icon="account-heart-outline" text={session.teacherName} />
         {roomName !== undefined && (
-          <Fact
-            icon="door-open"
-            text={t('schedule.room', { name: roomName })}
-          />
+          <Fact icon="door-open" text={t('schedule.room', { name: roomName })} />
         )}
       </Column>
     </>

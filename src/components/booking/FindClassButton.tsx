@@ -13,11 +13,7 @@ export function FindClassButton({ childId }: { childId: string | undefined }) {
       icon="magnify"
       label={t('booking.findClass')}
       onPress={() =>
-        navigation.navigate('ScheduleTab', {
-          screen: 'Schedule',
-          params: { childId },
-          pop: true,
-        })
+        navigation.navigate('ScheduleTab', { screen: 'Schedule', params: { childId }, pop: true })
       }
     />
   );

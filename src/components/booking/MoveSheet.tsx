@@ -16,20 +16,11 @@ interface Props {
   onClose: () => void;
 }
 
-export function MoveSheet({
-  booking,
-  target,
-  needsRenewal,
-  onMoved,
-  onClose,
-}: Props) {
+export function MoveSheet({ booking, target, needsRenewal, onMoved, onClose }: Props) {
   const { t } = useLocalization();
   const { backend } = useServices();
   const move = useAction(async () => {
-    await backend.callFunction('moveBooking', {
-      bookingId: booking.id,
-      sessionId: target.id,
-    });
+    await backend.callFunction('moveBooking', { bookingId: booking.id, sessionId: target.id });
     onMoved();
   });
 

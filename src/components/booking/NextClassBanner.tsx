@@ -2,10 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
 import { selectUpcomingBookings } from '../../store/selectors/booking';
-import {
-  selectChildren,
-  selectIsFamilyOwner,
-} from '../../store/selectors/family';
+import { selectChildren, selectIsFamilyOwner } from '../../store/selectors/family';
 import { AnimalAvatar } from '../family/AnimalAvatar';
 import { Banner, IconDisc } from '../ui';
 

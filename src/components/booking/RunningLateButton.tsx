@@ -1,7 +1,4 @@
-import {
-  canReportRunningLate,
-  type Booking,
-} from '../../../domain/booking/booking';
+import { canReportRunningLate, type Booking } from '../../../domain/booking/booking';
 import { useAction } from '../../hooks/useAction';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -12,16 +9,13 @@ import { Callout, SubmitButton } from '../ui';
 export function RunningLateButton({ booking }: { booking: Booking }) {
   const { t } = useLocalization();
   const { backend } = useServices();
-  const isAvailable = useAppSelector(state =>
-    canReportRunningLate(booking, selectNow(state)),
-  );
+  const isAvailable = useAppSelector(state => canReportRunningLate(booking, selectNow(state)));
   const report = useAction(() =>
     backend.callFunction('reportRunningLate', { bookingId: booking.id }),
   );
 
   if (!isAvailable) return null;
-  if (booking.isRunningLate)
-    return <Callout tone="success" text={t('booking.runningLateSent')} />;
+  if (booking.isRunningLate) return <Callout tone="success" text={t('booking.runningLateSent')} />;
   return (
     <SubmitButton
       variant="secondary"

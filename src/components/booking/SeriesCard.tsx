@@ -21,9 +21,7 @@ export function SeriesCard({ series }: { series: FamilySeries }) {
   const [isCancelling, setIsCancelling] = useState(false);
   const [addedWeeks, setAddedWeeks] = useState<SeriesResult | null>(null);
   const continuation = useAction(async () =>
-    setAddedWeeks(
-      await backend.callFunction('continueSeries', { seriesId: series.id }),
-    ),
+    setAddedWeeks(await backend.callFunction('continueSeries', { seriesId: series.id })),
   );
   const weeklyTime = `${formatWeekday(addDays(getWeekStart(today), series.weekday - 1))}, ${series.time}`;
   const description = [series.child.name, series.title, weeklyTime].join(' · ');
@@ -49,9 +47,7 @@ export function SeriesCard({ series }: { series: FamilySeries }) {
       {series.continuableUntil !== undefined && (
         <SubmitButton
           isCompact
-          label={t('booking.continueUntil', {
-            date: formatDate(series.continuableUntil),
-          })}
+          label={t('booking.continueUntil', { date: formatDate(series.continuableUntil) })}
           action={continuation}
         />
       )}

@@ -1,8 +1,5 @@
 import { partition } from 'es-toolkit';
-import type {
-  SeriesOccurrence,
-  SeriesResult,
-} from '../../../domain/booking/series';
+import type { SeriesOccurrence, SeriesResult } from '../../../domain/booking/series';
 import { getCenterDay } from '../../../domain/time';
 import { useLocalization } from '../../hooks/useLocalization';
 import { colors, tones, type ColorSet } from '../../theme';
@@ -19,17 +16,10 @@ function DateGroup({ title, occurrences, colorSet }: GroupProps) {
   if (occurrences.length === 0) return null;
   return (
     <Column gap="xs">
-      <Text
-        preset="label"
-        color={colorSet.ink}
-      >{`${title}: ${occurrences.length}`}</Text>
+      <Text preset="label" color={colorSet.ink}>{`${title}: ${occurrences.length}`}</Text>
       <Row gap="xs" isWrapping>
         {occurrences.map(({ sessionId, start }) => (
-          <Badge
-            key={sessionId}
-            label={formatDate(getCenterDay(start))}
-            colorSet={colorSet}
-          />
+          <Badge key={sessionId} label={formatDate(getCenterDay(start))} colorSet={colorSet} />
         ))}
       </Row>
     </Column>
@@ -37,20 +27,12 @@ function DateGroup({ title, occurrences, colorSet }: GroupProps) {
 }
 
 /** The weeks of a series, before or after booking: covered, in need of a renewal, and skipped with the reason. */
-export function SeriesDates({
-  result: { booked, skipped },
-}: {
-  result: SeriesResult;
-}) {
+export function SeriesDates({ result: { booked, skipped } }: { result: SeriesResult }) {
   const { t, formatDate } = useLocalization();
   const [uncovered, covered] = partition(booked, week => week.needsRenewal);
   return (
     <Column>
-      <DateGroup
-        title={t('booking.covered')}
-        occurrences={covered}
-        colorSet={tones.success}
-      />
+      <DateGroup title={t('booking.covered')} occurrences={covered} colorSet={tones.success} />
       <DateGroup
         title={t('booking.needsRenewal')}
         occurrences={uncovered}

@@ -20,9 +20,7 @@ export function WaitlistControl({ session, child, canJoin }: Props) {
   const { t } = useLocalization();
   const { backend } = useServices();
   const entry = useAppSelector(state =>
-    state.booking.waitlistEntries?.find(
-      ({ id }) => id === getBookingId(child.id, session.id),
-    ),
+    state.booking.waitlistEntries?.find(({ id }) => id === getBookingId(child.id, session.id)),
   );
   const change = useAction(() =>
     backend.callFunction(entry ? 'leaveWaitlist' : 'joinWaitlist', {
@@ -39,9 +37,7 @@ export function WaitlistControl({ session, child, canJoin }: Props) {
         <Row>
           <Badge
             icon="timer-sand"
-            label={t('booking.waitlistPosition', {
-              position: getWaitlistPosition(session, entry),
-            })}
+            label={t('booking.waitlistPosition', { position: getWaitlistPosition(session, entry) })}
             colorSet={tones.info}
           />
         </Row>

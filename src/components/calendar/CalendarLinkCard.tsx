@@ -26,9 +26,7 @@ export function CalendarLinkCard() {
         <Text role="heading" preset="cardTitle">
           {t('calendar.privateLink')}
         </Text>
-        {hasLink && (
-          <Badge label={t('calendar.active')} colorSet={tones.success} />
-        )}
+        {hasLink && <Badge label={t('calendar.active')} colorSet={tones.success} />}
       </Row>
       <Text preset="detail" isMuted>
         {t('calendar.privacyHint')}

@@ -16,22 +16,13 @@ export function AddressCard({ info }: { info: CenterInfo }) {
   const { t, language } = useLocalization();
   const { openUrl, shareText } = useServices().device;
   const opening = useAction(() => openUrl(createMapUrl(info)));
-  const sharing = useAction(() =>
-    shareText(formatSharedLocation(info, language)),
-  );
+  const sharing = useAction(() => shareText(formatSharedLocation(info, language)));
 
   return (
     <CoverCard cover={<MapFrame position={info} />}>
-      <Fact
-        icon="map-marker-outline"
-        text={pickText(info.addressText, language)}
-      />
+      <Fact icon="map-marker-outline" text={pickText(info.addressText, language)} />
       <DistanceRow destination={info} />
-      <Button
-        icon="map-outline"
-        label={t('center.openInMaps')}
-        onPress={opening.run}
-      />
+      <Button icon="map-outline" label={t('center.openInMaps')} onPress={opening.run} />
       <Button
         variant="secondary"
         isCompact

@@ -6,11 +6,7 @@ import { colors, space, tones } from '../../theme';
 import { ChildBadge } from '../family/ChildBadge';
 import { Column, IconDisc, Row, Text } from '../ui';
 
-const MARKED_COLORS = {
-  ...tones.brand,
-  ink: colors.onBrand,
-  wash: colors.brand,
-};
+const MARKED_COLORS = { ...tones.brand, ink: colors.onBrand, wash: colors.brand };
 
 interface Props {
   level: AgeLevel;
@@ -20,12 +16,7 @@ interface Props {
   isLast: boolean;
 }
 
-export function AgeLevelRow({
-  level,
-  description,
-  familyChildren,
-  isLast,
-}: Props) {
+export function AgeLevelRow({ level, description, familyChildren, isLast }: Props) {
   const { t, formatAgeRange } = useLocalization();
   const isMarked = familyChildren.length > 0;
   return (
@@ -38,15 +29,9 @@ export function AgeLevelRow({
         />
         {!isLast && <View style={styles.connector} />}
       </Column>
-      <Column
-        gap="xs"
-        isFlexible
-        style={[styles.details, !isLast && styles.spaced]}
-      >
+      <Column gap="xs" isFlexible style={[styles.details, !isLast && styles.spaced]}>
         <Row gap="none" align="baseline" isWrapping style={styles.heading}>
-          <Text preset="cardTitle">
-            {t('family.ageLevel', { label: level.label })}
-          </Text>
+          <Text preset="cardTitle">{t('family.ageLevel', { label: level.label })}</Text>
           <Text preset="caption" isMuted>
             {formatAgeRange(level)}
           </Text>

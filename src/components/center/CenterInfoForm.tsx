@@ -1,7 +1,4 @@
-import {
-  MAX_ADDRESS_LENGTH,
-  type CenterInfo,
-} from '../../../domain/center/centerInfo';
+import { MAX_ADDRESS_LENGTH, type CenterInfo } from '../../../domain/center/centerInfo';
 import { useCenterInfoForm } from '../../hooks/center/useCenterInfoForm';
 import { useLocalization } from '../../hooks/useLocalization';
 import { Card, FormField, Section } from '../ui';

@@ -5,24 +5,14 @@ import { Callout, DiscardGuard, Fact, Page, SubmitButton } from '../ui';
 
 interface Props {
   title: string;
-  form: {
-    submission: Action;
-    hasUnsavedChanges: boolean;
-    hasConflict: boolean;
-  };
+  form: { submission: Action; hasUnsavedChanges: boolean; hasConflict: boolean };
 }
 
-export function ContentFormPage({
-  title,
-  form,
-  children,
-}: PropsWithChildren<Props>) {
+export function ContentFormPage({ title, form, children }: PropsWithChildren<Props>) {
   const { t } = useLocalization();
   const footer = (
     <>
-      {form.hasConflict && (
-        <Callout tone="warning" text={t('center.editConflict')} />
-      )}
+      {form.hasConflict && <Callout tone="warning" text={t('center.editConflict')} />}
       <SubmitButton label={t('common.save')} action={form.submission} />
     </>
   );

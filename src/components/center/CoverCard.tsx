@@ -4,10 +4,7 @@ import { radii, space } from '../../theme';
 import { Card } from '../ui';
 
 /** A card whose `cover` spans its top from edge to edge. */
-export function CoverCard({
-  cover,
-  children,
-}: PropsWithChildren<{ cover: ReactNode }>) {
+export function CoverCard({ cover, children }: PropsWithChildren<{ cover: ReactNode }>) {
   return (
     <Card>
       <View style={styles.cover}>{cover}</View>

@@ -9,17 +9,14 @@ export function DistanceRow({ destination }: { destination: Coordinates }) {
   const { t } = useLocalization();
   const { distanceKm, isUnavailable, measurement } = useDistance(destination);
   const distanceKey = distanceKm === 0 ? 'center.nearby' : 'center.distance';
-  const distanceText =
-    distanceKm === null ? undefined : t(distanceKey, { distance: distanceKm });
+  const distanceText = distanceKm === null ? undefined : t(distanceKey, { distance: distanceKm });
   const unavailableText = isUnavailable ? t('center.noPosition') : undefined;
   useAnnouncement(distanceText ?? unavailableText);
 
   if (distanceText) return <Fact icon="near-me" text={distanceText} />;
   return (
     <>
-      {unavailableText !== undefined && (
-        <Callout tone="info" text={unavailableText} />
-      )}
+      {unavailableText !== undefined && <Callout tone="info" text={unavailableText} />}
       <Button
         variant="plain"
         isCompact

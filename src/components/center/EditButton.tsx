@@ -8,11 +8,5 @@ export function EditButton({ onPress }: { onPress: () => void }) {
   const { t } = useLocalization();
   const view = useAppSelector(selectAppView);
   if (view !== 'staff') return null;
-  return (
-    <IconButton
-      icon="pencil-outline"
-      label={t('common.edit')}
-      onPress={onPress}
-    />
-  );
+  return <IconButton icon="pencil-outline" label={t('common.edit')} onPress={onPress} />;
 }

@@ -4,15 +4,8 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import {
-  hasAnyLanguage,
-  type LocalizedText,
-} from '../../../domain/center/localizedText';
-import {
-  LANGUAGE_NAMES,
-  LANGUAGES,
-  type Language,
-} from '../../../domain/language';
+import { hasAnyLanguage, type LocalizedText } from '../../../domain/center/localizedText';
+import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../../domain/language';
 import { useLocalization } from '../../hooks/useLocalization';
 import { Card, Field, Section, type IconName } from '../ui';
 
@@ -41,12 +34,9 @@ export function LocalizedTextFields<Values extends FieldValues>({
 
   function getError(text: LocalizedText, language: Language) {
     const { length } = text[language].trim();
-    if (length > maxLength)
-      return t('center.errors.tooLong', { length, maxLength });
+    if (length > maxLength) return t('center.errors.tooLong', { length, maxLength });
     const isMissing = isRequired && !hasAnyLanguage(text);
-    return isMissing && language === LANGUAGES[0]
-      ? t('center.errors.noLanguage')
-      : undefined;
+    return isMissing && language === LANGUAGES[0] ? t('center.errors.noLanguage') : undefined;
   }
 
   const findInvalidLanguage = (text: LocalizedText) =>

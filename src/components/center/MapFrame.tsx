@@ -8,12 +8,7 @@ export function MapFrame({ position }: { position: Coordinates }) {
   const { t } = useLocalization();
   const { MapPin } = useServices().device;
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('center.mapLabel')}
-      style={styles.frame}
-    >
+    <View accessible role="img" aria-label={t('center.mapLabel')} style={styles.frame}>
       <MapPin position={position} />
     </View>
   );
@@ -21,9 +16,5 @@ export function MapFrame({ position }: { position: Coordinates }) {
 
 const styles = StyleSheet.create({
   // The map takes no touches, so a drag that starts on it scrolls the page.
-  frame: {
-    height: 180,
-    backgroundColor: colors.fill,
-    pointerEvents: 'box-only',
-  },
+  frame: { height: 180, backgroundColor: colors.fill, pointerEvents: 'box-only' },
 });

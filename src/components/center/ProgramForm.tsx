@@ -5,11 +5,7 @@ import {
   MAX_VIDEO_COUNT,
   type Program,
 } from '../../../domain/center/content';
-import {
-  formatWebUrl,
-  isWebUrl,
-  normalizeWebUrlLines,
-} from '../../../domain/webUrl';
+import { formatWebUrl, isWebUrl, normalizeWebUrlLines } from '../../../domain/webUrl';
 import { useContentForm } from '../../hooks/center/useContentForm';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
@@ -34,13 +30,11 @@ export function ProgramForm({ program }: { program: Program }) {
 
   function validateVideoLines(text: string) {
     const urls = normalizeWebUrlLines(text);
-    if (urls.length > MAX_VIDEO_COUNT)
+    if (urls.length > MAX_VIDEO_COUNT) {
       return t('center.errors.tooManyVideos', { maxCount: MAX_VIDEO_COUNT });
+    }
     const invalidUrl = urls.find(url => !isWebUrl(url));
-    return (
-      invalidUrl &&
-      t('center.errors.videoLink', { text: formatWebUrl(invalidUrl) })
-    );
+    return invalidUrl && t('center.errors.videoLink', { text: formatWebUrl(invalidUrl) });
   }
 
   return (
@@ -64,10 +58,7 @@ export function ProgramForm({ program }: { program: Program }) {
         control={form.control}
         name="ageLevels"
         render={({ field }) => (
-          <AgeLevelChooser
-            selectedIds={field.value}
-            onChange={field.onChange}
-          />
+          <AgeLevelChooser selectedIds={field.value} onChange={field.onChange} />
         )}
       />
       <Section title={t('center.videos')}>

@@ -11,14 +11,8 @@ interface Props {
   sceneHeight?: number;
 }
 
-export function SceneCard({
-  programId,
-  sceneHeight = 132,
-  children,
-}: PropsWithChildren<Props>) {
-  const backgroundColor = programId
-    ? programColors[programId].wash
-    : colors.brandWash;
+export function SceneCard({ programId, sceneHeight = 132, children }: PropsWithChildren<Props>) {
+  const backgroundColor = programId ? programColors[programId].wash : colors.brandWash;
   const cover = (
     <View style={[styles.band, { backgroundColor }]}>
       <Scene name={programId ?? 'welcome'} height={sceneHeight} />
@@ -27,6 +21,4 @@ export function SceneCard({
   return <CoverCard cover={cover}>{children}</CoverCard>;
 }
 
-const styles = StyleSheet.create({
-  band: { paddingVertical: space.xs },
-});
+const styles = StyleSheet.create({ band: { paddingVertical: space.xs } });

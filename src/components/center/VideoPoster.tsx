@@ -35,11 +35,7 @@ export function VideoPoster({ label, colorSet, onPress }: Props) {
           <ConfettiDrawing />
         </Svg>
       </View>
-      <IconDisc
-        name="play"
-        size={68}
-        colorSet={{ ...colorSet, wash: colors.surface }}
-      />
+      <IconDisc name="play" size={68} colorSet={{ ...colorSet, wash: colors.surface }} />
     </Touchable>
   );
 }

@@ -15,11 +15,7 @@ export function AccessDescription({ access }: { access: AdultAccess }) {
   const { t } = useLocalization();
   return (
     <>
-      <IconDisc
-        name={
-          access === 'carer' ? 'hand-heart-outline' : 'account-heart-outline'
-        }
-      />
+      <IconDisc name={access === 'carer' ? 'hand-heart-outline' : 'account-heart-outline'} />
       <Column gap="none" isFlexible>
         <Text preset="cardTitle">{t(`adults.access.${access}`)}</Text>
         <Text preset="detail" isMuted>
@@ -37,9 +33,7 @@ export function AdultCard({
   children,
 }: PropsWithChildren<{ adult: FamilyAdult; title: string }>) {
   const { t, formatDate } = useLocalization();
-  const isExpired = useAppSelector(
-    state => getAdultStatus(adult, selectNow(state)) === 'expired',
-  );
+  const isExpired = useAppSelector(state => getAdultStatus(adult, selectNow(state)) === 'expired');
 
   return (
     <Card>
@@ -50,9 +44,7 @@ export function AdultCard({
             label={
               isExpired
                 ? t('adults.expired')
-                : t('adults.invitedUntil', {
-                    date: formatDate(getCenterDay(adult.expiresAt)),
-                  })
+                : t('adults.invitedUntil', { date: formatDate(getCenterDay(adult.expiresAt)) })
             }
             colorSet={isExpired ? tones.neutral : tones.info}
           />

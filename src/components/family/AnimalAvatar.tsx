@@ -19,19 +19,11 @@ export function AnimalAvatar({ appearance, size = 44 }: Props) {
   };
   return (
     <View style={[styles.avatar, ring]}>
-      <Icon
-        name={appearance.avatar}
-        size={Math.round(size * 0.58)}
-        color={ink}
-      />
+      <Icon name={appearance.avatar} size={Math.round(size * 0.58)} color={ink} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  avatar: {
-    borderRadius: radii.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  avatar: { borderRadius: radii.round, alignItems: 'center', justifyContent: 'center' },
 });

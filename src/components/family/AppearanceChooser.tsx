@@ -1,9 +1,5 @@
 import { StyleSheet } from 'react-native';
-import {
-  CHILD_AVATARS,
-  CHILD_COLORS,
-  type ChildAppearance,
-} from '../../../domain/family/child';
+import { CHILD_AVATARS, CHILD_COLORS, type ChildAppearance } from '../../../domain/family/child';
 import { useLocalization } from '../../hooks/useLocalization';
 import { childColorSets, colors, radii, sizes } from '../../theme';
 import { Column, Icon, Row, Text, Touchable } from '../ui';
@@ -19,12 +15,7 @@ export function AppearanceChooser({ value, onChange }: Props) {
   return (
     <Column gap="sm">
       <Text preset="label">{t('family.avatar')}</Text>
-      <Row
-        role="radiogroup"
-        aria-label={t('family.avatar')}
-        gap="none"
-        isWrapping
-      >
+      <Row role="radiogroup" aria-label={t('family.avatar')} gap="none" isWrapping>
         {CHILD_AVATARS.map(avatar => (
           <Touchable
             key={avatar}
@@ -43,12 +34,7 @@ export function AppearanceChooser({ value, onChange }: Props) {
         ))}
       </Row>
       <Text preset="label">{t('family.color')}</Text>
-      <Row
-        role="radiogroup"
-        aria-label={t('family.color')}
-        gap="none"
-        isWrapping
-      >
+      <Row role="radiogroup" aria-label={t('family.color')} gap="none" isWrapping>
         {CHILD_COLORS.map(color => (
           <Touchable
             key={color}
@@ -60,14 +46,9 @@ export function AppearanceChooser({ value, onChange }: Props) {
           >
             <Column
               align="center"
-              style={[
-                styles.swatch,
-                { backgroundColor: childColorSets[color].accent },
-              ]}
+              style={[styles.swatch, { backgroundColor: childColorSets[color].accent }]}
             >
-              {color === value.color && (
-                <Icon name="check-bold" color={colors.text} size={18} />
-              )}
+              {color === value.color && <Icon name="check-bold" color={colors.text} size={18} />}
             </Column>
           </Touchable>
         ))}
@@ -83,10 +64,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  swatch: {
-    width: 34,
-    height: 34,
-    borderRadius: radii.round,
-    justifyContent: 'center',
-  },
+  swatch: { width: 34, height: 34, borderRadius: radii.round, justifyContent: 'center' },
 });

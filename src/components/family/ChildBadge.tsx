@@ -3,11 +3,5 @@ import { childColorSets } from '../../theme';
 import { Badge } from '../ui';
 
 export function ChildBadge({ child }: { child: FamilyChild }) {
-  return (
-    <Badge
-      label={child.name}
-      icon={child.avatar}
-      colorSet={childColorSets[child.color]}
-    />
-  );
+  return <Badge label={child.name} icon={child.avatar} colorSet={childColorSets[child.color]} />;
 }

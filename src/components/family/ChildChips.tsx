@@ -24,9 +24,7 @@ export function ChildChips({ selectedId, onPress }: Props) {
 
 /** A row of `ChildChips` that is absent for a family with one child. */
 export function SiblingSwitcher(props: Props) {
-  const hasSiblings = useAppSelector(
-    state => (selectChildren(state)?.length ?? 0) > 1,
-  );
+  const hasSiblings = useAppSelector(state => (selectChildren(state)?.length ?? 0) > 1);
   if (!hasSiblings) return null;
   return (
     <HorizontalScroll>

@@ -2,19 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useMembershipSummary } from '../../hooks/membership/useMembershipSummary';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
-import {
-  selectUpcomingBookings,
-  type FamilyRecord,
-} from '../../store/selectors/booking';
+import { selectUpcomingBookings, type FamilyRecord } from '../../store/selectors/booking';
 import { colors } from '../../theme';
 import { Card, Column, Fact, Icon, Row, Touchable } from '../ui';
 import { ChildHeading } from './ChildHeading';
 
-export function ChildSummaryCard({
-  record: { child, memberships },
-}: {
-  record: FamilyRecord;
-}) {
+export function ChildSummaryCard({ record: { child, memberships } }: { record: FamilyRecord }) {
   const { t, formatDayAndTime } = useLocalization();
   const navigation = useNavigation();
   const membershipSummary = useMembershipSummary(memberships);

@@ -15,18 +15,13 @@ interface Props {
   onClose: () => void;
 }
 
-export function DeleteChildDialog({
-  record: { child, bookings, memberships },
-  onClose,
-}: Props) {
+export function DeleteChildDialog({ record: { child, bookings, memberships }, onClose }: Props) {
   const { t } = useLocalization();
   const { backend } = useServices();
   const navigation = useNavigation();
   const now = useAppSelector(selectNow);
   const today = useAppSelector(selectToday);
-  const deletion = useAction(() =>
-    backend.callFunction('deleteChild', { childId: child.id }),
-  );
+  const deletion = useAction(() => backend.callFunction('deleteChild', { childId: child.id }));
   const title = t('family.deleteTitle', { name: child.name });
 
   function openBookings() {
@@ -39,9 +34,7 @@ export function DeleteChildDialog({
       <Sheet
         title={title}
         onClose={onClose}
-        footer={
-          <Button label={t('booking.myBookings')} onPress={openBookings} />
-        }
+        footer={<Button label={t('booking.myBookings')} onPress={openBookings} />}
       >
         <Callout tone="warning" text={t('refusal.child_has_bookings')} />
       </Sheet>
@@ -60,10 +53,7 @@ export function DeleteChildDialog({
       onDismiss={onClose}
     >
       {unusedCount > 0 && (
-        <Callout
-          tone="warning"
-          text={t('family.unusedClasses', { count: unusedCount })}
-        />
+        <Callout tone="warning" text={t('family.unusedClasses', { count: unusedCount })} />
       )}
     </ConfirmDialog>
   );

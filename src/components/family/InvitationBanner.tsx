@@ -12,9 +12,7 @@ export function InvitationBanner() {
   if (!invitation) return null;
   return (
     <Banner
-      leading={
-        <IconDisc name="email-heart-outline" size={34} colorSet={tones.info} />
-      }
+      leading={<IconDisc name="email-heart-outline" size={34} colorSet={tones.info} />}
       title={t('adults.youAreInvited')}
       subtitle={invitation.inviterLabel}
       onPress={() => navigation.navigate('Adults')}

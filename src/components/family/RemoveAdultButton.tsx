@@ -16,9 +16,7 @@ export function RemoveAdultButton({ adultId, intent, subject }: Props) {
   const { t } = useLocalization();
   const { backend } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
-  const removal = useAction(() =>
-    backend.callFunction('removeAdult', { adultId }),
-  );
+  const removal = useAction(() => backend.callFunction('removeAdult', { adultId }));
   const label = t(`adults.${intent}.action`);
 
   return (

@@ -12,8 +12,9 @@ export function AddMaterialButton({ sessionId, materialCount }: Props) {
   const { t } = useLocalization();
   const navigation = useNavigation();
 
-  if (materialCount >= MAX_MATERIALS_PER_CLASS)
+  if (materialCount >= MAX_MATERIALS_PER_CLASS) {
     return <Callout tone="info" text={t('refusal.too_many_materials')} />;
+  }
   return (
     <Button
       variant="secondary"

@@ -48,9 +48,7 @@ export function FileField({ control, selection, isDisabled }: Props) {
             </Text>
           ) : null}
         </Column>
-        {selection.isRunning && (
-          <ActivityIndicator color={colors.brand} aria-hidden />
-        )}
+        {selection.isRunning && <ActivityIndicator color={colors.brand} aria-hidden />}
       </Touchable>
     </FieldFrame>
   );

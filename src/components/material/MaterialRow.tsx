@@ -8,16 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import { selectIsOffline } from '../../store/selectors/device';
 import { selectAppView } from '../../store/selectors/role';
 import { colors, sizes, space } from '../../theme';
-import {
-  Column,
-  FailureMessage,
-  Icon,
-  IconButton,
-  IconDisc,
-  Row,
-  Text,
-  Touchable,
-} from '../ui';
+import { Column, FailureMessage, Icon, IconButton, IconDisc, Row, Text, Touchable } from '../ui';
 import { describeMaterial } from './describeMaterial';
 
 const DISC_SIZE = 36;
@@ -36,15 +27,12 @@ export function MaterialRow({ material, onDelete }: Props) {
   const isOffline = useAppSelector(selectIsOffline);
   const opening = useAction(async () => {
     const { url } = material.file
-      ? await backend.callFunction('getMaterialLink', {
-          materialId: material.id,
-        })
+      ? await backend.callFunction('getMaterialLink', { materialId: material.id })
       : material;
     await device.openUrl(url);
   });
   const description = describeMaterial(material, localization);
-  const canDelete =
-    view === 'staff' || (view === 'teacher' && material.authorId === uid);
+  const canDelete = view === 'staff' || (view === 'teacher' && material.authorId === uid);
 
   return (
     <Column gap="sm" style={styles.row}>
@@ -57,11 +45,7 @@ export function MaterialRow({ material, onDelete }: Props) {
           style={styles.openButton}
         >
           {opening.isRunning ? (
-            <ActivityIndicator
-              color={colors.brand}
-              aria-hidden
-              style={styles.spinner}
-            />
+            <ActivityIndicator color={colors.brand} aria-hidden style={styles.spinner} />
           ) : (
             <IconDisc
               name={material.file ? 'file-document-outline' : 'link-variant'}
@@ -74,9 +58,7 @@ export function MaterialRow({ material, onDelete }: Props) {
               {description}
             </Text>
           </Column>
-          {!canDelete && (
-            <Icon name={material.file ? 'tray-arrow-down' : 'open-in-new'} />
-          )}
+          {!canDelete && <Icon name={material.file ? 'tray-arrow-down' : 'open-in-new'} />}
         </Touchable>
         {canDelete && (
           <IconButton

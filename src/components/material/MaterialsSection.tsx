@@ -16,9 +16,7 @@ export function MaterialsSection({ sessionId }: { sessionId: string }) {
   const view = useAppSelector(selectAppView);
   const isOffline = useAppSelector(selectIsOffline);
   const materials = useMaterials(sessionId);
-  const [materialToDelete, setMaterialToDelete] = useState<Material | null>(
-    null,
-  );
+  const [materialToDelete, setMaterialToDelete] = useState<Material | null>(null);
   const canManage = view === 'teacher' || view === 'staff';
 
   if (!canManage && !materials?.length) return null;
@@ -48,12 +46,7 @@ export function MaterialsSection({ sessionId }: { sessionId: string }) {
         </ListGroup>
       )}
       {isOffline && <Callout tone="info" text={t('material.offline')} />}
-      {canManage && (
-        <AddMaterialButton
-          sessionId={sessionId}
-          materialCount={materials.length}
-        />
-      )}
+      {canManage && <AddMaterialButton sessionId={sessionId} materialCount={materials.length} />}
       {materialToDelete && (
         <DeleteMaterialDialog
           material={materialToDelete}

@@ -27,10 +27,6 @@ export function UploadProgress({ percent }: { percent: number }) {
 }
 
 const styles = StyleSheet.create({
-  track: {
-    overflow: 'hidden',
-    borderRadius: radii.round,
-    backgroundColor: colors.border,
-  },
+  track: { overflow: 'hidden', borderRadius: radii.round, backgroundColor: colors.border },
   bar: { height: space.sm, backgroundColor: colors.brand },
 });

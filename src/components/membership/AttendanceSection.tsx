@@ -8,16 +8,7 @@ import type { FamilyRecord } from '../../store/selectors/booking';
 import { selectToday } from '../../store/selectors/device';
 import { childColorSets, programColors } from '../../theme';
 import { PROGRAM_ICONS } from '../schedule/programIcons';
-import {
-  Badge,
-  Card,
-  ListGroup,
-  LoadingState,
-  MonthStepper,
-  Row,
-  Section,
-  Text,
-} from '../ui';
+import { Badge, Card, ListGroup, LoadingState, MonthStepper, Row, Section, Text } from '../ui';
 import { VisitCalendar } from './VisitCalendar';
 import { VisitRow } from './VisitRow';
 
@@ -31,11 +22,7 @@ export function AttendanceSection({ record }: { record: FamilyRecord }) {
   return (
     <Section title={t('membership.attendance')}>
       <Card gap="sm">
-        <MonthStepper
-          month={month}
-          maxMonth={currentMonth}
-          onChange={setMonth}
-        />
+        <MonthStepper month={month} maxMonth={currentMonth} onChange={setMonth} />
         <VisitCalendar
           month={month}
           visits={visits}

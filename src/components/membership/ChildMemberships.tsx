@@ -34,9 +34,7 @@ export function ChildMemberships({
   }
 
   const sorted = sortBy(memberships, ['validTo']);
-  const usable = sorted.filter(membership =>
-    hasUsableClasses(membership, today),
-  );
+  const usable = sorted.filter(membership => hasUsableClasses(membership, today));
   return (
     <>
       {(usable.length > 0 ? usable : sorted.slice(-1)).map(membership => (

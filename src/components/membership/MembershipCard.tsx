@@ -29,19 +29,12 @@ interface Props {
 
 export function MembershipCard({ membership, child, bookedCount }: Props) {
   const { t, formatDate } = useLocalization();
-  const status = useAppSelector(state =>
-    getMembershipStatus(membership, selectToday(state)),
-  );
+  const status = useAppSelector(state => getMembershipStatus(membership, selectToday(state)));
   const colorSet = childColorSets[child.color];
   const { total, remaining, validFrom, validTo } = membership;
 
   return (
-    <Card
-      style={[
-        styles.card,
-        { backgroundColor: colorSet.wash, borderColor: colorSet.accent },
-      ]}
-    >
+    <Card style={[styles.card, { backgroundColor: colorSet.wash, borderColor: colorSet.accent }]}>
       <Row>
         <Column gap="xs" align="flex-start" isFlexible>
           <Text preset="section">{membership.packageTitle}</Text>
@@ -53,10 +46,7 @@ export function MembershipCard({ membership, child, bookedCount }: Props) {
         <AnimalAvatar appearance={child} size={56} />
       </Row>
       <Row gap="sm" align="baseline" isWrapping>
-        <Text
-          preset="pageTitle"
-          color={colorSet.ink}
-        >{`${remaining} / ${total}`}</Text>
+        <Text preset="pageTitle" color={colorSet.ink}>{`${remaining} / ${total}`}</Text>
         <Text isMuted>{t('membership.remainingCaption')}</Text>
       </Row>
       <ClassCounter total={total} remaining={remaining} colorSet={colorSet} />
@@ -78,6 +68,4 @@ export function MembershipCard({ membership, child, bookedCount }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { borderWidth: 2 },
-});
+const styles = StyleSheet.create({ card: { borderWidth: 2 } });

@@ -22,9 +22,7 @@ const DAY_SIZE = 30;
 /** Returns the whole weeks, Monday first, that contain a day of `month`. */
 function listWeeks(month: Month): Day[][] {
   const firstDay = getWeekStart(`${month}-01`);
-  const weekCount = Math.ceil(
-    countDaysBetween(firstDay, `${addMonths(month, 1)}-01`) / 7,
-  );
+  const weekCount = Math.ceil(countDaysBetween(firstDay, `${addMonths(month, 1)}-01`) / 7);
   return chunk(
     range(weekCount * 7).map(offset => addDays(firstDay, offset)),
     7,
@@ -99,9 +97,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.round,
   },
-  missed: {
-    borderWidth: 1.5,
-    borderStyle: 'dashed',
-    borderColor: colors.control,
-  },
+  missed: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.control },
 });

@@ -53,6 +53,4 @@ export function VisitRow({ visit }: { visit: Booking }) {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { paddingVertical: space.md },
-});
+const styles = StyleSheet.create({ row: { paddingVertical: space.md } });

@@ -36,11 +36,7 @@ export function Composer({ threadKey, onSend }: Props) {
   return (
     <>
       <FailureMessage
-        failure={
-          textError === 'message_too_long'
-            ? { reason: textError }
-            : submission.failure
-        }
+        failure={textError === 'message_too_long' ? { reason: textError } : submission.failure}
       />
       {isOffline && (
         <Text preset="caption" isMuted isCentered>

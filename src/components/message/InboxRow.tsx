@@ -1,14 +1,7 @@
 import { compact } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../hooks/useLocalization';
-import {
-  LIMITED_FONT_SCALE,
-  colors,
-  radii,
-  sizes,
-  space,
-  type ColorSet,
-} from '../../theme';
+import { LIMITED_FONT_SCALE, colors, radii, sizes, space, type ColorSet } from '../../theme';
 import { Column, IconDisc, Row, Text, Touchable, type IconName } from '../ui';
 
 interface Props {
@@ -49,11 +42,7 @@ export function InboxRow({
               {title}
             </Text>
             {time !== undefined && (
-              <Text
-                preset="caption"
-                isMuted
-                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-              >
+              <Text preset="caption" isMuted maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
                 {time}
               </Text>
             )}
@@ -64,12 +53,7 @@ export function InboxRow({
             </Text>
           )}
           <Row gap="sm">
-            <Text
-              preset="detail"
-              isMuted={!isUnread}
-              numberOfLines={1}
-              style={styles.line}
-            >
+            <Text preset="detail" isMuted={!isUnread} numberOfLines={1} style={styles.line}>
               {preview}
             </Text>
             {isUnread && (

@@ -17,12 +17,7 @@ interface Props {
   onPress: () => void;
 }
 
-export function MessageBubble({
-  message,
-  isOutgoing,
-  isFirstInGroup,
-  onPress,
-}: Props) {
+export function MessageBubble({ message, isOutgoing, isFirstInGroup, onPress }: Props) {
   const { t, formatDayAndTime } = useLocalization();
   const isOwn = message.authorId === useUid();
   const isDeleted = message.authorId === null;
@@ -39,12 +34,7 @@ export function MessageBubble({
 
   return (
     <Touchable
-      label={compact([
-        isOwn ? t('message.you') : authorName,
-        classLabel,
-        text,
-        time,
-      ]).join(', ')}
+      label={compact([isOwn ? t('message.you') : authorName, classLabel, text, time]).join(', ')}
       disabled={isDeleted}
       onPress={onPress}
       onLongPress={() => onPress()}
@@ -60,11 +50,7 @@ export function MessageBubble({
         </Text>
       )}
       {classLabel !== null && (
-        <Badge
-          icon="bullhorn-outline"
-          label={classLabel}
-          colorSet={tones.warning}
-        />
+        <Badge icon="bullhorn-outline" label={classLabel} colorSet={tones.warning} />
       )}
       <Text color={textColor} style={isDeleted && styles.deleted}>
         {text}

@@ -1,10 +1,5 @@
 import type { Ref } from 'react';
-import {
-  FlatList,
-  StyleSheet,
-  View,
-  type ListRenderItemInfo,
-} from 'react-native';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import type { Message, ThreadSide } from '../../../domain/message/message';
 import { getCenterDay } from '../../../domain/time';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -36,13 +31,7 @@ export function MessageList({ ref, messages, side, paging, onSelect }: Props) {
     return (
       <View>
         {isFirstOfDay && (
-          <Text
-            role="heading"
-            preset="captionStrong"
-            isMuted
-            isCentered
-            style={styles.day}
-          >
+          <Text role="heading" preset="captionStrong" isMuted isCentered style={styles.day}>
             {formatDay(day)}
           </Text>
         )}
@@ -62,13 +51,9 @@ export function MessageList({ ref, messages, side, paging, onSelect }: Props) {
       inverted
       data={messages}
       renderItem={renderMessage}
-      onEndReached={
-        messages.length >= paging.maxCount ? paging.loadMore : undefined
-      }
+      onEndReached={messages.length >= paging.maxCount ? paging.loadMore : undefined}
       onEndReachedThreshold={0.5}
-      ListFooterComponent={
-        <ShowEarlierButton paging={paging} loadedCount={messages.length} />
-      }
+      ListFooterComponent={<ShowEarlierButton paging={paging} loadedCount={messages.length} />}
       maintainVisibleContentPosition={SCROLL_ANCHOR}
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
@@ -76,7 +61,4 @@ export function MessageList({ ref, messages, side, paging, onSelect }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { padding: space.md },
-  day: { marginTop: space.lg },
-});
+const styles = StyleSheet.create({ content: { padding: space.md }, day: { marginTop: space.lg } });

@@ -1,8 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  getOppositeSide,
-  type MessageReport,
-} from '../../../domain/message/message';
+import { getOppositeSide, type MessageReport } from '../../../domain/message/message';
 import { useAction } from '../../hooks/useAction';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
@@ -28,9 +25,7 @@ export function MessageReportCard({ report }: { report: MessageReport }) {
   return (
     <Card>
       <Column gap="none">
-        <Text preset="cardTitle">
-          {getDisplayName(report.authorName, report.side, t)}
-        </Text>
+        <Text preset="cardTitle">{getDisplayName(report.authorName, report.side, t)}</Text>
         <Text preset="caption" isMuted>
           {formatDayAndTime(report.sentAt)}
         </Text>
@@ -39,11 +34,7 @@ export function MessageReportCard({ report }: { report: MessageReport }) {
       <Fact
         icon="flag-outline"
         text={t('message.reportedBy', {
-          name: getDisplayName(
-            report.reporterName,
-            getOppositeSide(report.side),
-            t,
-          ),
+          name: getDisplayName(report.reporterName, getOppositeSide(report.side), t),
           time: formatDayAndTime(report.createdAt),
         })}
       />

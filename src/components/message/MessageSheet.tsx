@@ -23,8 +23,7 @@ function ReportAction({ messageId }: { messageId: string }) {
   });
   useAnnouncement(isReported ? t('message.reportSent') : undefined);
 
-  if (isReported)
-    return <Callout tone="success" text={t('message.reportSent')} />;
+  if (isReported) return <Callout tone="success" text={t('message.reportSent')} />;
   return (
     <>
       <SubmitButton
@@ -47,9 +46,7 @@ export function MessageSheet({ message, isReportable, onClose }: Props) {
     <Sheet
       title={getDisplayName(message.authorName, message.side, t)}
       onClose={onClose}
-      footer={
-        isReportable ? <ReportAction messageId={message.id} /> : undefined
-      }
+      footer={isReportable ? <ReportAction messageId={message.id} /> : undefined}
     >
       <Text preset="caption" isMuted>
         {formatDayAndTime(message.createdAt)}

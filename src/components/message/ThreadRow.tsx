@@ -1,11 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ThreadSide } from '../../../domain/message/message';
 import { getMessagePreview } from '../../../domain/message/messageText';
-import {
-  formatCenterTime,
-  getCenterDay,
-  type Instant,
-} from '../../../domain/time';
+import { formatCenterTime, getCenterDay, type Instant } from '../../../domain/time';
 import { useUid } from '../../hooks/auth/useUid';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -27,11 +23,7 @@ export function ThreadRow({ entry, side }: Props) {
   const today = useAppSelector(selectToday);
   const draft = useAppSelector(state => selectDraft(state, entry.id));
   const thread = 'lastMessage' in entry ? entry : undefined;
-  const { title, subtitle, ...appearance } = describeThread(
-    entry,
-    side,
-    localization,
-  );
+  const { title, subtitle, ...appearance } = describeThread(entry, side, localization);
   const { parentId, teacherId } = entry;
 
   function getPreview(): string {
@@ -55,9 +47,7 @@ export function ThreadRow({ entry, side }: Props) {
       preview={getPreview()}
       time={thread && formatTimeOrDate(thread.lastMessageAt)}
       unreadCount={thread?.unreadCounts[side] ?? 0}
-      onPress={() =>
-        navigation.navigate('Thread', { parentId, teacherId, title, subtitle })
-      }
+      onPress={() => navigation.navigate('Thread', { parentId, teacherId, title, subtitle })}
     />
   );
 }

@@ -26,12 +26,9 @@ export function describeThread(
       colorSet: tones.info,
     };
   }
-  if (entry.teacherId === null)
-    return {
-      title: t('message.frontDesk'),
-      icon: 'face-agent',
-      colorSet: tones.brand,
-    };
+  if (entry.teacherId === null) {
+    return { title: t('message.frontDesk'), icon: 'face-agent', colorSet: tones.brand };
+  }
   return {
     title: entry.teacherName || t('message.formerTeacher'),
     icon: 'school-outline',

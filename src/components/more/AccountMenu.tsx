@@ -13,9 +13,7 @@ export function AccountMenu() {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const view = useAppSelector(selectAppView);
-  const isEmployee = useAppSelector(
-    state => state.family.profile?.role !== 'parent',
-  );
+  const isEmployee = useAppSelector(state => state.family.profile?.role !== 'parent');
   const unreadCount = useAppSelector(selectUnreadMessageCount);
   const isAtWork = view === 'teacher' || view === 'staff';
 
@@ -26,9 +24,7 @@ export function AccountMenu() {
         <ListRow
           icon="message-outline"
           title={t('more.messages')}
-          subtitle={
-            unreadCount > 0 ? t('more.unread', { unreadCount }) : undefined
-          }
+          subtitle={unreadCount > 0 ? t('more.unread', { unreadCount }) : undefined}
           onPress={() => navigation.navigate('Threads')}
         />
       )}
@@ -43,9 +39,7 @@ export function AccountMenu() {
         <ListRow
           icon="swap-horizontal"
           title={t(isAtWork ? 'more.switchToFamily' : 'more.switchToWork')}
-          onPress={() =>
-            dispatch(familySlice.setFields({ isFamilyViewChosen: isAtWork }))
-          }
+          onPress={() => dispatch(familySlice.setFields({ isFamilyViewChosen: isAtWork }))}
         />
       )}
     </ListGroup>

@@ -11,11 +11,7 @@ export function NoticeBell() {
   return (
     <IconButton
       icon="bell-outline"
-      label={
-        unreadCount > 0
-          ? t('notice.titleWithUnread', { unreadCount })
-          : t('notice.title')
-      }
+      label={unreadCount > 0 ? t('notice.titleWithUnread', { unreadCount }) : t('notice.title')}
       badgeCount={unreadCount}
       onPress={() => navigation.navigate('Notices')}
     />

@@ -18,18 +18,13 @@ export function NoticeCard({ notice, isNew }: Props) {
   const { icon, tone } = NOTICE_STYLES[notice.kind];
   const title = t(`notice.titles.${notice.kind}`);
   const classLine =
-    'sessionId' in notice
-      ? [`${notice.title} · ${formatDayAndTime(notice.start)}`]
-      : [];
+    'sessionId' in notice ? [`${notice.title} · ${formatDayAndTime(notice.start)}`] : [];
   const lines = [...classLine, describeNotice(notice, localization)];
 
   function openSubject() {
     const { childId } = notice;
     if ('sessionId' in notice && notice.kind !== 'renewal_needed') {
-      navigation.navigate('ClassDetail', {
-        sessionId: notice.sessionId,
-        childId,
-      });
+      navigation.navigate('ClassDetail', { sessionId: notice.sessionId, childId });
     } else if ('invoiceId' in notice) {
       navigation.navigate('Invoice', { invoiceId: notice.invoiceId });
     } else if (notice.kind === 'request_answered') {
@@ -40,10 +35,7 @@ export function NoticeCard({ notice, isNew }: Props) {
   }
 
   return (
-    <Touchable
-      label={[title, notice.child.name, ...lines].join(', ')}
-      onPress={openSubject}
-    >
+    <Touchable label={[title, notice.child.name, ...lines].join(', ')} onPress={openSubject}>
       <Card>
         <Row align="flex-start">
           <IconDisc name={icon} colorSet={tones[tone]} />
@@ -56,9 +48,7 @@ export function NoticeCard({ notice, isNew }: Props) {
             ))}
             <Row gap="sm" isWrapping>
               <ChildBadge child={notice.child} />
-              {isNew && (
-                <Badge label={t('notice.new')} colorSet={tones.brand} />
-              )}
+              {isNew && <Badge label={t('notice.new')} colorSet={tones.brand} />}
               <Text preset="caption" isMuted>
                 {formatDayAndTime(notice.createdAt)}
               </Text>

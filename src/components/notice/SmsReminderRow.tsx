@@ -13,9 +13,7 @@ export function SmsReminderRow() {
   const { backend } = useServices();
   const uid = useUid();
   const isOffline = useAppSelector(selectIsOffline);
-  const savedValue = useAppSelector(
-    state => state.family.profile?.hasSmsReminders ?? false,
-  );
+  const savedValue = useAppSelector(state => state.family.profile?.hasSmsReminders ?? false);
   const [requestedValue, setRequestedValue] = useState(savedValue);
   const saving = useAction((hasSmsReminders: boolean) => {
     setRequestedValue(hasSmsReminders);
@@ -27,10 +25,7 @@ export function SmsReminderRow() {
     <SwitchRow
       icon="message-text-clock-outline"
       title={t('notice.smsReminders')}
-      subtitle={
-        failureText ??
-        t(isOffline ? 'common.needsConnection' : 'notice.smsRemindersHint')
-      }
+      subtitle={failureText ?? t(isOffline ? 'common.needsConnection' : 'notice.smsRemindersHint')}
       value={saving.isRunning ? requestedValue : savedValue}
       isDisabled={isOffline}
       onChange={saving.run}

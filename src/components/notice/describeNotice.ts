@@ -3,10 +3,7 @@ import type { Localization } from '../../hooks/useLocalization';
 import type { Tone } from '../../theme';
 import type { IconName } from '../ui';
 
-export const NOTICE_STYLES: Record<
-  Notice['kind'],
-  { icon: IconName; tone: Tone }
-> = {
+export const NOTICE_STYLES: Record<Notice['kind'], { icon: IconName; tone: Tone }> = {
   reminder: { icon: 'alarm', tone: 'brand' },
   class_cancelled: { icon: 'calendar-remove-outline', tone: 'danger' },
   booking_cancelled: { icon: 'calendar-remove-outline', tone: 'danger' },

@@ -9,9 +9,7 @@ import { Card, Column, Text } from '../ui';
 export function NextClassCard({ childId }: { childId: string }) {
   const { t } = useLocalization();
   const booking = useAppSelector(state =>
-    selectUpcomingBookings(state).find(
-      candidate => candidate.childId === childId,
-    ),
+    selectUpcomingBookings(state).find(candidate => candidate.childId === childId),
   );
   if (!booking) return null;
   return (

@@ -20,8 +20,7 @@ export function PassCard({ record: { child, memberships }, codeSize }: Props) {
   const isOffline = useAppSelector(selectIsOffline);
   const pass = useAppSelector(state =>
     state.pass.passes?.find(
-      ({ childId, expiresAt }) =>
-        childId === child.id && expiresAt > selectNow(state),
+      ({ childId, expiresAt }) => childId === child.id && expiresAt > selectNow(state),
     ),
   );
   const isCarer = useAppSelector(selectIsCarer);
@@ -57,9 +56,7 @@ export function PassCard({ record: { child, memberships }, codeSize }: Props) {
       </View>
       {pass && (
         <Text preset="caption" isMuted isCentered>
-          {t('pass.worksOfflineUntil', {
-            time: formatDayAndTime(pass.expiresAt),
-          })}
+          {t('pass.worksOfflineUntil', { time: formatDayAndTime(pass.expiresAt) })}
         </Text>
       )}
     </Card>

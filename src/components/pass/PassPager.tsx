@@ -36,8 +36,7 @@ export function PassPager({ records, selectedIndex, onSelect }: Props) {
     const pageIndex = Math.round(contentOffset.x / width);
     const isSettled = Math.abs(contentOffset.x - pageIndex * width) < 2;
     const record = records[pageIndex];
-    if (isSettled && record && pageIndex !== selectedIndex)
-      onSelect(record.child.id);
+    if (isSettled && record && pageIndex !== selectedIndex) onSelect(record.child.id);
   }
 
   return (

@@ -7,25 +7,19 @@ import { useServices } from '../../hooks/useServices';
 import { Callout, SubmitButton } from '../ui';
 
 /** Becomes a confirmation while the child has an open request for the package. */
-export function AskManagerButton({
-  childId,
-  packageId,
-}: FunctionInput<'requestPurchase'>) {
+export function AskManagerButton({ childId, packageId }: FunctionInput<'requestPurchase'>) {
   const { t } = useLocalization();
   const { backend } = useServices();
   const isRequested = useFamilyPurchases().requests.some(
     request =>
-      request.status === 'open' &&
-      request.childId === childId &&
-      request.packageId === packageId,
+      request.status === 'open' && request.childId === childId && request.packageId === packageId,
   );
   const submission = useAction(() =>
     backend.callFunction('requestPurchase', { childId, packageId }),
   );
   useAnnouncement(isRequested ? t('payment.requestSent') : undefined);
 
-  if (isRequested)
-    return <Callout tone="success" text={t('payment.requestSent')} />;
+  if (isRequested) return <Callout tone="success" text={t('payment.requestSent')} />;
   return (
     <SubmitButton
       variant="secondary"

@@ -34,9 +34,7 @@ export function CheckoutButtons({ onPay }: Props) {
             isGrowing
             icon="credit-card-outline"
             label={PROVIDER_NAMES[provider]}
-            spokenLabel={t('payment.payWith', {
-              provider: PROVIDER_NAMES[provider],
-            })}
+            spokenLabel={t('payment.payWith', { provider: PROVIDER_NAMES[provider] })}
             isBusy={checkout.isRunning && chosenProvider === provider}
             isDisabled={isOffline}
             onPress={() => checkout.run(provider)}

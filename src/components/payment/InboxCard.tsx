@@ -34,9 +34,7 @@ export function InboxCard({
         {badge}
       </Column>
       <Column gap="sm">
-        {childName ? (
-          <Fact icon="emoticon-happy-outline" text={childName} />
-        ) : null}
+        {childName ? <Fact icon="emoticon-happy-outline" text={childName} /> : null}
         <Fact
           icon="ticket-confirmation-outline"
           text={`${packageTitle} · ${formatMoney(amount)}`}

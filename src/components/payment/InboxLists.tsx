@@ -3,10 +3,7 @@ import { useListener } from '../../hooks/useListener';
 import { useLocalization } from '../../hooks/useLocalization';
 import { usePaging } from '../../hooks/usePaging';
 import { selectStaffInvoices } from '../../store/selectors/payment';
-import {
-  paidInvoicesListener,
-  PAYMENT_PAGE_SIZE,
-} from '../../store/slices/paymentSlice';
+import { paidInvoicesListener, PAYMENT_PAGE_SIZE } from '../../store/slices/paymentSlice';
 import { EmptyMessage, ItemList, LoadingState, ShowEarlierButton } from '../ui';
 import { InboxPaymentCard } from './InboxPaymentCard';
 import { InboxRequestCard } from './InboxRequestCard';
@@ -53,9 +50,7 @@ export function InboxPaymentList() {
           <LoadingState />
         )
       }
-      ListFooterComponent={
-        <ShowEarlierButton paging={paging} loadedCount={paidCount} />
-      }
+      ListFooterComponent={<ShowEarlierButton paging={paging} loadedCount={paidCount} />}
       renderItem={({ item }) => <InboxPaymentCard invoice={item} />}
     />
   );

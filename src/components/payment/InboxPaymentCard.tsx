@@ -1,8 +1,4 @@
-import {
-  getInvoiceState,
-  PROVIDER_NAMES,
-  type Invoice,
-} from '../../../domain/payment/invoice';
+import { getInvoiceState, PROVIDER_NAMES, type Invoice } from '../../../domain/payment/invoice';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
 import { selectNow } from '../../store/selectors/device';
@@ -13,9 +9,7 @@ import { INVOICE_STYLES } from './invoiceStyles';
 
 export function InboxPaymentCard({ invoice }: { invoice: Invoice }) {
   const { t, formatMoney, formatDayAndTime } = useLocalization();
-  const state = useAppSelector(root =>
-    getInvoiceState(invoice, selectNow(root)),
-  );
+  const state = useAppSelector(root => getInvoiceState(invoice, selectNow(root)));
   const { id, amount, provider, transactionId, paidAt } = invoice;
 
   const actions = (
@@ -35,9 +29,7 @@ export function InboxPaymentCard({ invoice }: { invoice: Invoice }) {
           functionName="refundInvoice"
           invoiceId={id}
           label={t('payment.inbox.refund')}
-          title={t('payment.inbox.refundTitle', {
-            amount: formatMoney(amount),
-          })}
+          title={t('payment.inbox.refundTitle', { amount: formatMoney(amount) })}
           message={t('payment.inbox.refundMessage')}
         />
       )}
@@ -52,12 +44,7 @@ export function InboxPaymentCard({ invoice }: { invoice: Invoice }) {
     <InboxCard
       purchase={invoice}
       amount={amount}
-      badge={
-        <Badge
-          {...INVOICE_STYLES[state]}
-          label={t(`payment.states.${state}`)}
-        />
-      }
+      badge={<Badge {...INVOICE_STYLES[state]} label={t(`payment.states.${state}`)} />}
       actions={actions}
     >
       {paidAt !== null && provider && transactionId && (
@@ -79,9 +66,7 @@ export function InboxPaymentCard({ invoice }: { invoice: Invoice }) {
         <Callout
           key={`${flag.reason}/${flag.transactionId}`}
           tone="warning"
-          text={t(`payment.inbox.flags.${flag.reason}`, {
-            transactionId: flag.transactionId,
-          })}
+          text={t(`payment.inbox.flags.${flag.reason}`, { transactionId: flag.transactionId })}
         />
       ))}
     </InboxCard>

@@ -24,10 +24,7 @@ export function InboxRequestCard({ request }: { request: PurchaseRequest }) {
   const { control, handleSubmit } = useForm({ defaultValues: { note: '' } });
   const completion = useAction(() =>
     handleSubmit(async ({ note }) => {
-      await backend.callFunction('completePurchaseRequest', {
-        requestId: request.id,
-        note,
-      });
+      await backend.callFunction('completePurchaseRequest', { requestId: request.id, note });
       setIsSheetOpen(false);
     })(),
   );

@@ -60,9 +60,7 @@ export function InvoiceSummaryCard({ invoice, state }: Props) {
           icon="calendar-range"
           text={
             paidAt === null
-              ? t('payment.validFromPayment', {
-                  days: t('common.days', { count: validDays }),
-                })
+              ? t('payment.validFromPayment', { days: t('common.days', { count: validDays }) })
               : describeValidity(paidAt, validDays, localization)
           }
         />
@@ -75,10 +73,7 @@ export function InvoiceSummaryCard({ invoice, state }: Props) {
           />
         )}
         {paidAt !== null && (
-          <Fact
-            icon="credit-card-outline"
-            text={`${providerName} · ${formatDayAndTime(paidAt)}`}
-          />
+          <Fact icon="credit-card-outline" text={`${providerName} · ${formatDayAndTime(paidAt)}`} />
         )}
       </Column>
     </Card>

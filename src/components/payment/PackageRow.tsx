@@ -24,8 +24,7 @@ export function PackageRow({ membershipPackage, isSelected, onPress }: Props) {
   const pricePerClass = t('payment.pricePerClass', {
     price: formatMoney(getPricePerClass(membershipPackage)),
   });
-  const contents =
-    classes > 1 ? `${classCount} · ${pricePerClass}` : classCount;
+  const contents = classes > 1 ? `${classCount} · ${pricePerClass}` : classCount;
   const validity = describeValidity(now, validDays, localization);
 
   return (
@@ -38,10 +37,7 @@ export function PackageRow({ membershipPackage, isSelected, onPress }: Props) {
       <Column gap="xxs" isFlexible>
         <Row gap="none" isWrapping style={styles.heading}>
           <Text preset="cardTitle">{title}</Text>
-          <Text
-            preset="cardTitle"
-            color={isSelected ? colors.brand : undefined}
-          >
+          <Text preset="cardTitle" color={isSelected ? colors.brand : undefined}>
             {formatMoney(price)}
           </Text>
         </Row>

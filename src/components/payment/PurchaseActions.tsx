@@ -20,15 +20,8 @@ export function PurchaseCheckout({ childId, membershipPackage }: Props) {
   const createInvoice = useInvoiceCreation(childId, id);
   return (
     <>
-      <Text
-        preset="cardTitle"
-        isCentered
-      >{`${title} · ${formatMoney(price)}`}</Text>
-      <CheckoutButtons
-        onPay={provider =>
-          createInvoice(links => openCheckout(links, provider))
-        }
-      />
+      <Text preset="cardTitle" isCentered>{`${title} · ${formatMoney(price)}`}</Text>
+      <CheckoutButtons onPay={provider => createInvoice(links => openCheckout(links, provider))} />
     </>
   );
 }
@@ -39,9 +32,7 @@ export function OtherPaymentOptions({ childId, membershipPackage }: Props) {
   const { sharePayLink } = useInvoiceLinks();
   const createInvoice = useInvoiceCreation(childId, id);
   const sharing = useAction(() =>
-    createInvoice(({ payLink }) =>
-      sharePayLink({ payLink, packageTitle, amount }),
-    ),
+    createInvoice(({ payLink }) => sharePayLink({ payLink, packageTitle, amount })),
   );
   return (
     <Column gap="sm">

@@ -40,9 +40,7 @@ function PurchaseSummary({ purchase, amount, status }: SummaryProps) {
 function InvoiceCard({ invoice }: { invoice: Invoice }) {
   const { t, formatMoney, formatDayAndTime } = useLocalization();
   const navigation = useNavigation();
-  const state = useAppSelector(root =>
-    getInvoiceState(invoice, selectNow(root)),
-  );
+  const state = useAppSelector(root => getInvoiceState(invoice, selectNow(root)));
   const { id, packageTitle, amount, childName, createdAt } = invoice;
   const stateText = t(`payment.states.${state}`);
 
@@ -86,9 +84,7 @@ function RequestCard({ request }: { request: PurchaseRequest }) {
           status={{ ...status, icon: 'face-agent' }}
         />
       </Row>
-      {request.staffNote ? (
-        <Fact icon="message-text-outline" text={request.staffNote} />
-      ) : null}
+      {request.staffNote ? <Fact icon="message-text-outline" text={request.staffNote} /> : null}
     </Card>
   );
 }

@@ -21,9 +21,7 @@ export function RateVisitButton({ visit }: { visit: Booking }) {
         icon={review ? 'star' : 'star-outline'}
         label={label}
         spokenLabel={`${label}, ${visit.title}`}
-        onPress={() =>
-          navigation.navigate('RateVisit', { bookingId: visit.id })
-        }
+        onPress={() => navigation.navigate('RateVisit', { bookingId: visit.id })}
       />
     </Row>
   );

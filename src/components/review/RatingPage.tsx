@@ -25,9 +25,7 @@ export function RatingPage({ visit, review }: Props) {
     },
     values => {
       const rating = { ...values, comment: values.comment.trim() };
-      return review
-        ? backend.updateReview(visit.id, rating)
-        : backend.createReview(visit, rating);
+      return review ? backend.updateReview(visit.id, rating) : backend.createReview(visit, rating);
     },
   );
 

@@ -9,10 +9,7 @@ export function ReviewCard({ review }: { review: Review }) {
   return (
     <Card gap="sm">
       <Text preset="label">
-        {compact([
-          review.title,
-          formatDayAndTime(review.start ?? review.createdAt),
-        ]).join(' · ')}
+        {compact([review.title, formatDayAndTime(review.start ?? review.createdAt)]).join(' · ')}
       </Text>
       <Row gap="sm" isWrapping>
         <StarLine label={t('review.teacher')} value={review.teacherStars} />

@@ -74,10 +74,5 @@ export function StarInput({
 }
 
 const styles = StyleSheet.create({
-  star: {
-    flex: 1,
-    minHeight: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  star: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
 });

@@ -19,9 +19,7 @@ interface Props {
 
 export function ClassHeading({ summary, showsDay, child }: Props) {
   const { formatDay, formatTimeRange } = useLocalization();
-  const roomName = useAppSelector(state =>
-    selectRoomName(state, summary.roomId),
-  );
+  const roomName = useAppSelector(state => selectRoomName(state, summary.roomId));
   const day = showsDay ? formatDay(getCenterDay(summary.start)) : undefined;
   return (
     <Row>
@@ -31,9 +29,7 @@ export function ClassHeading({ summary, showsDay, child }: Props) {
           <Text preset="cardTitle">{summary.title}</Text>
           {child && <ChildBadge child={child} />}
         </Row>
-        <Text preset="detail">
-          {compact([day, formatTimeRange(summary)]).join(', ')}
-        </Text>
+        <Text preset="detail">{compact([day, formatTimeRange(summary)]).join(', ')}</Text>
         <Text preset="caption" isMuted>
           {compact([roomName, summary.teacherName]).join(' · ')}
         </Text>
@@ -42,6 +38,4 @@ export function ClassHeading({ summary, showsDay, child }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  titleRow: { justifyContent: 'space-between' },
-});
+const styles = StyleSheet.create({ titleRow: { justifyContent: 'space-between' } });

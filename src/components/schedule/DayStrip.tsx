@@ -19,17 +19,11 @@ interface CellProps {
   onSelect: (day: Day) => void;
 }
 
-const DayCell = memo(function DayCell({
-  day,
-  isSelected,
-  onSelect,
-}: CellProps) {
+const DayCell = memo(function DayCell({ day, isSelected, onSelect }: CellProps) {
   const { formatDay, formatShortWeekday } = useLocalization();
   const isToday = useAppSelector(state => selectToday(state) === day);
   const bookedChildren = useAppSelector(state =>
-    selectAppView(state) === 'parent'
-      ? selectBookedChildrenByDay(state)[day]
-      : undefined,
+    selectAppView(state) === 'parent' ? selectBookedChildrenByDay(state)[day] : undefined,
   );
   const todayColor = isToday ? colors.brand : undefined;
   const color = isSelected ? colors.onBrand : todayColor;
@@ -43,19 +37,10 @@ const DayCell = memo(function DayCell({
       style={styles.cell}
     >
       <View style={[styles.date, isSelected && styles.selected]}>
-        <Text
-          preset="caption"
-          color={color}
-          isMuted
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <Text preset="caption" color={color} isMuted maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {formatShortWeekday(day)}
         </Text>
-        <Text
-          preset="button"
-          color={color}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <Text preset="button" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {Number(day.slice(8))}
         </Text>
       </View>
@@ -63,10 +48,7 @@ const DayCell = memo(function DayCell({
         {bookedChildren?.map(child => (
           <View
             key={child.id}
-            style={[
-              styles.dot,
-              { backgroundColor: childColorSets[child.color].accent },
-            ]}
+            style={[styles.dot, { backgroundColor: childColorSets[child.color].accent }]}
           />
         ))}
       </View>
@@ -87,10 +69,7 @@ export function DayStrip({ firstDay, dayCount, selectedDay, onSelect }: Props) {
     () => range(dayCount).map(offset => addDays(firstDay, offset)),
     [firstDay, dayCount],
   );
-  const firstVisibleIndex = Math.max(
-    0,
-    countDaysBetween(firstDay, selectedDay) - 2,
-  );
+  const firstVisibleIndex = Math.max(0, countDaysBetween(firstDay, selectedDay) - 2);
 
   const shownIndex = useRef(firstVisibleIndex);
 
@@ -110,19 +89,11 @@ export function DayStrip({ firstDay, dayCount, selectedDay, onSelect }: Props) {
       data={days}
       extraData={selectedDay}
       keyExtractor={day => day}
-      getItemLayout={(_, index) => ({
-        index,
-        length: CELL_WIDTH,
-        offset: index * CELL_WIDTH,
-      })}
+      getItemLayout={(_, index) => ({ index, length: CELL_WIDTH, offset: index * CELL_WIDTH })}
       initialScrollIndex={firstVisibleIndex}
       windowSize={5}
       renderItem={({ item }) => (
-        <DayCell
-          day={item}
-          isSelected={item === selectedDay}
-          onSelect={onSelect}
-        />
+        <DayCell day={item} isSelected={item === selectedDay} onSelect={onSelect} />
       )}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
@@ -134,12 +105,7 @@ export function DayStrip({ firstDay, dayCount, selectedDay, onSelect }: Props) {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
   content: { paddingHorizontal: space.md },
-  cell: {
-    width: CELL_WIDTH,
-    alignItems: 'center',
-    gap: 3,
-    paddingTop: space.xs,
-  },
+  cell: { width: CELL_WIDTH, alignItems: 'center', gap: 3, paddingTop: space.xs },
   date: {
     width: CELL_WIDTH - 6,
     alignItems: 'center',

@@ -12,12 +12,7 @@ interface Props {
   onNextDay: () => void;
 }
 
-export function EmptyDay({
-  isLoading,
-  isGrid,
-  onClearFilter,
-  onNextDay,
-}: Props) {
+export function EmptyDay({ isLoading, isGrid, onClearFilter, onNextDay }: Props) {
   const { t } = useLocalization();
   if (isLoading && !isGrid) return <LoadingState rowHeight={120} />;
   if (isLoading) {
@@ -29,25 +24,13 @@ export function EmptyDay({
   }
   return onClearFilter ? (
     <EmptyMessage icon="magnify" title={t('schedule.noMatch')}>
-      <Button
-        variant="secondary"
-        isCompact
-        label={t('schedule.showAll')}
-        onPress={onClearFilter}
-      />
+      <Button variant="secondary" isCompact label={t('schedule.showAll')} onPress={onClearFilter} />
     </EmptyMessage>
   ) : (
     <EmptyMessage icon="weather-sunny" title={t('schedule.noClasses')}>
-      <Button
-        variant="secondary"
-        isCompact
-        label={t('schedule.nextDay')}
-        onPress={onNextDay}
-      />
+      <Button variant="secondary" isCompact label={t('schedule.nextDay')} onPress={onNextDay} />
     </EmptyMessage>
   );
 }
 
-const styles = StyleSheet.create({
-  loading: { padding: space.lg },
-});
+const styles = StyleSheet.create({ loading: { padding: space.lg } });

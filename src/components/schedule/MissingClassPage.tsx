@@ -9,10 +9,7 @@ export function MissingClassPage({ isLoading }: { isLoading: boolean }) {
       {isLoading ? (
         <LoadingState rowCount={2} rowHeight={200} />
       ) : (
-        <EmptyMessage
-          icon="calendar-remove-outline"
-          title={t('refusal.class_not_found')}
-        />
+        <EmptyMessage icon="calendar-remove-outline" title={t('refusal.class_not_found')} />
       )}
     </Page>
   );

@@ -4,10 +4,5 @@ import { IconDisc } from '../ui';
 import { PROGRAM_ICONS } from './programIcons';
 
 export function ProgramDisc({ programId }: { programId: ProgramKind }) {
-  return (
-    <IconDisc
-      name={PROGRAM_ICONS[programId]}
-      colorSet={programColors[programId]}
-    />
-  );
+  return <IconDisc name={PROGRAM_ICONS[programId]} colorSet={programColors[programId]} />;
 }

@@ -15,10 +15,7 @@ interface Props {
   onClear?: () => void;
 }
 
-function toggleValue<Value>(
-  current: Value | undefined,
-  pressed: Value,
-): Value | undefined {
+function toggleValue<Value>(current: Value | undefined, pressed: Value): Value | undefined {
   return current === pressed ? undefined : pressed;
 }
 
@@ -40,10 +37,7 @@ export function ScheduleFilterBar({ filter, onChange, onClear }: Props) {
       <ChildChips
         selectedId={filter.childId}
         onPress={childId =>
-          onChange({
-            childId: toggleValue(filter.childId, childId),
-            ageLevelId: undefined,
-          })
+          onChange({ childId: toggleValue(filter.childId, childId), ageLevelId: undefined })
         }
       />
       {PROGRAM_KINDS.map(kind => (
@@ -53,9 +47,7 @@ export function ScheduleFilterBar({ filter, onChange, onClear }: Props) {
           icon={PROGRAM_ICONS[kind]}
           iconColor={programColors[kind].ink}
           isSelected={kind === filter.programId}
-          onPress={() =>
-            onChange({ programId: toggleValue(filter.programId, kind) })
-          }
+          onPress={() => onChange({ programId: toggleValue(filter.programId, kind) })}
         />
       ))}
       {ageLevels?.map(({ id, label }) => (
@@ -64,10 +56,7 @@ export function ScheduleFilterBar({ filter, onChange, onClear }: Props) {
           label={t('schedule.age', { label })}
           isSelected={id === filter.ageLevelId}
           onPress={() =>
-            onChange({
-              ageLevelId: toggleValue(filter.ageLevelId, id),
-              childId: undefined,
-            })
+            onChange({ ageLevelId: toggleValue(filter.ageLevelId, id), childId: undefined })
           }
         />
       ))}

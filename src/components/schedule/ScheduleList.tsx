@@ -13,20 +13,13 @@ interface Props {
 }
 
 /** The day as a list, which suits large text and screen readers better than the grid. */
-export function ScheduleList({
-  sessions,
-  refresh,
-  emptyContent,
-  onOpenSession,
-}: Props) {
+export function ScheduleList({ sessions, refresh, emptyContent, onOpenSession }: Props) {
   return (
     <ItemList
       data={sortBy(sessions, ['start'])}
       refresh={refresh}
       ListEmptyComponent={emptyContent}
-      renderItem={({ item }) => (
-        <SessionCard session={item} onPress={onOpenSession} />
-      )}
+      renderItem={({ item }) => <SessionCard session={item} onPress={onOpenSession} />}
     />
   );
 }

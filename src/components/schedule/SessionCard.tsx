@@ -14,10 +14,7 @@ interface Props {
   onPress: (sessionId: string) => void;
 }
 
-export const SessionCard = memo(function SessionCard({
-  session,
-  onPress,
-}: Props) {
+export const SessionCard = memo(function SessionCard({ session, onPress }: Props) {
   const { formatAgeRange } = useLocalization();
   const { places, bookedChildren, spokenLabel } = useSessionStatus(session);
   const hasStarted = useAppSelector(state => session.start <= selectNow(state));
@@ -26,10 +23,7 @@ export const SessionCard = memo(function SessionCard({
       <Card gap="sm">
         <ClassHeading summary={session} />
         <Row gap="sm" isWrapping>
-          <Badge
-            label={places.label}
-            colorSet={hasStarted ? tones.neutral : places.colorSet}
-          />
+          <Badge label={places.label} colorSet={hasStarted ? tones.neutral : places.colorSet} />
           <Badge label={formatAgeRange(session)} colorSet={tones.neutral} />
           {bookedChildren?.map(child => (
             <ChildBadge key={child.id} child={child} />

@@ -6,32 +6,16 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
 import { AnimalAvatar } from '../family/AnimalAvatar';
 import { ClassHeading } from '../schedule/ClassHeading';
-import {
-  Callout,
-  Card,
-  Column,
-  EmptyMessage,
-  Row,
-  SubmitButton,
-  Text,
-} from '../ui';
+import { Callout, Card, Column, EmptyMessage, Row, SubmitButton, Text } from '../ui';
 
 type ValidPassCheck = Extract<PassCheck, { child: unknown }>;
 
-function VisitCheckIn({
-  visit,
-  onCheckedIn,
-}: {
-  visit: TodayVisit;
-  onCheckedIn: () => void;
-}) {
+function VisitCheckIn({ visit, onCheckedIn }: { visit: TodayVisit; onCheckedIn: () => void }) {
   const { t } = useLocalization();
   const { backend } = useServices();
   const [result, setResult] = useState<{ isConfirmed: boolean } | null>(null);
   const checkIn = useAction(async () => {
-    setResult(
-      await backend.callFunction('checkIn', { bookingId: visit.bookingId }),
-    );
+    setResult(await backend.callFunction('checkIn', { bookingId: visit.bookingId }));
     onCheckedIn();
   });
 
@@ -41,19 +25,13 @@ function VisitCheckIn({
       {result && (
         <Callout
           tone="success"
-          text={t(
-            result.isConfirmed ? 'staff.checkedIn' : 'staff.checkInPending',
-          )}
+          text={t(result.isConfirmed ? 'staff.checkedIn' : 'staff.checkInPending')}
         />
       )}
-      {!result && visit.isCheckedIn && (
-        <Callout tone="info" text={t('staff.alreadyCheckedIn')} />
-      )}
+      {!result && visit.isCheckedIn && <Callout tone="info" text={t('staff.alreadyCheckedIn')} />}
       {!result && !visit.isCheckedIn && (
         <>
-          {!visit.isCovered && (
-            <Callout tone="warning" text={t('staff.notCovered')} />
-          )}
+          {!visit.isCovered && <Callout tone="warning" text={t('staff.notCovered')} />}
           <SubmitButton
             icon="check-bold"
             label={t('staff.markVisit')}
@@ -88,11 +66,7 @@ function ValidPassDetails({
         <Callout tone="warning" text={t('staff.nothingBooked')} />
       )}
       {check.visits.map(visit => (
-        <VisitCheckIn
-          key={visit.bookingId}
-          visit={visit}
-          onCheckedIn={onCheckedIn}
-        />
+        <VisitCheckIn key={visit.bookingId} visit={visit} onCheckedIn={onCheckedIn} />
       ))}
     </>
   );
@@ -112,11 +86,7 @@ export function PassCheckCard({
         <ValidPassDetails check={check} onCheckedIn={onCheckedIn} />
       ) : (
         <EmptyMessage
-          icon={
-            check.verdict === 'expired'
-              ? 'timer-off-outline'
-              : 'shield-alert-outline'
-          }
+          icon={check.verdict === 'expired' ? 'timer-off-outline' : 'shield-alert-outline'}
           title={t(`staff.${check.verdict}`)}
           hint={t(`staff.${check.verdict}Hint`)}
         />

@@ -8,15 +8,7 @@ import { usePaging } from '../../hooks/usePaging';
 import { readCache } from '../../store/defineSlice';
 import { accrualsListener } from '../../store/slices/teacherSlice';
 import { colors, space } from '../../theme';
-import {
-  Column,
-  EmptyMessage,
-  ListGroup,
-  LoadingState,
-  Row,
-  ShowEarlierButton,
-  Text,
-} from '../ui';
+import { Column, EmptyMessage, ListGroup, LoadingState, Row, ShowEarlierButton, Text } from '../ui';
 
 const PAGE_SIZE = 20;
 
@@ -24,13 +16,11 @@ export function AccrualList({ month }: { month: Month }) {
   const { t, formatDayAndTime, formatMoney } = useLocalization();
   const uid = useUid();
   const paging = usePaging(PAGE_SIZE);
-  const accruals = useAppSelector(state =>
-    readCache(state.teacher.accrualsByMonth, month),
-  );
+  const accruals = useAppSelector(state => readCache(state.teacher.accrualsByMonth, month));
   useListener(accrualsListener, { uid, month, maxCount: paging.maxCount });
 
   if (!accruals) return <LoadingState rowHeight={56} />;
-  if (accruals.length === 0)
+  if (accruals.length === 0) {
     return (
       <EmptyMessage
         icon="wallet-outline"
@@ -38,6 +28,7 @@ export function AccrualList({ month }: { month: Month }) {
         hint={t('teacher.noAccrualsHint')}
       />
     );
+  }
   return (
     <>
       <ListGroup title={t('teacher.accruals')}>
@@ -49,10 +40,7 @@ export function AccrualList({ month }: { month: Month }) {
                 {formatDayAndTime(accruedAt)}
               </Text>
             </Column>
-            <Text
-              preset="label"
-              color={amount < 0 ? colors.danger : colors.text}
-            >
+            <Text preset="label" color={amount < 0 ? colors.danger : colors.text}>
               {formatMoney(amount)}
             </Text>
           </Row>

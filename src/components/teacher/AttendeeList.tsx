@@ -1,18 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ClassSession } from '../../../domain/schedule/session';
-import {
-  isRegisterOpen,
-  listRosterEntries,
-} from '../../../domain/teacher/roster';
+import { isRegisterOpen, listRosterEntries } from '../../../domain/teacher/roster';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useListener } from '../../hooks/useListener';
 import { useLocalization } from '../../hooks/useLocalization';
 import { readCache } from '../../store/defineSlice';
-import {
-  selectIsOffline,
-  selectNow,
-  selectToday,
-} from '../../store/selectors/device';
+import { selectIsOffline, selectNow, selectToday } from '../../store/selectors/device';
 import { rosterListener } from '../../store/slices/teacherSlice';
 import { Button, Callout, Card, ListGroup, LoadingState, Text } from '../ui';
 import { AttendeeRow } from './AttendeeRow';
@@ -20,13 +13,9 @@ import { AttendeeRow } from './AttendeeRow';
 export function AttendeeList({ session }: { session: ClassSession }) {
   const { t } = useLocalization();
   const navigation = useNavigation();
-  const roster = useAppSelector(state =>
-    readCache(state.teacher.rosters, session.id),
-  );
+  const roster = useAppSelector(state => readCache(state.teacher.rosters, session.id));
   const isOffline = useAppSelector(selectIsOffline);
-  const isOpen = useAppSelector(state =>
-    isRegisterOpen(session.start, selectNow(state)),
-  );
+  const isOpen = useAppSelector(state => isRegisterOpen(session.start, selectNow(state)));
   const isFutureDay = useAppSelector(state => session.day > selectToday(state));
   useListener(rosterListener, session.id);
 
@@ -56,9 +45,7 @@ export function AttendeeList({ session }: { session: ClassSession }) {
       {availability === 'disabled' && (
         <Callout
           tone="info"
-          text={t(
-            isOpen ? 'common.needsConnection' : 'refusal.register_closed',
-          )}
+          text={t(isOpen ? 'common.needsConnection' : 'refusal.register_closed')}
         />
       )}
       <Button
@@ -66,9 +53,7 @@ export function AttendeeList({ session }: { session: ClassSession }) {
         isCompact
         icon="bullhorn-outline"
         label={t('teacher.announce')}
-        onPress={() =>
-          navigation.navigate('AnnouncementForm', { sessionId: session.id })
-        }
+        onPress={() => navigation.navigate('AnnouncementForm', { sessionId: session.id })}
       />
     </>
   );

@@ -1,23 +1,11 @@
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import type {
-  AttendanceStatus,
-  RosterEntry,
-} from '../../../domain/teacher/roster';
+import type { AttendanceStatus, RosterEntry } from '../../../domain/teacher/roster';
 import { useAction } from '../../hooks/useAction';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
 import { colors, radii, sizes, space, tones } from '../../theme';
-import {
-  Badge,
-  Column,
-  Fact,
-  FailureMessage,
-  Icon,
-  Row,
-  Text,
-  Touchable,
-} from '../ui';
+import { Badge, Column, Fact, FailureMessage, Icon, Row, Text, Touchable } from '../ui';
 
 const MARKS = [
   { status: 'attended', icon: 'check-bold', color: colors.success },
@@ -54,25 +42,13 @@ export function AttendeeRow({ sessionId, entry, register }: Props) {
               {formatAge(entry.ageInMonths)}
             </Text>
             {entry.isFirstVisit && (
-              <Badge
-                icon="party-popper"
-                label={t('teacher.firstVisit')}
-                colorSet={tones.brand}
-              />
+              <Badge icon="party-popper" label={t('teacher.firstVisit')} colorSet={tones.brand} />
             )}
             {entry.isRunningLate && entry.status === 'booked' && (
-              <Badge
-                icon="run-fast"
-                label={t('booking.runningLate')}
-                colorSet={tones.warning}
-              />
+              <Badge icon="run-fast" label={t('booking.runningLate')} colorSet={tones.warning} />
             )}
             {entry.isPending && !marking.isRunning && (
-              <Badge
-                icon="timer-sand"
-                label={t('booking.confirming')}
-                colorSet={tones.info}
-              />
+              <Badge icon="timer-sand" label={t('booking.confirming')} colorSet={tones.info} />
             )}
           </Row>
         </Column>
@@ -99,9 +75,7 @@ export function AttendeeRow({ sessionId, entry, register }: Props) {
             );
           })}
       </Row>
-      {entry.notes !== undefined && (
-        <Fact icon="note-text-outline" text={entry.notes} />
-      )}
+      {entry.notes !== undefined && <Fact icon="note-text-outline" text={entry.notes} />}
       <FailureMessage failure={marking.failure} />
     </Column>
   );

@@ -8,10 +8,7 @@ import { Badge, Card, Row, Touchable } from '../ui';
 export function ClassCard({ session }: { session: ClassSession }) {
   const { t, formatTimeRange, formatAgeRange } = useLocalization();
   const navigation = useNavigation();
-  const occupancy = t('teacher.occupancy', {
-    booked: session.booked,
-    capacity: session.capacity,
-  });
+  const occupancy = t('teacher.occupancy', { booked: session.booked, capacity: session.capacity });
   return (
     <Touchable
       label={[session.title, formatTimeRange(session), occupancy].join(', ')}

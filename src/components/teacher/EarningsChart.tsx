@@ -14,29 +14,16 @@ interface Props {
   onSelect: (month: Month) => void;
 }
 
-export function EarningsChart({
-  months,
-  totals,
-  selectedMonth,
-  onSelect,
-}: Props) {
+export function EarningsChart({ months, totals, selectedMonth, onSelect }: Props) {
   const { t, formatMonth, formatShortMonth, formatMoney } = useLocalization();
   const maxTotal = Math.max(1, ...months.map(month => totals[month] ?? 0));
 
   return (
-    <Row
-      role="radiogroup"
-      aria-label={t('teacher.earnings')}
-      gap="xs"
-      align="stretch"
-    >
+    <Row role="radiogroup" aria-label={t('teacher.earnings')} gap="xs" align="stretch">
       {months.map(month => {
         const total = totals[month] ?? 0;
         const isSelected = month === selectedMonth;
-        const height = Math.max(
-          MIN_BAR_HEIGHT,
-          (total / maxTotal) * MAX_BAR_HEIGHT,
-        );
+        const height = Math.max(MIN_BAR_HEIGHT, (total / maxTotal) * MAX_BAR_HEIGHT);
         return (
           <Touchable
             key={month}
@@ -47,13 +34,7 @@ export function EarningsChart({
             style={styles.column}
           >
             <View style={styles.track}>
-              <View
-                style={[
-                  styles.bar,
-                  { height },
-                  isSelected && styles.selectedBar,
-                ]}
-              />
+              <View style={[styles.bar, { height }, isSelected && styles.selectedBar]} />
             </View>
             <Text
               preset={isSelected ? 'captionStrong' : 'caption'}
@@ -72,11 +53,7 @@ export function EarningsChart({
 
 const styles = StyleSheet.create({
   column: { flex: 1, gap: space.xs },
-  track: {
-    height: MAX_BAR_HEIGHT,
-    justifyContent: 'flex-end',
-    paddingHorizontal: space.xs,
-  },
+  track: { height: MAX_BAR_HEIGHT, justifyContent: 'flex-end', paddingHorizontal: space.xs },
   bar: { borderRadius: radii.tile, backgroundColor: colors.brandWash },
   selectedBar: { backgroundColor: colors.accent },
 });

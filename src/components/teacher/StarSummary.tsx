@@ -1,10 +1,6 @@
 import { sum } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
-import {
-  computeAverageStars,
-  STAR_VALUES,
-  type StarCounts,
-} from '../../../domain/review/review';
+import { computeAverageStars, STAR_VALUES, type StarCounts } from '../../../domain/review/review';
 import { useLocalization } from '../../hooks/useLocalization';
 import { colors, radii } from '../../theme';
 import { Column, Icon, Row, Text } from '../ui';
@@ -23,9 +19,7 @@ export function StarSummary({ label, counts }: Props) {
       <Column gap="none" style={styles.average}>
         <Text preset="label">{label}</Text>
         <Row gap="xs">
-          <Text preset="pageTitle">
-            {formatDecimal(computeAverageStars(counts) ?? 0)}
-          </Text>
+          <Text preset="pageTitle">{formatDecimal(computeAverageStars(counts) ?? 0)}</Text>
           <Icon name="star" size={26} color={colors.star} />
         </Row>
         <Text preset="caption" isMuted>
@@ -45,12 +39,7 @@ export function StarSummary({ label, counts }: Props) {
             >
               <Text preset="caption">{`${stars}★`}</Text>
               <View style={styles.track}>
-                <View
-                  style={[
-                    styles.bar,
-                    { width: `${(100 * count) / ratingCount}%` },
-                  ]}
-                />
+                <View style={[styles.bar, { width: `${(100 * count) / ratingCount}%` }]} />
               </View>
               <Text preset="caption" isMuted style={styles.count}>
                 {count}
@@ -65,12 +54,7 @@ export function StarSummary({ label, counts }: Props) {
 
 const styles = StyleSheet.create({
   average: { minWidth: '34%' },
-  track: {
-    flex: 1,
-    height: 6,
-    borderRadius: radii.round,
-    backgroundColor: colors.fill,
-  },
+  track: { flex: 1, height: 6, borderRadius: radii.round, backgroundColor: colors.fill },
   bar: { height: 6, borderRadius: radii.round, backgroundColor: colors.star },
   count: { minWidth: 22 },
 });

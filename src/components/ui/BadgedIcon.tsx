@@ -17,12 +17,7 @@ export function BadgedIcon({ name, color, badgeCount }: Props) {
       <Icon name={name} size={24} color={color} />
       {badgeCount > 0 && (
         <View style={styles.badge}>
-          <Text
-            preset="small"
-            color={colors.onBrand}
-            allowFontScaling={false}
-            isCentered
-          >
+          <Text preset="small" color={colors.onBrand} allowFontScaling={false} isCentered>
             {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
           </Text>
         </View>

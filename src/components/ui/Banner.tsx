@@ -1,13 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import {
-  LIMITED_FONT_SCALE,
-  colors,
-  radii,
-  shadows,
-  sizes,
-  space,
-} from '../../theme';
+import { LIMITED_FONT_SCALE, colors, radii, shadows, sizes, space } from '../../theme';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
@@ -33,19 +26,10 @@ export function Banner({ leading, title, subtitle, onPress }: Props) {
     >
       {leading}
       <Column gap="none" isFlexible>
-        <Text
-          preset="label"
-          numberOfLines={1}
-          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        >
+        <Text preset="label" numberOfLines={1} maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {title}
         </Text>
-        <Text
-          preset="caption"
-          numberOfLines={1}
-          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-          isMuted
-        >
+        <Text preset="caption" numberOfLines={1} maxFontSizeMultiplier={LIMITED_FONT_SCALE} isMuted>
           {subtitle}
         </Text>
       </Column>

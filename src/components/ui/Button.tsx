@@ -38,8 +38,7 @@ export function Button({
   isDisabled,
 }: ButtonProps) {
   const labelColor = isDisabled ? colors.placeholder : LABEL_COLORS[variant];
-  const surfaceStyle =
-    isDisabled && variant !== 'plain' ? styles.disabled : styles[variant];
+  const surfaceStyle = isDisabled && variant !== 'plain' ? styles.disabled : styles[variant];
   return (
     <Touchable
       label={spokenLabel ?? label}
@@ -61,22 +60,14 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={labelColor} />
       )}
-      <Text
-        preset={isCompact ? 'label' : 'button'}
-        color={labelColor}
-        isCentered
-      >
+      <Text preset={isCompact ? 'label' : 'button'} color={labelColor} isCentered>
         {label}
       </Text>
     </Touchable>
   );
 }
 
-const outlined = {
-  backgroundColor: colors.surface,
-  borderWidth: 1,
-  borderColor: colors.border,
-};
+const outlined = { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border };
 
 const styles = StyleSheet.create({
   button: {

@@ -27,6 +27,4 @@ export function Callout({ tone, text }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  callout: { padding: space.md, borderRadius: radii.control },
-});
+const styles = StyleSheet.create({ callout: { padding: space.md, borderRadius: radii.control } });

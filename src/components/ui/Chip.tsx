@@ -15,14 +15,7 @@ interface Props {
   onPress: () => void;
 }
 
-export function Chip({
-  label,
-  spokenLabel,
-  icon,
-  iconColor,
-  isSelected,
-  onPress,
-}: Props) {
+export function Chip({ label, spokenLabel, icon, iconColor, isSelected, onPress }: Props) {
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
@@ -32,18 +25,8 @@ export function Chip({
       style={styles.target}
     >
       <Row gap="xs" style={[styles.chip, isSelected && styles.selected]}>
-        {icon && (
-          <Icon
-            name={icon}
-            size={18}
-            color={isSelected ? colors.onBrand : iconColor}
-          />
-        )}
-        <Text
-          preset="label"
-          color={isSelected ? colors.onBrand : colors.text}
-          numberOfLines={1}
-        >
+        {icon && <Icon name={icon} size={18} color={isSelected ? colors.onBrand : iconColor} />}
+        <Text preset="label" color={isSelected ? colors.onBrand : colors.text} numberOfLines={1}>
           {label}
         </Text>
       </Row>

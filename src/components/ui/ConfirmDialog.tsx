@@ -32,17 +32,9 @@ export function ConfirmDialog({
       {typeof onConfirm === 'function' ? (
         <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
       ) : (
-        <SubmitButton
-          variant="danger"
-          label={confirmLabel}
-          action={onConfirm}
-        />
+        <SubmitButton variant="danger" label={confirmLabel} action={onConfirm} />
       )}
-      <Button
-        variant="plain"
-        label={dismissLabel ?? t('common.cancel')}
-        onPress={onDismiss}
-      />
+      <Button variant="plain" label={dismissLabel ?? t('common.cancel')} onPress={onDismiss} />
     </>
   );
   return (

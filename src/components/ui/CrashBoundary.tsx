@@ -29,18 +29,12 @@ function CrashMessage({ resetErrorBoundary }: FallbackProps) {
         hint={t('common.crashHint')}
       >
         <Button label={t('common.tryAgain')} onPress={resetErrorBoundary} />
-        <Button
-          variant="plain"
-          label={t('common.reloadData')}
-          onPress={reloadData}
-        />
+        <Button variant="plain" label={t('common.reloadData')} onPress={reloadData} />
       </EmptyMessage>
     </Column>
   );
 }
 
 export function CrashBoundary({ children }: PropsWithChildren) {
-  return (
-    <ErrorBoundary FallbackComponent={CrashMessage}>{children}</ErrorBoundary>
-  );
+  return <ErrorBoundary FallbackComponent={CrashMessage}>{children}</ErrorBoundary>;
 }

@@ -19,13 +19,7 @@ interface Props extends FieldFrameProps {
   onChange: (day: Day) => void;
 }
 
-export function DateField({
-  value,
-  minDay,
-  maxDay,
-  onChange,
-  ...frameProps
-}: Props) {
+export function DateField({ value, minDay, maxDay, onChange, ...frameProps }: Props) {
   const { t, language, formatDate } = useLocalization();
   const { DatePicker } = useServices().device;
   const [isOpen, setIsOpen] = useState(false);

@@ -1,26 +1,14 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { useLocalization } from '../../hooks/useLocalization';
 import { ConfirmDialog } from './ConfirmDialog';
 
 /** Asks before the screen is closed while it `hasUnsavedChanges`. */
-export function DiscardGuard({
-  hasUnsavedChanges,
-}: {
-  hasUnsavedChanges: boolean;
-}) {
+export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
   const { t } = useLocalization();
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null,
-  );
-  usePreventRemove(hasUnsavedChanges, ({ data }) =>
-    setBlockedAction(data.action),
-  );
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
 
   if (!blockedAction) return null;
   return (

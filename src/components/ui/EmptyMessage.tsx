@@ -5,11 +5,7 @@ import { IconDisc, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 
-const DISC_COLORS = {
-  ...tones.brand,
-  ink: colors.accent,
-  wash: `${colors.accent}24`,
-};
+const DISC_COLORS = { ...tones.brand, ink: colors.accent, wash: `${colors.accent}24` };
 
 interface Props {
   icon: IconName;
@@ -18,12 +14,7 @@ interface Props {
 }
 
 /** `children` is the one action that leads out of the empty state. */
-export function EmptyMessage({
-  icon,
-  title,
-  hint,
-  children,
-}: PropsWithChildren<Props>) {
+export function EmptyMessage({ icon, title, hint, children }: PropsWithChildren<Props>) {
   return (
     <Column gap="lg" align="center" style={styles.container}>
       <IconDisc name={icon} size={72} colorSet={DISC_COLORS} />

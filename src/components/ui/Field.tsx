@@ -3,28 +3,14 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, space, typography } from '../../theme';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 
-export interface FieldProps
-  extends FieldFrameProps, Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+export interface FieldProps extends FieldFrameProps, Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   ref?: Ref<TextInput>;
 }
 
-export function Field({
-  label,
-  icon,
-  hint,
-  error,
-  style,
-  ...inputProps
-}: FieldProps) {
+export function Field({ label, icon, hint, error, style, ...inputProps }: FieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <FieldFrame
-      label={label}
-      icon={icon}
-      hint={hint}
-      error={error}
-      isFocused={isFocused}
-    >
+    <FieldFrame label={label} icon={icon} hint={hint} error={error} isFocused={isFocused}>
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.placeholder}

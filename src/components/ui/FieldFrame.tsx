@@ -29,18 +29,9 @@ export function FieldFrame({
       <Text preset="label" aria-hidden>
         {label}
       </Text>
-      <Row
-        style={[
-          styles.box,
-          isFocused && styles.focused,
-          error !== undefined && styles.invalid,
-        ]}
-      >
+      <Row style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}>
         <View style={styles.icon}>
-          <Icon
-            name={icon}
-            color={isFocused ? colors.brand : colors.textMuted}
-          />
+          <Icon name={icon} color={isFocused ? colors.brand : colors.textMuted} />
         </View>
         {children}
       </Row>

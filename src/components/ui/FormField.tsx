@@ -1,9 +1,4 @@
-import {
-  Controller,
-  type Control,
-  type FieldPathByValue,
-  type FieldValues,
-} from 'react-hook-form';
+import { Controller, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { Field, type FieldProps } from './Field';
 
 interface Props<Values extends FieldValues> extends Omit<

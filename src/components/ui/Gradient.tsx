@@ -12,16 +12,8 @@ interface Props {
 export const Gradient = memo(function Gradient({ spec, borderRadius }: Props) {
   const id = useId();
   return (
-    <View
-      style={[StyleSheet.absoluteFill, styles.clip, { borderRadius }]}
-      aria-hidden
-    >
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox="0 0 100 100"
-        preserveAspectRatio="none"
-      >
+    <View style={[StyleSheet.absoluteFill, styles.clip, { borderRadius }]} aria-hidden>
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={id} x1={0} y1={0} x2={spec.x} y2={spec.y}>
             {spec.stops.map(([offset, color]) => (
@@ -35,6 +27,4 @@ export const Gradient = memo(function Gradient({ spec, borderRadius }: Props) {
   );
 });
 
-const styles = StyleSheet.create({
-  clip: { overflow: 'hidden', pointerEvents: 'none' },
-});
+const styles = StyleSheet.create({ clip: { overflow: 'hidden', pointerEvents: 'none' } });

@@ -13,14 +13,8 @@ interface Props {
 }
 
 /** Decorative: the text beside it, or the label of its control, carries the meaning. */
-export function Icon({
-  name,
-  size = 20,
-  color = colors.textMuted,
-}: Props & { color?: string }) {
-  return (
-    <MaterialDesignIcons name={name} size={size} color={color} aria-hidden />
-  );
+export function Icon({ name, size = 20, color = colors.textMuted }: Props & { color?: string }) {
+  return <MaterialDesignIcons name={name} size={size} color={color} aria-hidden />;
 }
 
 export function IconDisc({
@@ -29,21 +23,12 @@ export function IconDisc({
   colorSet = tones.brand,
 }: Props & { colorSet?: ColorSet }) {
   return (
-    <View
-      style={[
-        styles.disc,
-        { width: size, height: size, backgroundColor: colorSet.wash },
-      ]}
-    >
+    <View style={[styles.disc, { width: size, height: size, backgroundColor: colorSet.wash }]}>
       <Icon name={name} size={Math.round(size * 0.55)} color={colorSet.ink} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  disc: {
-    borderRadius: radii.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  disc: { borderRadius: radii.round, alignItems: 'center', justifyContent: 'center' },
 });

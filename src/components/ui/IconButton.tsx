@@ -12,20 +12,9 @@ interface Props {
   isDisabled?: boolean;
 }
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  badgeCount = 0,
-  isDisabled,
-}: Props) {
+export function IconButton({ icon, label, onPress, badgeCount = 0, isDisabled }: Props) {
   return (
-    <Touchable
-      label={label}
-      onPress={onPress}
-      disabled={isDisabled}
-      style={styles.button}
-    >
+    <Touchable label={label} onPress={onPress} disabled={isDisabled} style={styles.button}>
       <BadgedIcon
         name={icon}
         color={isDisabled ? colors.border : colors.text}

@@ -1,9 +1,4 @@
-import {
-  StyleSheet,
-  View,
-  type FlexAlignType,
-  type ViewProps,
-} from 'react-native';
+import { StyleSheet, View, type FlexAlignType, type ViewProps } from 'react-native';
 import { space, type SpaceName } from '../../theme';
 
 interface Props extends ViewProps {
@@ -13,20 +8,10 @@ interface Props extends ViewProps {
   isFlexible?: boolean;
 }
 
-export function Column({
-  gap = 'md',
-  align,
-  isFlexible,
-  style,
-  ...props
-}: Props) {
+export function Column({ gap = 'md', align, isFlexible, style, ...props }: Props) {
   return (
     <View
-      style={[
-        { gap: space[gap], alignItems: align },
-        isFlexible && styles.flexible,
-        style,
-      ]}
+      style={[{ gap: space[gap], alignItems: align }, isFlexible && styles.flexible, style]}
       {...props}
     />
   );
@@ -39,11 +24,7 @@ export function Row({
   ...props
 }: Props & { isWrapping?: boolean }) {
   return (
-    <Column
-      align={align}
-      style={[styles.row, isWrapping && styles.wrapping, style]}
-      {...props}
-    />
+    <Column align={align} style={[styles.row, isWrapping && styles.wrapping, style]} {...props} />
   );
 }
 

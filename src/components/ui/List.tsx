@@ -14,10 +14,7 @@ interface RowProps {
 }
 
 /** A white group of rows with hairlines between them, under an optional heading. */
-export function ListGroup({
-  title,
-  children,
-}: PropsWithChildren<{ title?: string }>) {
+export function ListGroup({ title, children }: PropsWithChildren<{ title?: string }>) {
   const rows = Children.toArray(children) as ReactElement[];
   return (
     <Column gap="sm">
@@ -37,12 +34,7 @@ export function ListGroup({
   );
 }
 
-function RowContent({
-  icon,
-  title,
-  subtitle,
-  children,
-}: PropsWithChildren<RowProps>) {
+function RowContent({ icon, title, subtitle, children }: PropsWithChildren<RowProps>) {
   return (
     <Row style={styles.row}>
       <IconDisc name={icon} size={36} />
@@ -59,17 +51,10 @@ function RowContent({
   );
 }
 
-export function ListRow({
-  onPress,
-  ...content
-}: RowProps & { onPress: () => void }) {
+export function ListRow({ onPress, ...content }: RowProps & { onPress: () => void }) {
   return (
     <Touchable
-      label={
-        content.subtitle
-          ? `${content.title}, ${content.subtitle}`
-          : content.title
-      }
+      label={content.subtitle ? `${content.title}, ${content.subtitle}` : content.title}
       onPress={onPress}
     >
       <RowContent {...content}>
@@ -85,12 +70,7 @@ interface SwitchRowProps extends RowProps {
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({
-  value,
-  isDisabled,
-  onChange,
-  ...content
-}: SwitchRowProps) {
+export function SwitchRow({ value, isDisabled, onChange, ...content }: SwitchRowProps) {
   // The whole row is the touch target; a screen reader gets the switch itself.
   return (
     <Pressable
@@ -115,9 +95,6 @@ export function SwitchRow({
 
 const styles = StyleSheet.create({
   group: { paddingVertical: 0 },
-  separated: {
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.border,
-  },
+  separated: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
   row: { minHeight: sizes.control, paddingVertical: space.md },
 });

@@ -8,11 +8,9 @@ import { Skeleton, type SkeletonProps } from './Skeleton';
 export function LoadingState(props: SkeletonProps) {
   const { t } = useLocalization();
   const isOffline = useAppSelector(selectIsOffline);
-  const hasListenerFailed = useAppSelector(
-    state => state.connection.hasListenerFailed,
-  );
+  const hasListenerFailed = useAppSelector(state => state.connection.hasListenerFailed);
 
-  if (isOffline)
+  if (isOffline) {
     return (
       <EmptyMessage
         icon="wifi-off"
@@ -20,6 +18,7 @@ export function LoadingState(props: SkeletonProps) {
         hint={t('common.notSavedHint')}
       />
     );
+  }
   if (hasListenerFailed) {
     return (
       <EmptyMessage

@@ -33,6 +33,4 @@ export function MonthStepper({ month, maxMonth, onChange }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  stepper: { justifyContent: 'space-between' },
-});
+const styles = StyleSheet.create({ stepper: { justifyContent: 'space-between' } });

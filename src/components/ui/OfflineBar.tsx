@@ -15,12 +15,9 @@ const SLIDE_IN_ANIMATION = {
 export function OfflineBar() {
   const { t, formatDayAndTime } = useLocalization();
   const isOffline = useAppSelector(selectIsOffline);
-  const hasListenerFailed = useAppSelector(
-    state => state.connection.hasListenerFailed,
-  );
+  const hasListenerFailed = useAppSelector(state => state.connection.hasListenerFailed);
   const syncedAt = useAppSelector(
-    ({ schedule }) =>
-      schedule.syncStatus?.syncedAt ?? schedule.syncStatus?.scheduleSyncedAt,
+    ({ schedule }) => schedule.syncStatus?.syncedAt ?? schedule.syncStatus?.scheduleSyncedAt,
   );
   if (!isOffline && !hasListenerFailed) return null;
 

@@ -30,24 +30,13 @@ export function Page({
 }: PropsWithChildren<Props>) {
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.page, { paddingTop: insets.top }]}
-    >
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
       <Gradient spec={gradients.backdrop} />
       <OfflineBar />
       {title !== undefined && (
-        <PageHeader
-          title={title}
-          subtitle={subtitle}
-          headerActions={headerActions}
-        />
+        <PageHeader title={title} subtitle={subtitle} headerActions={headerActions} />
       )}
-      {isScrollable ? (
-        <ScrollArea refresh={refresh}>{children}</ScrollArea>
-      ) : (
-        children
-      )}
+      {isScrollable ? <ScrollArea refresh={refresh}>{children}</ScrollArea> : children}
       {footer ? (
         <Column gap="sm" style={styles.footer}>
           {footer}

@@ -1,8 +1,4 @@
-import {
-  useNavigation,
-  useNavigationState,
-  useRoute,
-} from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -18,17 +14,11 @@ export interface PageHeaderProps {
 }
 
 /** A large title on the first screen of a stack, and a bar with a back button on the others. */
-export function PageHeader({
-  title,
-  subtitle,
-  headerActions,
-}: PageHeaderProps) {
+export function PageHeader({ title, subtitle, headerActions }: PageHeaderProps) {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const route = useRoute();
-  const isRoot = useNavigationState(
-    state => state.routes[0]?.key === route.key,
-  );
+  const isRoot = useNavigationState(state => state.routes[0]?.key === route.key);
 
   return (
     <Row

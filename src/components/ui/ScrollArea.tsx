@@ -43,9 +43,7 @@ export function ScrollArea({ refresh, children }: PropsWithChildren<Props>) {
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       content.current,
       (_x, y, _width, height) => {
-        scrollView.current?.scrollTo({
-          y: Math.max(0, y + height + space.huge - layout.height),
-        });
+        scrollView.current?.scrollTo({ y: Math.max(0, y + height + space.huge - layout.height) });
       },
     );
   }

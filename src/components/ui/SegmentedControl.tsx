@@ -29,11 +29,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Text
-              preset="label"
-              color={isSelected ? colors.brand : colors.textMuted}
-              isCentered
-            >
+            <Text preset="label" color={isSelected ? colors.brand : colors.textMuted} isCentered>
               {option.label}
             </Text>
           </Touchable>

@@ -1,12 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocalization } from '../../hooks/useLocalization';
 import { colors, radii, space } from '../../theme';
@@ -22,12 +15,7 @@ interface Props {
 }
 
 /** A modal panel at the bottom of the screen, within reach of a thumb. It is open while it is rendered. */
-export function Sheet({
-  title,
-  onClose,
-  footer,
-  children,
-}: PropsWithChildren<Props>) {
+export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Props>) {
   const { t } = useLocalization();
   const insets = useSafeAreaInsets();
   return (
@@ -50,23 +38,14 @@ export function Sheet({
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <View
-          style={[styles.panel, { paddingBottom: insets.bottom + space.lg }]}
-        >
+        <View style={[styles.panel, { paddingBottom: insets.bottom + space.lg }]}>
           <Row style={styles.header}>
             <Text role="heading" preset="section">
               {title}
             </Text>
-            <IconButton
-              icon="close"
-              label={t('common.close')}
-              onPress={onClose}
-            />
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
           {footer !== undefined && (
@@ -94,9 +73,5 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     paddingRight: space.sm,
   },
-  content: {
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-  },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

@@ -14,11 +14,6 @@ export function ShowEarlierButton({ paging, loadedCount = 0 }: Props) {
   const isOffline = useAppSelector(selectIsOffline);
   if (isOffline || loadedCount < paging.maxCount) return null;
   return (
-    <Button
-      variant="plain"
-      isCompact
-      label={t('common.showEarlier')}
-      onPress={paging.loadMore}
-    />
+    <Button variant="plain" isCompact label={t('common.showEarlier')} onPress={paging.loadMore} />
   );
 }

@@ -17,11 +17,7 @@ export interface SkeletonProps {
   rowHeight?: number;
 }
 
-export function Skeleton({
-  rowCount = 3,
-  columnCount = 1,
-  rowHeight = 88,
-}: SkeletonProps) {
+export function Skeleton({ rowCount = 3, columnCount = 1, rowHeight = 88 }: SkeletonProps) {
   const { t } = useLocalization();
   return (
     <Animated.View

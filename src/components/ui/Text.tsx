@@ -1,16 +1,7 @@
 import { Text as NativeText, type TextProps } from 'react-native';
-import {
-  LIMITED_FONT_SCALE,
-  colors,
-  typography,
-  type TextPreset,
-} from '../../theme';
+import { LIMITED_FONT_SCALE, colors, typography, type TextPreset } from '../../theme';
 
-const TITLE_PRESETS: readonly TextPreset[] = [
-  'pageTitle',
-  'section',
-  'barTitle',
-];
+const TITLE_PRESETS: readonly TextPreset[] = ['pageTitle', 'section', 'barTitle'];
 
 interface Props extends TextProps {
   preset?: TextPreset;
@@ -19,14 +10,7 @@ interface Props extends TextProps {
   isCentered?: boolean;
 }
 
-export function Text({
-  preset = 'body',
-  color,
-  isMuted,
-  isCentered,
-  style,
-  ...props
-}: Props) {
+export function Text({ preset = 'body', color, isMuted, isCentered, style, ...props }: Props) {
   const appearance = {
     color: color ?? (isMuted ? colors.textMuted : colors.text),
     textAlign: isCentered ? 'center' : undefined,
@@ -35,9 +19,7 @@ export function Text({
   } as const;
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        TITLE_PRESETS.includes(preset) ? LIMITED_FONT_SCALE : undefined
-      }
+      maxFontSizeMultiplier={TITLE_PRESETS.includes(preset) ? LIMITED_FONT_SCALE : undefined}
       style={[typography[preset], appearance, style]}
       {...props}
     />

@@ -13,13 +13,7 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Touchable({
-  label,
-  onPress,
-  role = 'button',
-  style,
-  ...props
-}: Props) {
+export function Touchable({ label, onPress, role = 'button', style, ...props }: Props) {
   return (
     <Pressable
       role={role}
@@ -31,6 +25,4 @@ export function Touchable({
   );
 }
 
-const styles = StyleSheet.create({
-  pressed: { opacity: 0.65 },
-});
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });

@@ -3,17 +3,12 @@ import { SECOND_MS } from '../../../domain/time';
 
 /** Counts against a deadline, so it stays right after the user leaves to read the SMS. */
 export function useCountdown(initialSeconds: number) {
-  const [deadline, setDeadline] = useState(
-    () => Date.now() + initialSeconds * SECOND_MS,
-  );
+  const [deadline, setDeadline] = useState(() => Date.now() + initialSeconds * SECOND_MS);
   const [secondsLeft, setSecondsLeft] = useState(initialSeconds);
 
   useEffect(() => {
     const timer = setInterval(
-      () =>
-        setSecondsLeft(
-          Math.max(0, Math.ceil((deadline - Date.now()) / SECOND_MS)),
-        ),
+      () => setSecondsLeft(Math.max(0, Math.ceil((deadline - Date.now()) / SECOND_MS))),
       SECOND_MS,
     );
     return () => clearInterval(timer);

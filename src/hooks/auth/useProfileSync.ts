@@ -17,9 +17,7 @@ export function useProfileSync(): void {
   const isOffline = useAppSelector(selectIsOffline);
   const role = profile?.role;
 
-  const isAccountDeleted = useAppSelector(
-    state => state.family.isAccountDeleted,
-  );
+  const isAccountDeleted = useAppSelector(state => state.family.isAccountDeleted);
 
   useListener(profileListener, uid);
 
@@ -33,8 +31,9 @@ export function useProfileSync(): void {
 
   // Does not react to the profile: two phones with different languages would overwrite each other forever.
   const saveLanguage = useEffectEvent(() => {
-    if (profile && profile.language !== language)
+    if (profile && profile.language !== language) {
       backend.saveProfile(uid, { language }).catch(console.warn);
+    }
   });
   useEffect(() => {
     if (!isOffline) saveLanguage();

@@ -9,12 +9,12 @@ export function useRequestCode(): (phone: string) => Promise<number> {
 
   return async phone => {
     try {
-      return (await backend.callFunction('requestCode', { phone, language }))
-        .resendAfterSeconds;
+      return (await backend.callFunction('requestCode', { phone, language })).resendAfterSeconds;
     } catch (error) {
       // The earlier code still works, so the user can go on and enter it.
-      if (error instanceof Refusal && error.reason === 'code_already_sent')
+      if (error instanceof Refusal && error.reason === 'code_already_sent') {
         return error.retryAfterSeconds ?? 0;
+      }
       throw error;
     }
   };

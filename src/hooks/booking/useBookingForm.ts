@@ -1,15 +1,8 @@
 import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import { isSolvedByPurchase } from '../../../domain/booking/booking';
-import {
-  checkEligibility,
-  type Eligibility,
-} from '../../../domain/booking/eligibility';
-import {
-  getDefaultSeriesEnd,
-  planSeries,
-  type SeriesResult,
-} from '../../../domain/booking/series';
+import { checkEligibility, type Eligibility } from '../../../domain/booking/eligibility';
+import { getDefaultSeriesEnd, planSeries, type SeriesResult } from '../../../domain/booking/series';
 import { checkWaitlistEligibility } from '../../../domain/booking/waitlist';
 import type { ClassSession } from '../../../domain/schedule/session';
 import type { Day, Instant } from '../../../domain/time';
@@ -41,23 +34,17 @@ function buildCandidate(
   now: Instant,
 ): BookingCandidate {
   const eligibility = checkEligibility(record, session, now);
-  const isFull =
-    eligibility.outcome === 'refused' && eligibility.reason === 'class_full';
-  const ignoringCapacity = isFull
-    ? checkWaitlistEligibility(record, session, now)
-    : eligibility;
+  const isFull = eligibility.outcome === 'refused' && eligibility.reason === 'class_full';
+  const ignoringCapacity = isFull ? checkWaitlistEligibility(record, session, now) : eligibility;
   const plan = weeks && planSeries(record, weeks, now);
   return {
     record,
     eligibility,
     plan,
-    isBookable: plan
-      ? plan.booked.length > 0
-      : eligibility.outcome === 'eligible',
+    isBookable: plan ? plan.booked.length > 0 : eligibility.outcome === 'eligible',
     canJoinWaitlist: isFull && ignoringCapacity.outcome === 'eligible',
     needsPackage:
-      ignoringCapacity.outcome === 'refused' &&
-      isSolvedByPurchase(ignoringCapacity.reason),
+      ignoringCapacity.outcome === 'refused' && isSolvedByPurchase(ignoringCapacity.reason),
   };
 }
 
@@ -73,14 +60,9 @@ export function useBookingForm(
   const [chosenUntil, setUntil] = useState<Day | null>(null);
 
   const { id, seriesId, day } = session;
-  useListener(
-    weeklySessionsListener,
-    mode === 'weekly' ? { id, seriesId, day } : null,
-  );
+  useListener(weeklySessionsListener, mode === 'weekly' ? { id, seriesId, day } : null);
   const weeklySessions = useAppSelector(state =>
-    mode === 'weekly'
-      ? readCache(state.schedule.weeklySessions, id)
-      : undefined,
+    mode === 'weekly' ? readCache(state.schedule.weeklySessions, id) : undefined,
   );
 
   const candidates = records.map(record => {
@@ -99,9 +81,7 @@ export function useBookingForm(
     ? [preferredChildId]
     : bookable.slice(0, 1).map(({ record }) => record.child.id);
   const selectedIds = chosenIds ?? defaultIds;
-  const selected = bookable.filter(({ record }) =>
-    selectedIds.includes(record.child.id),
-  );
+  const selected = bookable.filter(({ record }) => selectedIds.includes(record.child.id));
 
   return {
     mode,

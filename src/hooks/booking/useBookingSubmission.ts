@@ -24,18 +24,11 @@ export function useBookingSubmission(sessionId: string, form: BookingForm) {
     const input = { childId: child.id, sessionId };
     try {
       return form.mode === 'single'
-        ? {
-            child,
-            kind: 'single',
-            ...(await backend.callFunction('bookClass', input)),
-          }
+        ? { child, kind: 'single', ...(await backend.callFunction('bookClass', input)) }
         : {
             child,
             kind: 'weekly',
-            ...(await backend.callFunction('bookSeries', {
-              ...input,
-              until: form.chosenUntil,
-            })),
+            ...(await backend.callFunction('bookSeries', { ...input, until: form.chosenUntil })),
           };
     } catch (error) {
       const failure = toFailure(error);
@@ -46,12 +39,9 @@ export function useBookingSubmission(sessionId: string, form: BookingForm) {
 
   const submission = useAction(async () => {
     form.freezeSelection();
-    const results = await Promise.all(
-      form.selected.map(({ record }) => bookChild(record.child)),
-    );
+    const results = await Promise.all(form.selected.map(({ record }) => bookChild(record.child)));
     setOutcomes(results);
-    if (results.some(({ kind }) => kind !== 'failed'))
-      askNotificationPermission();
+    if (results.some(({ kind }) => kind !== 'failed')) askNotificationPermission();
   });
 
   return { submission, outcomes, clearOutcomes: () => setOutcomes(null) };

@@ -5,7 +5,5 @@ import { useListener } from '../useListener';
 /** Returns the live center info: undefined until loaded, null if staff have not entered it. */
 export function useCenterInfo() {
   useListener(centerInfoListener);
-  return useAppSelector(({ center }) =>
-    center.isInfoLoaded ? center.info : undefined,
-  );
+  return useAppSelector(({ center }) => (center.isInfoLoaded ? center.info : undefined));
 }

@@ -1,16 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { formatPhone, parsePhone } from '../../../domain/auth/phone';
 import type { CenterInfo } from '../../../domain/center/centerInfo';
-import {
-  formatCoordinates,
-  parseCoordinates,
-} from '../../../domain/center/coordinates';
+import { formatCoordinates, parseCoordinates } from '../../../domain/center/coordinates';
 import { EMPTY_TEXT } from '../../../domain/center/localizedText';
-import {
-  MAX_NAME_LENGTH,
-  normalizeName,
-  validateName,
-} from '../../../domain/family/validation';
+import { MAX_NAME_LENGTH, normalizeName, validateName } from '../../../domain/family/validation';
 import { isWebUrl, normalizeWebUrl } from '../../../domain/webUrl';
 import { useLocalization } from '../useLocalization';
 import { useServices } from '../useServices';
@@ -35,17 +28,12 @@ export function useCenterInfoForm(info: CenterInfo | null) {
         website: normalizeWebUrl(values.website),
       }),
   );
-  const coordinatesText = useWatch({
-    control: form.control,
-    name: 'coordinates',
-  });
+  const coordinatesText = useWatch({ control: form.control, name: 'coordinates' });
 
   const validators = {
     name: (text: string) =>
-      validateName(text) &&
-      t('center.errors.name', { maxLength: MAX_NAME_LENGTH }),
-    phone: (text: string) =>
-      parsePhone(text) ? undefined : t('refusal.invalid_phone'),
+      validateName(text) && t('center.errors.name', { maxLength: MAX_NAME_LENGTH }),
+    phone: (text: string) => (parsePhone(text) ? undefined : t('refusal.invalid_phone')),
     website: (text: string) =>
       text.trim() === '' || isWebUrl(normalizeWebUrl(text))
         ? undefined

@@ -11,8 +11,5 @@ export function useContentForm<Values extends FieldValues>(
   const [initialValues] = useState(storedValues);
   const form = useScreenForm(initialValues, saveValues);
   const isEditing = form.hasUnsavedChanges && !form.submission.isRunning;
-  return {
-    ...form,
-    hasConflict: isEditing && !isEqual(initialValues, storedValues),
-  };
+  return { ...form, hasConflict: isEditing && !isEqual(initialValues, storedValues) };
 }

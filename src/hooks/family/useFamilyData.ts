@@ -8,10 +8,7 @@ import {
   seriesListener,
   waitlistListener,
 } from '../../store/slices/bookingSlice';
-import {
-  childrenListener,
-  ownInvitationsListener,
-} from '../../store/slices/familySlice';
+import { childrenListener, ownInvitationsListener } from '../../store/slices/familySlice';
 import { membershipsListener } from '../../store/slices/membershipSlice';
 import { passesListener } from '../../store/slices/passSlice';
 import { recentReviewsListener } from '../../store/slices/reviewSlice';
@@ -35,10 +32,7 @@ export function useFamilyData(): void {
   useListener(isCarer ? carerBookingsListener : bookingsListener, familyWindow);
   useListener(childrenListener, isCarer ? null : familyId);
   useListener(waitlistListener, isCarer ? null : familyId);
-  useListener(
-    membershipsListener,
-    parentWindow && { ...parentWindow, includesUsedUp },
-  );
+  useListener(membershipsListener, parentWindow && { ...parentWindow, includesUsedUp });
   useListener(seriesListener, parentWindow);
   useListener(recentReviewsListener, parentWindow);
   useNoticeData(isCarer ? null : familyId);

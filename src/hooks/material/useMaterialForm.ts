@@ -26,10 +26,9 @@ export function useMaterialForm(sessionId: string) {
   const { backend, device } = useServices();
   const uid = useUid();
   const { uploadFile, uploadPercent } = useFileUpload();
-  const { control, handleSubmit, formState, getValues, setValue } =
-    useForm<MaterialFormValues>({
-      defaultValues: { kind: 'file', file: null, link: '', title: '' },
-    });
+  const { control, handleSubmit, formState, getValues, setValue } = useForm<MaterialFormValues>({
+    defaultValues: { kind: 'file', file: null, link: '', title: '' },
+  });
 
   // A save that timed out can still arrive, so the class's list decides when the form is done.
   const [id] = useState(backend.createMaterialId);
@@ -43,8 +42,7 @@ export function useMaterialForm(sessionId: string) {
     const sizeError = file.size !== null && validateFileSize(file.size);
     if (sizeError) throw new Refusal(sizeError);
 
-    const hasTypedTitle =
-      getValues('title') !== getDefaultTitle(getValues('file'));
+    const hasTypedTitle = getValues('title') !== getDefaultTitle(getValues('file'));
     const options = { shouldDirty: true, shouldValidate: true };
     setValue('file', file, options);
     if (!hasTypedTitle) setValue('title', getDefaultTitle(file), options);

@@ -1,10 +1,7 @@
 import type { Material } from '../../../domain/material/material';
 import { readCache } from '../../store/defineSlice';
 import { selectAppView } from '../../store/selectors/role';
-import {
-  familyMaterialsListener,
-  materialsListener,
-} from '../../store/slices/materialSlice';
+import { familyMaterialsListener, materialsListener } from '../../store/slices/materialSlice';
 import { useAppSelector } from '../useAppSelector';
 import { useListener } from '../useListener';
 
@@ -15,7 +12,5 @@ export function useMaterials(sessionId: string): Material[] | undefined {
     view === 'parent' ? familyMaterialsListener : materialsListener,
     view === 'carer' ? null : sessionId,
   );
-  return useAppSelector(state =>
-    readCache(state.material.materialsBySession, sessionId),
-  );
+  return useAppSelector(state => readCache(state.material.materialsBySession, sessionId));
 }

@@ -1,14 +1,6 @@
 import { sortBy, unionBy } from 'es-toolkit';
-import {
-  getBookingWindowStart,
-  type Booking,
-} from '../../../domain/booking/booking';
-import {
-  getCenterDay,
-  getMonth,
-  toInstant,
-  type Month,
-} from '../../../domain/time';
+import { getBookingWindowStart, type Booking } from '../../../domain/booking/booking';
+import { getCenterDay, getMonth, toInstant, type Month } from '../../../domain/time';
 import { readCache } from '../../store/defineSlice';
 import type { FamilyRecord } from '../../store/selectors/booking';
 import { selectNow } from '../../store/selectors/device';
@@ -28,13 +20,8 @@ export function useMonthVisits(
   const needsHistory = useAppSelector(
     state => toInstant(`${month}-01`) < getBookingWindowStart(selectNow(state)),
   );
-  const history = useAppSelector(state =>
-    readCache(state.booking.bookingsByMonth, month),
-  );
-  useListener(
-    monthBookingsListener,
-    needsHistory ? { familyId: child.parentId, month } : null,
-  );
+  const history = useAppSelector(state => readCache(state.booking.bookingsByMonth, month));
+  useListener(monthBookingsListener, needsHistory ? { familyId: child.parentId, month } : null);
 
   const visits = unionBy(bookings, history ?? [], booking => booking.id).filter(
     booking =>

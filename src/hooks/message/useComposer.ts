@@ -10,19 +10,13 @@ export function useComposer(key: ThreadKey) {
   const { backend } = useServices();
   const store = useAppStore();
   const threadId = getThreadId(key);
-  const text = useAppSelector(
-    state => selectDraft(state, threadId)?.text ?? '',
-  );
+  const text = useAppSelector(state => selectDraft(state, threadId)?.text ?? '');
   const getDraft = () => selectDraft(store.getState(), threadId);
 
   function storeDraft(draftText: string, requestId: string) {
-    const otherDrafts = selectDrafts(store.getState()).filter(
-      draft => draft.threadId !== threadId,
-    );
+    const otherDrafts = selectDrafts(store.getState()).filter(draft => draft.threadId !== threadId);
     const drafts =
-      draftText === ''
-        ? otherDrafts
-        : [{ threadId, text: draftText, requestId }, ...otherDrafts];
+      draftText === '' ? otherDrafts : [{ threadId, text: draftText, requestId }, ...otherDrafts];
     store.dispatch(messageSlice.setFields({ drafts }));
   }
 
@@ -45,10 +39,7 @@ export function useComposer(key: ThreadKey) {
 
   function setText(draftText: string) {
     submission.clearFailure();
-    storeDraft(
-      draftText,
-      getDraft()?.requestId ?? backend.createMessageRequestId(),
-    );
+    storeDraft(draftText, getDraft()?.requestId ?? backend.createMessageRequestId());
   }
 
   return { text, setText, submission };

@@ -14,10 +14,7 @@ export function useDraftAutosave(): void {
   useEffect(() => {
     if (!drafts) return;
     const timer = setTimeout(
-      () =>
-        dispatch(
-          messageSlice.setFields({ savedDrafts: truncateForStorage(drafts) }),
-        ),
+      () => dispatch(messageSlice.setFields({ savedDrafts: truncateForStorage(drafts) })),
       DEBOUNCE_MS,
     );
     return () => clearTimeout(timer);

@@ -1,14 +1,7 @@
 import { useEffect } from 'react';
-import {
-  getThreadId,
-  type ThreadKey,
-  type ThreadSide,
-} from '../../../domain/message/message';
+import { getThreadId, type ThreadKey, type ThreadSide } from '../../../domain/message/message';
 import { selectMessages, selectThread } from '../../store/selectors/message';
-import {
-  messagesListener,
-  threadListener,
-} from '../../store/slices/messageSlice';
+import { messagesListener, threadListener } from '../../store/slices/messageSlice';
 import { useAppSelector } from '../useAppSelector';
 import { useListener } from '../useListener';
 import { usePaging } from '../usePaging';
@@ -33,10 +26,11 @@ export function useThreadMessages(key: ThreadKey, side: ThreadSide) {
   useListener(messagesListener, { key, maxCount: paging.maxCount });
 
   useEffect(() => {
-    if (canMarkRead && unreadCount > 0 && lastMessageAt !== undefined)
+    if (canMarkRead && unreadCount > 0 && lastMessageAt !== undefined) {
       backend
         .callFunction('markThreadRead', { parentId, teacherId, lastMessageAt })
         .catch(console.warn);
+    }
   }, [backend, parentId, teacherId, canMarkRead, unreadCount, lastMessageAt]);
 
   return { messages, paging };

@@ -13,9 +13,7 @@ export function useDeviceReminders(): void {
   const { notifier } = useServices();
   const { t } = useLocalization();
   const store = useAppStore();
-  const bookings = useAppSelector(
-    state => notifier && selectUpcomingBookings(state),
-  );
+  const bookings = useAppSelector(state => notifier && selectUpcomingBookings(state));
 
   useEffect(() => {
     if (!notifier || !bookings) return;
@@ -28,13 +26,8 @@ export function useDeviceReminders(): void {
       const remindAt = start - REMINDER_LEAD_MS;
       scheduledTimes[id] = remindAt;
       if (previousTimes[id] === remindAt) continue;
-      const body = t('notice.deviceReminder', {
-        name: child.name,
-        time: formatCenterTime(start),
-      });
-      notifier
-        .scheduleReminder(id, remindAt, { title, body })
-        .catch(console.warn);
+      const body = t('notice.deviceReminder', { name: child.name, time: formatCenterTime(start) });
+      notifier.scheduleReminder(id, remindAt, { title, body }).catch(console.warn);
     }
     for (const id of Object.keys(previousTimes)) {
       if (!(id in scheduledTimes)) notifier.cancel(id).catch(console.warn);

@@ -1,8 +1,5 @@
 import { useState } from 'react';
-import {
-  NOTICE_PAGE_SIZE,
-  noticesListener,
-} from '../../store/slices/noticeSlice';
+import { NOTICE_PAGE_SIZE, noticesListener } from '../../store/slices/noticeSlice';
 import { useAppSelector, useAppStore } from '../useAppSelector';
 import { useListener } from '../useListener';
 
@@ -12,8 +9,5 @@ export function useNoticeData(familyId: string | null): void {
   const [savedNotices] = useState(() => store.getState().notice.notices ?? []);
   const maxCount = useAppSelector(state => state.notice.maxCount);
   const knownNotices = maxCount === NOTICE_PAGE_SIZE ? savedNotices : [];
-  useListener(
-    noticesListener,
-    familyId ? { familyId, maxCount, knownNotices } : null,
-  );
+  useListener(noticesListener, familyId ? { familyId, maxCount, knownNotices } : null);
 }

@@ -14,13 +14,9 @@ export function useFullBrightness(isEnabled: boolean): void {
 
   useEffect(() => {
     if (!isNeeded) return;
-    const change = lastRestore.current
-      .then(() => device.maximizeBrightness())
-      .catch(console.warn);
+    const change = lastRestore.current.then(() => device.maximizeBrightness()).catch(console.warn);
     return () => {
-      lastRestore.current = change.then(restoreBrightness =>
-        restoreBrightness?.(),
-      );
+      lastRestore.current = change.then(restoreBrightness => restoreBrightness?.());
     };
   }, [device, isNeeded]);
 }

@@ -35,26 +35,26 @@ export function usePassRefresh(): void {
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     async function refreshPass(childId: string) {
-      const { expiresAt } = await backend.callFunction('issuePass', {
-        childId,
-      });
+      const { expiresAt } = await backend.callFunction('issuePass', { childId });
       const offsetMs = expiresAt - PASS_LIFETIME_MS - Date.now();
-      if (!isStopped)
+      if (!isStopped) {
         dispatch(
           clockSlice.setFields({
             offsetMs: Math.abs(offsetMs) < MIN_CLOCK_OFFSET_MS ? 0 : offsetMs,
           }),
         );
+      }
     }
 
     async function refreshAllPasses() {
       const results = await Promise.allSettled(childIds.map(refreshPass));
       const hasFailed = results.some(result => result.status === 'rejected');
-      if (!isStopped)
+      if (!isStopped) {
         timer = setTimeout(
           () => void refreshAllPasses(),
           hasFailed ? RETRY_DELAY_MS : REFRESH_INTERVAL_MS,
         );
+      }
     }
 
     void refreshAllPasses();

@@ -24,10 +24,7 @@ export function useFamilyPurchases() {
 
   const paging: Paging = {
     maxCount,
-    loadMore: () =>
-      dispatch(
-        paymentSlice.setFields({ maxCount: maxCount + PAYMENT_PAGE_SIZE }),
-      ),
+    loadMore: () => dispatch(paymentSlice.setFields({ maxCount: maxCount + PAYMENT_PAGE_SIZE })),
   };
   return { invoices, requests, paging };
 }

@@ -10,15 +10,10 @@ export function useInvoiceCreation(childId: string, packageId: string) {
   const navigation = useNavigation();
 
   return async (openLink: (links: InvoiceLinks) => Promise<void>) => {
-    const links = await backend.callFunction('createInvoice', {
-      childId,
-      packageId,
-    });
+    const links = await backend.callFunction('createInvoice', { childId, packageId });
     // The user went back or to another tab while the call was in flight.
     if (!navigation.isFocused()) return;
     await openLink(links);
-    navigation.dispatch(
-      StackActions.replace('Invoice', { invoiceId: links.invoiceId }),
-    );
+    navigation.dispatch(StackActions.replace('Invoice', { invoiceId: links.invoiceId }));
   };
 }

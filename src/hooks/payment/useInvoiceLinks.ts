@@ -1,8 +1,4 @@
-import type {
-  CheckoutUrls,
-  Invoice,
-  PaymentProvider,
-} from '../../../domain/payment/invoice';
+import type { CheckoutUrls, Invoice, PaymentProvider } from '../../../domain/payment/invoice';
 import { Refusal } from '../../../domain/refusal';
 import { useLocalization } from '../useLocalization';
 import { useServices } from '../useServices';
@@ -24,11 +20,7 @@ export function useInvoiceLinks() {
     amount,
   }: Pick<Invoice, 'payLink' | 'packageTitle' | 'amount'>) {
     return device.shareText(
-      t('payment.shareText', {
-        packageTitle,
-        amount: formatMoney(amount),
-        link: payLink,
-      }),
+      t('payment.shareText', { packageTitle, amount: formatMoney(amount), link: payLink }),
     );
   }
 

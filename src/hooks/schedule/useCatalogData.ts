@@ -13,16 +13,10 @@ function useCatalogListener(
   fingerprintField: 'roomsFingerprint' | 'ageLevelsFingerprint',
 ): void {
   const status = useAppSelector(state => state.schedule.syncStatus);
-  const savedFingerprint = useAppSelector(
-    state => state.schedule[fingerprintField],
-  );
+  const savedFingerprint = useAppSelector(state => state.schedule[fingerprintField]);
   const isCurrent =
-    savedFingerprint !== undefined &&
-    savedFingerprint === status?.catalogFingerprint;
-  useListener(
-    listener,
-    !status || isCurrent ? null : status.catalogFingerprint,
-  );
+    savedFingerprint !== undefined && savedFingerprint === status?.catalogFingerprint;
+  useListener(listener, !status || isCurrent ? null : status.catalogFingerprint);
 }
 
 /** Keeps the small center-wide data that every role needs. */

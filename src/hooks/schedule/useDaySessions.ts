@@ -1,9 +1,6 @@
 import { useMemo } from 'react';
 import { filterSessions } from '../../../domain/schedule/filter';
-import type {
-  ClassSession,
-  ProgramKind,
-} from '../../../domain/schedule/session';
+import type { ClassSession, ProgramKind } from '../../../domain/schedule/session';
 import type { Day } from '../../../domain/time';
 import { readCache } from '../../store/defineSlice';
 import { selectChild } from '../../store/selectors/family';
@@ -23,17 +20,11 @@ export function useDaySessions(
   { programId, ageLevelId, childId }: ScheduleFilter = {},
 ): ClassSession[] | undefined {
   useListener(daySessionsListener, day);
-  const sessions = useAppSelector(state =>
-    readCache(state.schedule.sessionsByDay, day),
-  );
-  const birthDate = useAppSelector(
-    state => selectChild(state, childId)?.birthDate,
-  );
+  const sessions = useAppSelector(state => readCache(state.schedule.sessionsByDay, day));
+  const birthDate = useAppSelector(state => selectChild(state, childId)?.birthDate);
 
   return useMemo(
-    () =>
-      sessions &&
-      filterSessions(sessions, day, { programId, ageLevelId, birthDate }),
+    () => sessions && filterSessions(sessions, day, { programId, ageLevelId, birthDate }),
     [sessions, day, programId, ageLevelId, birthDate],
   );
 }

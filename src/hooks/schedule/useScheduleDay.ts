@@ -10,8 +10,7 @@ import { useAppSelector } from '../useAppSelector';
 function selectDefaultDay(state: RootState): Day {
   const today = selectToday(state);
   const sessions = readCache(state.schedule.sessionsByDay, today) ?? [];
-  const haveAllEnded =
-    sessions.length > 0 && sessions.every(({ end }) => end <= selectNow(state));
+  const haveAllEnded = sessions.length > 0 && sessions.every(({ end }) => end <= selectNow(state));
   return haveAllEnded ? addDays(today, 1) : today;
 }
 

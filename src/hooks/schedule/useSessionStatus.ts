@@ -21,12 +21,6 @@ export function useSessionStatus(session: ClassSession) {
     formatAgeRange(session),
     places.label,
   ];
-  const bookings =
-    bookedChildren?.map(({ name }) => t('schedule.childIsBooked', { name })) ??
-    [];
-  return {
-    places,
-    bookedChildren,
-    spokenLabel: [...facts, ...bookings].join(', '),
-  };
+  const bookings = bookedChildren?.map(({ name }) => t('schedule.childIsBooked', { name })) ?? [];
+  return { places, bookedChildren, spokenLabel: [...facts, ...bookings].join(', ') };
 }

@@ -4,8 +4,7 @@ export const adults = defineCatalog({
   en: {
     title: 'Other adults',
     emptyTitle: 'Share the trips to class',
-    emptyHint:
-      'Invite a co-parent, a grandparent or a nanny. They use their own phone.',
+    emptyHint: 'Invite a co-parent, a grandparent or a nanny. They use their own phone.',
     invite: 'Invite an adult',
     phoneHint: 'They have 7 days to sign in with this number and accept.',
     whatTheyCanDo: 'What they can do',
@@ -26,8 +25,7 @@ export const adults = defineCatalog({
     revoke: {
       action: 'Remove access',
       title: 'Remove access for {{name, nonBreaking}}?',
-      message:
-        'This number will no longer see your children, classes or passes.',
+      message: 'This number will no longer see your children, classes or passes.',
     },
     decline: {
       action: 'Decline',
@@ -37,27 +35,22 @@ export const adults = defineCatalog({
     leave: {
       action: 'Leave the family',
       title: 'Leave this family?',
-      message:
-        "You will no longer see this family's children, classes or passes.",
+      message: "You will no longer see this family's children, classes or passes.",
     },
     refusals: {
       already_in_family: 'This number is already in your family.',
-      too_many_adults:
-        'A family can have up to 5 other adults. Remove one first.',
+      too_many_adults: 'A family can have up to 5 other adults. Remove one first.',
       invitation_not_found: 'This invitation no longer exists.',
       invitation_expired: 'This invitation has expired. Ask for a new one.',
-      has_own_family:
-        'A number can belong to one family, and yours already has one.',
+      has_own_family: 'A number can belong to one family, and yours already has one.',
     },
   },
   ru: {
     title: 'Другие взрослые',
     emptyTitle: 'Водите на занятия вместе',
-    emptyHint:
-      'Пригласите второго родителя, бабушку или няню. Они войдут со своего телефона.',
+    emptyHint: 'Пригласите второго родителя, бабушку или няню. Они войдут со своего телефона.',
     invite: 'Пригласить взрослого',
-    phoneHint:
-      'В течение 7 дней нужно войти с этим номером и принять приглашение.',
+    phoneHint: 'В течение 7 дней нужно войти с этим номером и принять приглашение.',
     whatTheyCanDo: 'Что будет доступно',
     send: 'Отправить приглашение',
     access: {
@@ -94,8 +87,7 @@ export const adults = defineCatalog({
         'В семье может быть до 5 других взрослых. Сначала закройте доступ одному из них.',
       invitation_not_found: 'Этого приглашения больше нет.',
       invitation_expired: 'Приглашение истекло. Попросите новое.',
-      has_own_family:
-        'Номер может относиться только к одной семье, а у вашего она уже есть.',
+      has_own_family: 'Номер может относиться только к одной семье, а у вашего она уже есть.',
     },
   },
   uz: {
@@ -104,8 +96,7 @@ export const adults = defineCatalog({
     emptyHint:
       'Turmush oʻrtogʻingiz, buvi yoki enagani taklif qiling. Ular oʻz telefonidan kiradi.',
     invite: 'Taklif qilish',
-    phoneHint:
-      '7 kun ichida shu raqam bilan kirib, taklifni qabul qilishi kerak.',
+    phoneHint: '7 kun ichida shu raqam bilan kirib, taklifni qabul qilishi kerak.',
     whatTheyCanDo: 'Nimalar qila oladi',
     send: 'Taklifni yuborish',
     access: {
@@ -124,8 +115,7 @@ export const adults = defineCatalog({
     revoke: {
       action: 'Ruxsatni bekor qilish',
       title: '{{name, nonBreaking}} ruxsati bekor qilinsinmi?',
-      message:
-        'Bu raqam endi bolalaringiz, darslar va ruxsatnomalarni koʻrmaydi.',
+      message: 'Bu raqam endi bolalaringiz, darslar va ruxsatnomalarni koʻrmaydi.',
     },
     decline: {
       action: 'Rad etish',
@@ -135,8 +125,7 @@ export const adults = defineCatalog({
     leave: {
       action: 'Oiladan chiqish',
       title: 'Oiladan chiqasizmi?',
-      message:
-        'Endi bu oilaning bolalari, darslari va ruxsatnomalarini koʻrmaysiz.',
+      message: 'Endi bu oilaning bolalari, darslari va ruxsatnomalarini koʻrmaysiz.',
     },
     refusals: {
       already_in_family: 'Bu raqam allaqachon oilangizda.',
@@ -144,8 +133,7 @@ export const adults = defineCatalog({
         'Oilaga koʻpi bilan 5 kishini taklif qilish mumkin. Avval birining ruxsatini bekor qiling.',
       invitation_not_found: 'Bu taklif endi mavjud emas.',
       invitation_expired: 'Taklif muddati tugagan. Yangisini soʻrang.',
-      has_own_family:
-        'Raqam faqat bitta oilaga tegishli boʻladi, sizda esa oila bor.',
+      has_own_family: 'Raqam faqat bitta oilaga tegishli boʻladi, sizda esa oila bor.',
     },
   },
 });

@@ -46,10 +46,8 @@ export const booking = defineCatalog({
     cancelBooking: 'Cancel the booking',
     cancelAnyway: 'Cancel anyway',
     keep: 'Keep it',
-    cancellationIsFree:
-      'Cancelling now is free. The class stays in your package.',
-    lateWarning:
-      'The class starts in less than 3 hours, so the center may count it as missed.',
+    cancellationIsFree: 'Cancelling now is free. The class stays in your package.',
+    lateWarning: 'The class starts in less than 3 hours, so the center may count it as missed.',
     freeCancellationUntil: 'Free to cancel until {{time}}, {{date}}',
     freeCancellationToday: 'Free to cancel until {{time}} today',
     freeCancellationEnded: 'Free cancellation has ended',
@@ -78,14 +76,11 @@ export const booking = defineCatalog({
       booking_not_found: 'This booking no longer exists.',
       series_not_found: 'This weekly booking no longer exists.',
       invalid_end_date: 'Choose an end date within a year of the first class.',
-      cancellation_became_late:
-        'Free cancellation has just ended, so nothing was cancelled.',
+      cancellation_became_late: 'Free cancellation has just ended, so nothing was cancelled.',
       class_not_today: 'This works only on the day of the class.',
-      register_closed:
-        'Attendance is marked on the day of the class and for 14 days after.',
+      register_closed: 'Attendance is marked on the day of the class and for 14 days after.',
       already_booked: 'This child is already booked into that class.',
-      too_late_to_move:
-        'A booking can be moved until 3 hours before its class.',
+      too_late_to_move: 'A booking can be moved until 3 hours before its class.',
       class_has_places: 'A place has just opened, so you can book it now.',
       waitlist_full: 'The waitlist for this class is full.',
     },
@@ -138,8 +133,7 @@ export const booking = defineCatalog({
     classesBooked_other: 'Запись на {{count}} занятия',
     confirming: 'Подтверждаем…',
     confirmingCancellation: 'Отмена · Подтверждаем…',
-    confirmingHint:
-      'Центр пока не ответил. Мы повторим запрос и сообщим, если места не окажется.',
+    confirmingHint: 'Центр пока не ответил. Мы повторим запрос и сообщим, если места не окажется.',
     covered: 'По абонементу',
     needsRenewal: 'Нужно продление',
     someNeedRenewal: 'Абонемента хватает не на все записи.',
@@ -151,12 +145,9 @@ export const booking = defineCatalog({
     cancelBooking: 'Отменить запись',
     cancelAnyway: 'Всё равно отменить',
     keep: 'Оставить',
-    cancellationIsFree:
-      'Сейчас отмена бесплатна. Занятие останется в абонементе.',
-    lateWarning:
-      'До занятия меньше 3 часов, поэтому центр может списать его как пропущенное.',
-    freeCancellationUntil:
-      'Бесплатная отмена до {{time}}, {{date, nonBreaking}}',
+    cancellationIsFree: 'Сейчас отмена бесплатна. Занятие останется в абонементе.',
+    lateWarning: 'До занятия меньше 3 часов, поэтому центр может списать его как пропущенное.',
+    freeCancellationUntil: 'Бесплатная отмена до {{time}}, {{date, nonBreaking}}',
     freeCancellationToday: 'Бесплатная отмена сегодня до\u00A0{{time}}',
     freeCancellationEnded: 'Бесплатно отменить уже нельзя',
     stopSeries: 'Отменить еженедельную запись',
@@ -186,14 +177,11 @@ export const booking = defineCatalog({
       booking_not_found: 'Этой записи больше нет.',
       series_not_found: 'Этой еженедельной записи больше нет.',
       invalid_end_date: 'Выберите дату в пределах года от первого занятия.',
-      cancellation_became_late:
-        'Срок бесплатной отмены только что истёк, запись не отменена.',
+      cancellation_became_late: 'Срок бесплатной отмены только что истёк, запись не отменена.',
       class_not_today: 'Это возможно только в день занятия.',
-      register_closed:
-        'Посещаемость отмечают в день занятия и ещё 14 дней после.',
+      register_closed: 'Посещаемость отмечают в день занятия и ещё 14 дней после.',
       already_booked: 'Ребёнок уже записан на это занятие.',
-      too_late_to_move:
-        'Перенести запись можно не позднее чем за 3 часа до занятия.',
+      too_late_to_move: 'Перенести запись можно не позднее чем за 3 часа до занятия.',
       class_has_places: 'Место только что освободилось, можно записаться.',
       waitlist_full: 'Лист ожидания на это занятие заполнен.',
     },
@@ -244,8 +232,7 @@ export const booking = defineCatalog({
     classesBooked_other: '{{count}} ta darsga yozilgan',
     confirming: 'Tasdiqlanmoqda…',
     confirmingCancellation: 'Bekor qilish tasdiqlanmoqda…',
-    confirmingHint:
-      'Markaz hali javob bermadi. Qayta soʻraymiz, joy boʻlmasa xabar beramiz.',
+    confirmingHint: 'Markaz hali javob bermadi. Qayta soʻraymiz, joy boʻlmasa xabar beramiz.',
     covered: 'Abonement boʻyicha',
     needsRenewal: 'Uzaytirish kerak',
     someNeedRenewal: 'Abonement barcha yozuvlarga yetmaydi.',
@@ -258,8 +245,7 @@ export const booking = defineCatalog({
     cancelAnyway: 'Baribir bekor qilish',
     keep: 'Yoʻq, qolsin',
     cancellationIsFree: 'Hozir bekor qilish bepul. Dars abonementda qoladi.',
-    lateWarning:
-      'Darsga 3 soatdan kam qoldi, markaz uni qoldirilgan deb hisoblashi mumkin.',
+    lateWarning: 'Darsga 3 soatdan kam qoldi, markaz uni qoldirilgan deb hisoblashi mumkin.',
     freeCancellationUntil: 'Bepul bekor qilish: {{date}}, {{time}} gacha',
     freeCancellationToday: 'Bepul bekor qilish: bugun {{time}} gacha',
     freeCancellationEnded: 'Endi bepul bekor qilib boʻlmaydi',
@@ -287,16 +273,13 @@ export const booking = defineCatalog({
       class_full: 'Joylar hozirgina tugadi',
       booking_not_found: 'Bu yozuv endi mavjud emas.',
       series_not_found: 'Bu haftalik yozuv endi mavjud emas.',
-      invalid_end_date:
-        'Birinchi darsdan keyingi bir yil ichidagi sanani tanlang.',
+      invalid_end_date: 'Birinchi darsdan keyingi bir yil ichidagi sanani tanlang.',
       cancellation_became_late:
         'Bepul bekor qilish muddati hozirgina tugadi, yozuv bekor qilinmadi.',
       class_not_today: 'Bu faqat dars kuni mumkin.',
-      register_closed:
-        'Davomat dars kuni va undan keyingi 14 kun ichida belgilanadi.',
+      register_closed: 'Davomat dars kuni va undan keyingi 14 kun ichida belgilanadi.',
       already_booked: 'Bola bu darsga allaqachon yozilgan.',
-      too_late_to_move:
-        'Yozuvni darsdan kamida 3 soat oldin koʻchirish mumkin.',
+      too_late_to_move: 'Yozuvni darsdan kamida 3 soat oldin koʻchirish mumkin.',
       class_has_places: 'Hozirgina joy boʻshadi, yozilishingiz mumkin.',
       waitlist_full: 'Bu dars uchun navbat toʻlgan.',
     },

@@ -26,8 +26,7 @@ export const calendar = defineCatalog({
   ru: {
     title: 'Календарь',
     heading: 'Занятия в вашем календаре',
-    followsChanges:
-      'Новые записи, переносы и отмены появятся, когда календарь обновится.',
+    followsChanges: 'Новые записи, переносы и отмены появятся, когда календарь обновится.',
     hasAlarm: 'У каждого занятия есть наш адрес и напоминание за 2 часа.',
     showsInitial: 'Вместо имени ребёнка видна только первая буква.',
     add: 'Добавить в календарь',
@@ -36,8 +35,7 @@ export const calendar = defineCatalog({
     active: 'Включена',
     privacyHint:
       'Любой, у кого есть ссылка, увидит время и место ваших занятий. Отправляйте её только тем, кому доверяете.',
-    iosHint:
-      'Чтобы получать напоминания, не отключайте их при подписке на iPhone.',
+    iosHint: 'Чтобы получать напоминания, не отключайте их при подписке на iPhone.',
     androidHint:
       'Google Календарь может обновляться до суток и напоминает по своим настройкам. Если он не предложил добавить занятия, вставьте ссылку на calendar.google.com: «Другие календари», «Добавить по URL».',
     revoke: 'Отключить ссылку',
@@ -49,8 +47,7 @@ export const calendar = defineCatalog({
   uz: {
     title: 'Taqvim',
     heading: 'Darslar oʻz taqvimingizda',
-    followsChanges:
-      'Yangi, koʻchirilgan va bekor qilingan darslar taqvim yangilanganda aks etadi.',
+    followsChanges: 'Yangi, koʻchirilgan va bekor qilingan darslar taqvim yangilanganda aks etadi.',
     hasAlarm: 'Har bir darsda manzilimiz va 2 soat oldingi eslatma bor.',
     showsInitial: 'Farzandingiz ismining faqat bosh harfi koʻrinadi.',
     add: 'Taqvimimga qoʻshish',
@@ -59,8 +56,7 @@ export const calendar = defineCatalog({
     active: 'Yoqilgan',
     privacyHint:
       'Havolaga ega har kim darslaringiz vaqti va joyini koʻra oladi. Uni faqat ishongan odamlaringizga yuboring.',
-    iosHint:
-      'Eslatmalar kelishi uchun iPhoneʼda obuna boʻlayotganda ularni oʻchirmang.',
+    iosHint: 'Eslatmalar kelishi uchun iPhoneʼda obuna boʻlayotganda ularni oʻchirmang.',
     androidHint:
       'Google Taqvim bir kungacha kechikib yangilanishi mumkin va oʻz sozlamalari boʻyicha eslatadi. U darslarni qoʻshishni taklif qilmasa, havolani calendar.google.com saytidagi «Boshqa taqvimlar» boʻlimiga URL orqali qoʻshing.',
     revoke: 'Havolani oʻchirish',

@@ -15,8 +15,7 @@ export const center = defineCatalog({
     videoTitle: 'Video {{number}}',
     playVideo: 'Watch: {{title}}',
     watchOn: 'Watch on {{host}}',
-    videoFailed:
-      'The video did not play. Check your connection and tap it again.',
+    videoFailed: 'The video did not play. Check your connection and tap it again.',
     openInBrowser: 'Open in browser',
     callUs: 'Call us',
     openWebsite: 'Open our website',
@@ -29,17 +28,14 @@ export const center = defineCatalog({
     noPosition:
       "We could not tell where you are. To see the distance, turn on location and allow it for Doira in your phone's settings.",
     noInfoTitle: 'No contact details yet',
-    noInfoHint:
-      'The phone number, address and map will be here once the center adds them.',
+    noInfoHint: 'The phone number, address and map will be here once the center adds them.',
     addContacts: 'Add contact details',
     contacts: 'Contacts and address',
     notWritten: 'Not filled in yet',
     missingLanguages: 'Missing: {{names}}',
     allLanguages: 'In all three languages',
-    fallbackHint:
-      'If you leave a language empty, families read one that is filled in.',
-    editConflict:
-      'This page has changed since you opened it. Saving replaces those changes.',
+    fallbackHint: 'If you leave a language empty, families read one that is filled in.',
+    editConflict: 'This page has changed since you opened it. Saving replaces those changes.',
     headline: 'Headline',
     text: 'Text',
     videoLinks: 'Links, one per line',
@@ -70,8 +66,7 @@ export const center = defineCatalog({
     noPhilosophy:
       'Мы ещё не написали об этом. Спросите любого педагога, как мы работаем: вам с радостью расскажут.',
     programs: 'Программы',
-    noProgramText:
-      'Описания программы пока нет. О ней подробно расскажет администратор.',
+    noProgramText: 'Описания программы пока нет. О ней подробно расскажет администратор.',
     ageLevels: 'Возрастные ступени',
     noAgeLevels: 'Центр ещё не указал возрастные ступени.',
     seeClasses: 'Смотреть занятия',
@@ -79,8 +74,7 @@ export const center = defineCatalog({
     videoTitle: 'Видео {{number}}',
     playVideo: 'Смотреть: {{title}}',
     watchOn: 'Смотреть на {{host}}',
-    videoFailed:
-      'Видео не запустилось. Проверьте связь и нажмите на него ещё раз.',
+    videoFailed: 'Видео не запустилось. Проверьте связь и нажмите на него ещё раз.',
     openInBrowser: 'Открыть в браузере',
     callUs: 'Позвонить нам',
     openWebsite: 'Открыть наш сайт',
@@ -93,15 +87,13 @@ export const center = defineCatalog({
     noPosition:
       'Не удалось определить, где вы. Чтобы увидеть расстояние, включите геолокацию и разрешите её для Doira в настройках телефона.',
     noInfoTitle: 'Контактов пока нет',
-    noInfoHint:
-      'Телефон, адрес и карта появятся здесь, когда центр их добавит.',
+    noInfoHint: 'Телефон, адрес и карта появятся здесь, когда центр их добавит.',
     addContacts: 'Добавить контакты',
     contacts: 'Контакты и адрес',
     notWritten: 'Ещё не заполнено',
     missingLanguages: 'Нет перевода: {{names}}',
     allLanguages: 'На всех трёх языках',
-    fallbackHint:
-      'Если оставить язык пустым, семьи увидят текст на другом языке.',
+    fallbackHint: 'Если оставить язык пустым, семьи увидят текст на другом языке.',
     editConflict:
       'Страницу изменили, пока она была у вас открыта. Сохранение заменит эти изменения.',
     headline: 'Заголовок',
@@ -134,8 +126,7 @@ export const center = defineCatalog({
     noPhilosophy:
       'Bu haqda hali yozmadik. Qanday ishlashimizni istalgan oʻqituvchidan soʻrang: mamnuniyat bilan aytib beradi.',
     programs: 'Dasturlar',
-    noProgramText:
-      'Dastur tavsifi hali yoʻq. Administrator u haqda batafsil aytib beradi.',
+    noProgramText: 'Dastur tavsifi hali yoʻq. Administrator u haqda batafsil aytib beradi.',
     ageLevels: 'Yosh bosqichlari',
     noAgeLevels: 'Markaz yosh bosqichlarini hali kiritmagan.',
     seeClasses: 'Darslarni koʻrish',
@@ -156,8 +147,7 @@ export const center = defineCatalog({
     noPosition:
       'Qayerdaligingizni aniqlay olmadik. Masofani koʻrish uchun telefon sozlamalarida joylashuvni yoqing va Doira uchun ruxsat bering.',
     noInfoTitle: 'Aloqa maʼlumotlari hali yoʻq',
-    noInfoHint:
-      'Markaz kiritgach, telefon, manzil va xarita shu yerda chiqadi.',
+    noInfoHint: 'Markaz kiritgach, telefon, manzil va xarita shu yerda chiqadi.',
     addContacts: 'Maʼlumotlarni kiritish',
     contacts: 'Aloqa va manzil',
     notWritten: 'Hali toʻldirilmagan',
@@ -183,8 +173,7 @@ export const center = defineCatalog({
       tooLong: 'Juda uzun: {{length}} ta belgi, chegara {{maxLength}} ta.',
       noLanguage: 'Kamida bitta tilda toʻldiring.',
       website: 'Sayt manzilini kiriting, masalan example.uz.',
-      coordinates:
-        'Avval kenglikni, keyin uzunlikni kiriting, masalan 41.31, 69.28.',
+      coordinates: 'Avval kenglikni, keyin uzunlikni kiriting, masalan 41.31, 69.28.',
       videoLink: '“{{text}}” havola emas. Har qatorga bitta havola yozing.',
       tooManyVideos: 'Dasturda koʻpi bilan {{maxCount}} ta video boʻladi.',
     },

@@ -50,14 +50,11 @@ export const common = defineCatalog({
     refusals: {
       signed_out: 'Please sign out and sign in again.',
       forbidden: 'Your account is not allowed to do this.',
-      invalid_input:
-        'Something here is not filled in correctly. Please check it.',
+      invalid_input: 'Something here is not filled in correctly. Please check it.',
       too_many_requests: 'Too many attempts.',
       busy: 'Someone else is changing this right now. Please try again.',
-      crm_unavailable:
-        "The center's system is not answering. Please try again in a minute.",
-      no_answer:
-        'No answer from the server. Check your connection and try again.',
+      crm_unavailable: "The center's system is not answering. Please try again in a minute.",
+      no_answer: 'No answer from the server. Check your connection and try again.',
       unexpected: 'That did not work. Please try again.',
     },
   },
@@ -107,8 +104,7 @@ export const common = defineCatalog({
     notSavedTitle: 'На телефоне этого нет',
     notSavedHint: 'Данные появятся, как только вернётся связь.',
     loadFailedTitle: 'Не удалось загрузить',
-    loadFailedHint:
-      'Мы пробуем снова. Если не поможет, сообщите администратору.',
+    loadFailedHint: 'Мы пробуем снова. Если не поможет, сообщите администратору.',
     discardTitle: 'Выйти без сохранения?',
     discardMessage: 'Введённые данные не сохранены.',
     discard: 'Не сохранять',
@@ -179,10 +175,8 @@ export const common = defineCatalog({
       invalid_input: 'Nimadir notoʻgʻri toʻldirilgan. Tekshirib koʻring.',
       too_many_requests: 'Urinishlar juda koʻp.',
       busy: 'Buni hozir boshqa kishi oʻzgartiryapti. Qayta urinib koʻring.',
-      crm_unavailable:
-        'Markaz tizimi javob bermayapti. Bir daqiqadan keyin urinib koʻring.',
-      no_answer:
-        'Server javob bermadi. Aloqani tekshirib, qayta urinib koʻring.',
+      crm_unavailable: 'Markaz tizimi javob bermayapti. Bir daqiqadan keyin urinib koʻring.',
+      no_answer: 'Server javob bermadi. Aloqani tekshirib, qayta urinib koʻring.',
       unexpected: 'Bajarilmadi. Qayta urinib koʻring.',
     },
   },

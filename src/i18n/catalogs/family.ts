@@ -42,10 +42,8 @@ export const family = defineCatalog({
     },
     deleteChild: 'Delete this card',
     deleteTitle: "Delete {{name}}'s card?",
-    deleteMessage:
-      'The card, the pass and the attendance history will leave the app.',
-    unusedClasses_one:
-      '{{count}} paid class is unused. You will not be able to book it here.',
+    deleteMessage: 'The card, the pass and the attendance history will leave the app.',
+    unusedClasses_one: '{{count}} paid class is unused. You will not be able to book it here.',
     unusedClasses_other:
       '{{count}} paid classes are unused. You will not be able to book them here.',
     contactDetails: 'Contact details',
@@ -63,8 +61,7 @@ export const family = defineCatalog({
     },
     refusals: {
       child_not_found: 'This child is no longer in your family.',
-      child_has_bookings:
-        'This child has upcoming bookings. Cancel them first.',
+      child_has_bookings: 'This child has upcoming bookings. Cancel them first.',
     },
   },
   ru: {
@@ -108,8 +105,7 @@ export const family = defineCatalog({
     },
     deleteChild: 'Удалить карточку',
     deleteTitle: 'Удалить карточку «{{name}}»?',
-    deleteMessage:
-      'Карточка, пропуск и история посещений исчезнут из приложения.',
+    deleteMessage: 'Карточка, пропуск и история посещений исчезнут из приложения.',
     unusedClasses_one:
       'Осталось {{count}} оплаченное занятие. Записаться через приложение будет нельзя.',
     unusedClasses_few:
@@ -133,8 +129,7 @@ export const family = defineCatalog({
     },
     refusals: {
       child_not_found: 'Этого ребёнка больше нет в вашей семье.',
-      child_has_bookings:
-        'У ребёнка есть предстоящие занятия. Сначала отмените записи.',
+      child_has_bookings: 'У ребёнка есть предстоящие занятия. Сначала отмените записи.',
     },
   },
   uz: {
@@ -178,12 +173,9 @@ export const family = defineCatalog({
     },
     deleteChild: 'Kartochkani oʻchirish',
     deleteTitle: '{{name}} kartochkasi oʻchirilsinmi?',
-    deleteMessage:
-      'Kartochka, ruxsatnoma va davomat tarixi ilovadan olib tashlanadi.',
-    unusedClasses_one:
-      '{{count}} ta toʻlangan dars qolgan. Ilova orqali yozilib boʻlmaydi.',
-    unusedClasses_other:
-      '{{count}} ta toʻlangan dars qolgan. Ilova orqali yozilib boʻlmaydi.',
+    deleteMessage: 'Kartochka, ruxsatnoma va davomat tarixi ilovadan olib tashlanadi.',
+    unusedClasses_one: '{{count}} ta toʻlangan dars qolgan. Ilova orqali yozilib boʻlmaydi.',
+    unusedClasses_other: '{{count}} ta toʻlangan dars qolgan. Ilova orqali yozilib boʻlmaydi.',
     contactDetails: 'Aloqa maʼlumotlari',
     addYourName: 'Ismingizni kiriting',
     yourName: 'Ismingiz',
@@ -199,8 +191,7 @@ export const family = defineCatalog({
     },
     refusals: {
       child_not_found: 'Bu bola endi oilangizda yoʻq.',
-      child_has_bookings:
-        'Bolaning kelgusi darslari bor. Avval ularni bekor qiling.',
+      child_has_bookings: 'Bolaning kelgusi darslari bor. Avval ularni bekor qiling.',
     },
   },
 });

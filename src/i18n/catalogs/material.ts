@@ -32,18 +32,15 @@ export const material = defineCatalog({
     },
     refusals: {
       material_not_found: 'This material is no longer available.',
-      too_many_materials:
-        'This class has no room for more materials. Delete one to add another.',
-      file_too_large:
-        'That file is larger than 10 MB. Choose a smaller one, or add a link to it.',
+      too_many_materials: 'This class has no room for more materials. Delete one to add another.',
+      file_too_large: 'That file is larger than 10 MB. Choose a smaller one, or add a link to it.',
       file_unreadable:
         'That file is empty or could not be read. Save it to your phone and choose it again.',
     },
   },
   ru: {
     title: 'Материалы занятия',
-    empty:
-      'Материалов пока нет. Добавьте песню, задание или ссылку на видео для записанных семей.',
+    empty: 'Материалов пока нет. Добавьте песню, задание или ссылку на видео для записанных семей.',
     offline: 'Подключитесь к сети, чтобы открыть материалы.',
     add: 'Добавить материал',
     newMaterial: 'Новый материал',
@@ -71,12 +68,9 @@ export const material = defineCatalog({
     },
     refusals: {
       material_not_found: 'Этот материал больше недоступен.',
-      too_many_materials:
-        'У занятия слишком много материалов. Удалите один, чтобы добавить новый.',
-      file_too_large:
-        'Этот файл больше 10 МБ. Выберите файл поменьше или добавьте ссылку на него.',
-      file_unreadable:
-        'Файл пуст или не читается. Сохраните его на телефон и выберите снова.',
+      too_many_materials: 'У занятия слишком много материалов. Удалите один, чтобы добавить новый.',
+      file_too_large: 'Этот файл больше 10 МБ. Выберите файл поменьше или добавьте ссылку на него.',
+      file_unreadable: 'Файл пуст или не читается. Сохраните его на телефон и выберите снова.',
     },
   },
   uz: {
@@ -112,10 +106,8 @@ export const material = defineCatalog({
       material_not_found: 'Bu material endi mavjud emas.',
       too_many_materials:
         'Bu darsda materiallar juda koʻp. Yangisini qoʻshish uchun bittasini oʻchiring.',
-      file_too_large:
-        'Bu fayl 10 MB dan katta. Kichikroq fayl tanlang yoki unga havola qoʻshing.',
-      file_unreadable:
-        'Fayl boʻsh yoki uni oʻqib boʻlmadi. Uni telefonga saqlab, qayta tanlang.',
+      file_too_large: 'Bu fayl 10 MB dan katta. Kichikroq fayl tanlang yoki unga havola qoʻshing.',
+      file_unreadable: 'Fayl boʻsh yoki uni oʻqib boʻlmadi. Uni telefonga saqlab, qayta tanlang.',
     },
   },
 });

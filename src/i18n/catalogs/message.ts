@@ -21,8 +21,7 @@ export const message = defineCatalog({
     deleted: 'Message deleted',
     classAnnouncement: 'To the class: {{title}} · {{time}}',
     report: 'Report to staff',
-    reportHint:
-      "If you report it, the center's staff will see this message and your name.",
+    reportHint: "If you report it, the center's staff will see this message and your name.",
     reportSent: 'Reported. The staff will look into it.',
     announcements: 'Announcements',
     announcementsHint: 'News from the center',
@@ -32,15 +31,13 @@ export const message = defineCatalog({
     announcement: 'Announcement',
     everyoneHint:
       'All parents and teachers will see it in the app. It cannot be changed afterwards.',
-    classHint:
-      'Each booked family that uses the app gets it as a private message.',
+    classHint: 'Each booked family that uses the app gets it as a private message.',
     announcementSent: 'Announcement sent',
     reports: 'Reported messages',
     reportsHint: 'From parents and teachers',
     reportStatuses: { open: 'To review', resolved: 'Reviewed' },
     noReports: 'No reports here',
-    noReportsHint:
-      'Parents and teachers can report a message that they receive.',
+    noReportsHint: 'Parents and teachers can report a message that they receive.',
     reportedBy: 'Reported by {{name}} · {{time}}',
     resolve: 'Mark as reviewed',
     writeToFamily: 'Write to the family',
@@ -49,8 +46,7 @@ export const message = defineCatalog({
       message_too_long: 'A message can have up to 2,000 characters.',
       thread_not_found: 'This conversation is no longer available.',
       message_not_found: 'This message is no longer available.',
-      teacher_not_booked:
-        'You can write to a teacher once you have booked their class.',
+      teacher_not_booked: 'You can write to a teacher once you have booked their class.',
       teacher_unavailable:
         'This teacher is no longer at the center. Please write to the front desk.',
       no_recipients: 'No family that uses the app is booked into this class.',
@@ -76,8 +72,7 @@ export const message = defineCatalog({
     deleted: 'Сообщение удалено',
     classAnnouncement: 'Всей группе: {{title}} · {{time}}',
     report: 'Пожаловаться',
-    reportHint:
-      'Если вы пожалуетесь, администрация увидит это сообщение и ваше имя.',
+    reportHint: 'Если вы пожалуетесь, администрация увидит это сообщение и ваше имя.',
     reportSent: 'Жалоба отправлена. Администрация её рассмотрит.',
     announcements: 'Объявления',
     announcementsHint: 'Новости центра',
@@ -85,17 +80,14 @@ export const message = defineCatalog({
     noAnnouncementsHint: 'Здесь появятся новости для всех семей.',
     announceToEveryone: 'Объявление для всех',
     announcement: 'Объявление',
-    everyoneHint:
-      'Его увидят в приложении все родители и педагоги. Изменить его будет нельзя.',
-    classHint:
-      'Каждая записанная семья, у которой есть приложение, получит его личным сообщением.',
+    everyoneHint: 'Его увидят в приложении все родители и педагоги. Изменить его будет нельзя.',
+    classHint: 'Каждая записанная семья, у которой есть приложение, получит его личным сообщением.',
     announcementSent: 'Объявление отправлено',
     reports: 'Жалобы',
     reportsHint: 'От родителей и педагогов',
     reportStatuses: { open: 'Новые', resolved: 'Рассмотренные' },
     noReports: 'Здесь жалоб нет',
-    noReportsHint:
-      'Родители и педагоги могут пожаловаться на полученное сообщение.',
+    noReportsHint: 'Родители и педагоги могут пожаловаться на полученное сообщение.',
     reportedBy: 'Автор жалобы: {{name}} · {{time}}',
     resolve: 'Рассмотрено',
     writeToFamily: 'Написать семье',
@@ -104,10 +96,8 @@ export const message = defineCatalog({
       message_too_long: 'В сообщении может быть до 2000 символов.',
       thread_not_found: 'Эта переписка больше недоступна.',
       message_not_found: 'Это сообщение больше недоступно.',
-      teacher_not_booked:
-        'Написать педагогу можно после записи на его занятие.',
-      teacher_unavailable:
-        'Этот педагог больше не работает в центре. Напишите администратору.',
+      teacher_not_booked: 'Написать педагогу можно после записи на его занятие.',
+      teacher_unavailable: 'Этот педагог больше не работает в центре. Напишите администратору.',
       no_recipients: 'На это занятие не записана ни одна семья с приложением.',
     },
   },
@@ -131,8 +121,7 @@ export const message = defineCatalog({
     deleted: 'Xabar oʻchirilgan',
     classAnnouncement: 'Butun guruhga: {{title}} · {{time}}',
     report: 'Shikoyat qilish',
-    reportHint:
-      'Shikoyat qilsangiz, maʼmuriyat bu xabarni va ismingizni koʻradi.',
+    reportHint: 'Shikoyat qilsangiz, maʼmuriyat bu xabarni va ismingizni koʻradi.',
     reportSent: 'Shikoyat yuborildi. Maʼmuriyat uni koʻrib chiqadi.',
     announcements: 'Eʼlonlar',
     announcementsHint: 'Markaz yangiliklari',
@@ -142,15 +131,13 @@ export const message = defineCatalog({
     announcement: 'Eʼlon',
     everyoneHint:
       'Uni ilovada barcha ota-onalar va oʻqituvchilar koʻradi. Keyin oʻzgartirib boʻlmaydi.',
-    classHint:
-      'Darsga yozilgan va ilovasi bor har bir oila uni shaxsiy xabar sifatida oladi.',
+    classHint: 'Darsga yozilgan va ilovasi bor har bir oila uni shaxsiy xabar sifatida oladi.',
     announcementSent: 'Eʼlon yuborildi',
     reports: 'Shikoyatlar',
     reportsHint: 'Ota-ona va oʻqituvchilardan',
     reportStatuses: { open: 'Yangi', resolved: 'Koʻrib chiqilgan' },
     noReports: 'Bu yerda shikoyatlar yoʻq',
-    noReportsHint:
-      'Ota-onalar va oʻqituvchilar kelgan xabar ustidan shikoyat qilishi mumkin.',
+    noReportsHint: 'Ota-onalar va oʻqituvchilar kelgan xabar ustidan shikoyat qilishi mumkin.',
     reportedBy: 'Shikoyatchi: {{name}} · {{time}}',
     resolve: 'Koʻrib chiqildi',
     writeToFamily: 'Oilaga yozish',
@@ -159,10 +146,8 @@ export const message = defineCatalog({
       message_too_long: 'Xabar 2000 tagacha belgidan iborat boʻlishi mumkin.',
       thread_not_found: 'Bu yozishma endi mavjud emas.',
       message_not_found: 'Bu xabar endi mavjud emas.',
-      teacher_not_booked:
-        'Oʻqituvchiga uning darsiga yozilganingizdan keyin yozish mumkin.',
-      teacher_unavailable:
-        'Bu oʻqituvchi endi markazda ishlamaydi. Administratorga yozing.',
+      teacher_not_booked: 'Oʻqituvchiga uning darsiga yozilganingizdan keyin yozish mumkin.',
+      teacher_unavailable: 'Bu oʻqituvchi endi markazda ishlamaydi. Administratorga yozing.',
       no_recipients: 'Bu darsga ilovasi bor birorta oila yozilmagan.',
     },
   },

@@ -7,8 +7,7 @@ export const more = defineCatalog({
     language: 'Language',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
-    signOutMessage:
-      'Everything saved on this phone will be removed. Your account stays as it is.',
+    signOutMessage: 'Everything saved on this phone will be removed. Your account stays as it is.',
     family: 'Family',
     center: 'The center',
     messages: 'Messages',
@@ -27,8 +26,7 @@ export const more = defineCatalog({
     language: 'Язык',
     signOut: 'Выйти',
     signOutTitle: 'Выйти из аккаунта?',
-    signOutMessage:
-      'Всё сохранённое на этом телефоне будет удалено. Аккаунт останется.',
+    signOutMessage: 'Всё сохранённое на этом телефоне будет удалено. Аккаунт останется.',
     family: 'Семья',
     center: 'Центр',
     messages: 'Сообщения',
@@ -47,8 +45,7 @@ export const more = defineCatalog({
     language: 'Til',
     signOut: 'Chiqish',
     signOutTitle: 'Akkauntdan chiqasizmi?',
-    signOutMessage:
-      'Bu telefonda saqlangan hamma narsa oʻchiriladi. Akkauntingiz saqlanib qoladi.',
+    signOutMessage: 'Bu telefonda saqlangan hamma narsa oʻchiriladi. Akkauntingiz saqlanib qoladi.',
     family: 'Oila',
     center: 'Markaz',
     messages: 'Xabarlar',

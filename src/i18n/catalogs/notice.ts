@@ -36,10 +36,8 @@ export const notice = defineCatalog({
       booking_released: 'No package covered it. You were not charged.',
       class_moved: 'Its time or room has changed. Your booking stands.',
       teacher_changed: '{{name}} will teach this class.',
-      renewal_needed:
-        'Without a package, the place is released 48 hours before the class.',
-      waitlist_booked:
-        'We booked it from the waitlist. Cancel it if your plans have changed.',
+      renewal_needed: 'Without a package, the place is released 48 hours before the class.',
+      waitlist_booked: 'We booked it from the waitlist. Cancel it if your plans have changed.',
       place_open: 'It is open to everyone. Book it if you still want it.',
     },
   },
@@ -79,8 +77,7 @@ export const notice = defineCatalog({
       class_moved: 'Изменилось время или зал. Запись сохранена.',
       teacher_changed: 'Занятие проведёт {{name}}.',
       renewal_needed: 'Без абонемента мы снимем запись за 48 часов до занятия.',
-      waitlist_booked:
-        'Мы записали вас из листа ожидания. Если планы изменились, отмените запись.',
+      waitlist_booked: 'Мы записали вас из листа ожидания. Если планы изменились, отмените запись.',
       place_open: 'Оно доступно всем. Запишитесь, если ещё хотите прийти.',
     },
   },
@@ -115,15 +112,12 @@ export const notice = defineCatalog({
     details: {
       reminder: 'Ruxsatnoma tayyor. Koʻrishguncha!',
       class_cancelled: 'Uzr soʻraymiz. Dars hisobdan yechilmadi.',
-      booking_cancelled:
-        'Yozuvni markaz bekor qildi. Dars hisobdan yechilmadi.',
+      booking_cancelled: 'Yozuvni markaz bekor qildi. Dars hisobdan yechilmadi.',
       booking_released: 'Abonement yetmadi. Hech narsa yechilmadi.',
       class_moved: 'Vaqti yoki xonasi oʻzgardi. Yozuvingiz saqlanadi.',
       teacher_changed: 'Darsni {{name}} oʻtadi.',
-      renewal_needed:
-        'Abonementsiz yozuv darsdan 48 soat oldin bekor qilinadi.',
-      waitlist_booked:
-        'Sizni navbatdan yozdik. Rejangiz oʻzgargan boʻlsa, bekor qiling.',
+      renewal_needed: 'Abonementsiz yozuv darsdan 48 soat oldin bekor qilinadi.',
+      waitlist_booked: 'Sizni navbatdan yozdik. Rejangiz oʻzgargan boʻlsa, bekor qiling.',
       place_open: 'U hamma uchun ochiq. Xohlasangiz, yoziling.',
     },
   },

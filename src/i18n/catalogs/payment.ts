@@ -46,13 +46,11 @@ export const payment = defineCatalog({
     cancelMessage: 'A link that you shared will stop working.',
     keep: 'Keep it',
     noPayments: 'No payments yet',
-    noPaymentsHint:
-      'Your invoices, receipts and requests to a manager will be here.',
+    noPaymentsHint: 'Your invoices, receipts and requests to a manager will be here.',
     inbox: {
       title: 'Inbox',
       noRequests: 'No open requests',
-      noRequestsHint:
-        'When a parent taps “Ask a manager”, the request appears here.',
+      noRequestsHint: 'When a parent taps “Ask a manager”, the request appears here.',
       noPaymentsHint: 'Payments through Payme and Click appear here.',
       waiting: 'Waiting {{duration}}',
       call: 'Call {{phone}}',
@@ -63,8 +61,7 @@ export const payment = defineCatalog({
       note: 'Note for the parent',
       noteTooLong: 'Use at most {{count}} characters.',
       transaction: '{{provider}} transaction {{transactionId}}',
-      notInCrm:
-        'Not in the CRM yet. We keep sending it, so do not enter it by hand.',
+      notInCrm: 'Not in the CRM yet. We keep sending it, so do not enter it by hand.',
       flags: {
         failure_after_payment:
           'Click reported a failure after confirming payment {{transactionId}}. Check in its cabinet that the money arrived.',
@@ -74,8 +71,7 @@ export const payment = defineCatalog({
           'Click has not confirmed returning payment {{transactionId}}. Check in its cabinet, and return the money there if needed.',
       },
       resolve: 'Mark as handled',
-      resolveMessage:
-        'The warning will go, and an unconfirmed refund will not be sent again.',
+      resolveMessage: 'The warning will go, and an unconfirmed refund will not be sent again.',
       refund: 'Refund',
       refundTitle: 'Refund {{amount}}?',
       refundMessage:
@@ -86,17 +82,12 @@ export const payment = defineCatalog({
       package_not_found: 'This package is no longer on sale.',
       invoice_not_found: 'This invoice was not found.',
       invoice_paid: 'This invoice is already paid.',
-      payment_in_progress:
-        'A payment is in progress. Please try again once it has finished.',
-      provider_unavailable:
-        'This way to pay is not available. Please choose another.',
+      payment_in_progress: 'A payment is in progress. Please try again once it has finished.',
+      provider_unavailable: 'This way to pay is not available. Please choose another.',
       not_refundable: 'This payment cannot be refunded from the app.',
-      class_used:
-        'A class from this package has been used, so it cannot be refunded here.',
-      reversal_refused:
-        'Click refused the refund. The family keeps the package.',
-      reversal_unconfirmed:
-        'Click is not answering. We will keep sending the refund.',
+      class_used: 'A class from this package has been used, so it cannot be refunded here.',
+      reversal_refused: 'Click refused the refund. The family keeps the package.',
+      reversal_unconfirmed: 'Click is not answering. We will keep sending the refund.',
       request_closed: 'This request has already been answered or withdrawn.',
     },
   },
@@ -129,13 +120,11 @@ export const payment = defineCatalog({
       expired: 'Срок истёк',
     },
     hints: {
-      pending:
-        'Оплатите сами или отправьте ссылку близким. Приложение им не нужно.',
+      pending: 'Оплатите сами или отправьте ссылку близким. Приложение им не нужно.',
       held: 'Ждём подтверждения от {{provider}}. Если платёж не завершат, оплатить снова можно будет не позже чем через {{duration}}.',
       failed: 'Последний платёж не прошёл. Можно попробовать снова.',
       paid: 'Спасибо! Абонемент добавлен.',
-      refunded:
-        'Деньги возвращены на карту. Абонемент и записи по нему отменены.',
+      refunded: 'Деньги возвращены на карту. Абонемент и записи по нему отменены.',
       cancelled: 'Этот счёт больше нельзя оплатить.',
       expired: 'Счёт не был оплачен за 24 часа.',
     },
@@ -152,8 +141,7 @@ export const payment = defineCatalog({
     inbox: {
       title: 'Входящие',
       noRequests: 'Открытых заявок нет',
-      noRequestsHint:
-        'Заявка появится здесь, когда родитель выберет «Через менеджера».',
+      noRequestsHint: 'Заявка появится здесь, когда родитель выберет «Через менеджера».',
       noPaymentsHint: 'Здесь появятся платежи через Payme и Click.',
       waiting: 'Ждёт {{duration}}',
       call: 'Позвонить: {{phone}}',
@@ -164,8 +152,7 @@ export const payment = defineCatalog({
       note: 'Заметка для родителя',
       noteTooLong: 'Не больше {{count}} символов.',
       transaction: 'Транзакция {{provider}} {{transactionId}}',
-      notInCrm:
-        'Ещё не в CRM. Мы повторяем отправку, вручную вносить не нужно.',
+      notInCrm: 'Ещё не в CRM. Мы повторяем отправку, вручную вносить не нужно.',
       flags: {
         failure_after_payment:
           'Click сообщил об ошибке после подтверждения платежа {{transactionId}}. Проверьте в кабинете, что деньги пришли.',
@@ -179,20 +166,17 @@ export const payment = defineCatalog({
         'Предупреждение исчезнет, а неподтверждённый возврат больше не будет отправляться.',
       refund: 'Вернуть деньги',
       refundTitle: 'Вернуть {{amount}}?',
-      refundMessage:
-        'Деньги вернутся на карту. Абонемент и записи по нему будут отменены.',
+      refundMessage: 'Деньги вернутся на карту. Абонемент и записи по нему будут отменены.',
       paymeRefundHint: 'Возврат делается в кабинете Payme.',
     },
     refusals: {
       package_not_found: 'Этот абонемент больше не продаётся.',
       invoice_not_found: 'Счёт не найден.',
       invoice_paid: 'Этот счёт уже оплачен.',
-      payment_in_progress:
-        'Сейчас идёт оплата. Повторите, когда она завершится.',
+      payment_in_progress: 'Сейчас идёт оплата. Повторите, когда она завершится.',
       provider_unavailable: 'Этот способ оплаты недоступен. Выберите другой.',
       not_refundable: 'Этот платёж нельзя вернуть из приложения.',
-      class_used:
-        'Занятие по этому абонементу уже использовано, здесь возврат невозможен.',
+      class_used: 'Занятие по этому абонементу уже использовано, здесь возврат невозможен.',
       reversal_refused: 'Click отклонил возврат. Абонемент остаётся у семьи.',
       reversal_unconfirmed: 'Click не отвечает. Мы будем повторять возврат.',
       request_closed: 'На эту заявку уже ответили, или она отозвана.',
@@ -225,13 +209,11 @@ export const payment = defineCatalog({
       expired: 'Muddati tugagan',
     },
     hints: {
-      pending:
-        'Oʻzingiz toʻlang yoki havolani yaqiningizga yuboring. Unga ilova kerak emas.',
+      pending: 'Oʻzingiz toʻlang yoki havolani yaqiningizga yuboring. Unga ilova kerak emas.',
       held: '{{provider}} tasdigʻini kutyapmiz. Toʻlov yakunlanmasa, koʻpi bilan {{duration}}dan keyin qayta toʻlash mumkin.',
       failed: 'Oxirgi toʻlov oʻtmadi. Qayta urinib koʻrishingiz mumkin.',
       paid: 'Rahmat! Abonement qoʻshildi.',
-      refunded:
-        'Pul kartaga qaytarildi. Abonement va unga bogʻliq yozuvlar bekor qilindi.',
+      refunded: 'Pul kartaga qaytarildi. Abonement va unga bogʻliq yozuvlar bekor qilindi.',
       cancelled: 'Bu hisobni endi toʻlab boʻlmaydi.',
       expired: 'Hisob 24 soat ichida toʻlanmadi.',
     },
@@ -244,13 +226,11 @@ export const payment = defineCatalog({
     cancelMessage: 'Yuborilgan havola ishlamay qoladi.',
     keep: 'Yoʻq, qolsin',
     noPayments: 'Hali toʻlovlar yoʻq',
-    noPaymentsHint:
-      'Hisoblar, cheklar va menejerga soʻrovlaringiz shu yerda boʻladi.',
+    noPaymentsHint: 'Hisoblar, cheklar va menejerga soʻrovlaringiz shu yerda boʻladi.',
     inbox: {
       title: 'Murojaatlar',
       noRequests: 'Ochiq soʻrovlar yoʻq',
-      noRequestsHint:
-        'Ota-ona «Menejer orqali»ni tanlasa, soʻrov shu yerda chiqadi.',
+      noRequestsHint: 'Ota-ona «Menejer orqali»ni tanlasa, soʻrov shu yerda chiqadi.',
       noPaymentsHint: 'Payme va Click toʻlovlari shu yerda chiqadi.',
       waiting: '{{duration}}dan beri kutmoqda',
       call: 'Qoʻngʻiroq qilish: {{phone}}',
@@ -271,27 +251,22 @@ export const payment = defineCatalog({
           'Click {{transactionId}} toʻlovi qaytarilganini tasdiqlamadi. Kabinetda tekshiring va kerak boʻlsa, pulni oʻsha yerda qaytaring.',
       },
       resolve: 'Hal qilindi',
-      resolveMessage:
-        'Ogohlantirish yoʻqoladi, tasdiqlanmagan qaytarish esa boshqa yuborilmaydi.',
+      resolveMessage: 'Ogohlantirish yoʻqoladi, tasdiqlanmagan qaytarish esa boshqa yuborilmaydi.',
       refund: 'Pulni qaytarish',
       refundTitle: '{{amount}} qaytarilsinmi?',
-      refundMessage:
-        'Pul kartaga qaytadi. Abonement va unga bogʻliq yozuvlar bekor qilinadi.',
+      refundMessage: 'Pul kartaga qaytadi. Abonement va unga bogʻliq yozuvlar bekor qilinadi.',
       paymeRefundHint: 'Pul Payme kabinetida qaytariladi.',
     },
     refusals: {
       package_not_found: 'Bu abonement endi sotilmaydi.',
       invoice_not_found: 'Hisob topilmadi.',
       invoice_paid: 'Bu hisob allaqachon toʻlangan.',
-      payment_in_progress:
-        'Toʻlov bajarilmoqda. U tugagach, qayta urinib koʻring.',
+      payment_in_progress: 'Toʻlov bajarilmoqda. U tugagach, qayta urinib koʻring.',
       provider_unavailable: 'Bu toʻlov usuli ishlamayapti. Boshqasini tanlang.',
       not_refundable: 'Bu toʻlovni ilovadan qaytarib boʻlmaydi.',
-      class_used:
-        'Bu abonementdan dars ishlatilgan, pulni bu yerda qaytarib boʻlmaydi.',
+      class_used: 'Bu abonementdan dars ishlatilgan, pulni bu yerda qaytarib boʻlmaydi.',
       reversal_refused: 'Click qaytarishni rad etdi. Abonement oilada qoladi.',
-      reversal_unconfirmed:
-        'Click javob bermayapti. Qaytarishni qayta yuboramiz.',
+      reversal_unconfirmed: 'Click javob bermayapti. Qaytarishni qayta yuboramiz.',
       request_closed: 'Bu soʻrovga javob berilgan yoki u qaytarib olingan.',
     },
   },

@@ -16,18 +16,14 @@ export const staff = defineCatalog({
     scanNext: 'Scan the next pass',
     markVisit: 'Check in',
     checkedIn: 'Checked in. Welcome!',
-    checkInPending:
-      'Checked in. The CRM has not answered, so we will send it again.',
+    checkInPending: 'Checked in. The CRM has not answered, so we will send it again.',
     alreadyCheckedIn: 'Already checked in',
     nothingBooked: 'Nothing is booked for today',
-    notCovered:
-      'No package covers this class. Check that it is a trial, or take payment.',
+    notCovered: 'No package covers this class. Check that it is a trial, or take payment.',
     expired: 'This pass has expired',
-    expiredHint:
-      'Ask the parent to open Doira with the internet on. The pass refreshes by itself.',
+    expiredHint: 'Ask the parent to open Doira with the internet on. The pass refreshes by itself.',
     forged: 'This is not a Doira pass',
-    forgedHint:
-      'The center did not issue this code. Ask for the pass in the app.',
+    forgedHint: 'The center did not issue this code. Ask for the pass in the app.',
   },
   ru: {
     requests: 'Заявки',
@@ -44,18 +40,15 @@ export const staff = defineCatalog({
     scanNext: 'Следующий пропуск',
     markVisit: 'Отметить приход',
     checkedIn: 'Приход отмечен. Добро пожаловать!',
-    checkInPending:
-      'Приход отмечен. CRM не ответила, мы отправим отметку снова.',
+    checkInPending: 'Приход отмечен. CRM не ответила, мы отправим отметку снова.',
     alreadyCheckedIn: 'Приход уже отмечен',
     nothingBooked: 'На сегодня записей нет',
     notCovered:
       'Абонемент не покрывает это занятие. Убедитесь, что оно пробное, или примите оплату.',
     expired: 'Срок пропуска истёк',
-    expiredHint:
-      'Попросите родителя открыть Doira с интернетом: пропуск обновится сам.',
+    expiredHint: 'Попросите родителя открыть Doira с интернетом: пропуск обновится сам.',
     forged: 'Это не пропуск Doira',
-    forgedHint:
-      'Центр не выдавал этот код. Попросите показать пропуск в приложении.',
+    forgedHint: 'Центр не выдавал этот код. Попросите показать пропуск в приложении.',
   },
   uz: {
     requests: 'Soʻrovlar',
@@ -75,8 +68,7 @@ export const staff = defineCatalog({
     checkInPending: 'Belgilandi. CRM javob bermadi, qayta yuboramiz.',
     alreadyCheckedIn: 'Kelgani allaqachon belgilangan',
     nothingBooked: 'Bugunga yozuv yoʻq',
-    notCovered:
-      'Abonement bu darsni qoplamaydi. Sinov darsi ekanini tekshiring yoki toʻlov oling.',
+    notCovered: 'Abonement bu darsni qoplamaydi. Sinov darsi ekanini tekshiring yoki toʻlov oling.',
     expired: 'Ruxsatnoma muddati tugagan',
     expiredHint:
       'Ota-onadan Doira ilovasini internet bilan ochishni soʻrang. Ruxsatnoma oʻzi yangilanadi.',

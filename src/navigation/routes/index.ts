@@ -57,17 +57,11 @@ export type TabName =
   | 'ContentTab'
   | 'MoreTab';
 
-export type TabRoutes = Record<
-  TabName,
-  NavigatorScreenParams<StackRoutes> | undefined
->;
+export type TabRoutes = Record<TabName, NavigatorScreenParams<StackRoutes> | undefined>;
 
 type AllRoutes = SignInRoutes & StackRoutes & TabRoutes;
 
-export type ScreenProps<Name extends keyof AllRoutes> = StackScreenProps<
-  AllRoutes,
-  Name
->;
+export type ScreenProps<Name extends keyof AllRoutes> = StackScreenProps<AllRoutes, Name>;
 
 declare global {
   namespace ReactNavigation {

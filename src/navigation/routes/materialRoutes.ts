@@ -1,3 +1,1 @@
-export type MaterialRoutes = {
-  MaterialForm: { sessionId: string };
-};
+export type MaterialRoutes = { MaterialForm: { sessionId: string } };

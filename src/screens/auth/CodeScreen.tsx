@@ -21,10 +21,7 @@ export function CodeScreen({ route }: Pick<ScreenProps<'Code'>, 'route'>) {
   const [code, setCode] = useState('');
 
   const signIn = useAction(async (completeCode: string) => {
-    const { token } = await backend.callFunction('verifyCode', {
-      phone,
-      code: completeCode,
-    });
+    const { token } = await backend.callFunction('verifyCode', { phone, code: completeCode });
     await backend.signInWithToken(token);
   });
   const resending = useAction(async () => {
@@ -45,11 +42,7 @@ export function CodeScreen({ route }: Pick<ScreenProps<'Code'>, 'route'>) {
     <SubmitButton
       label={t('auth.signIn')}
       isDisabled={code.length < CODE_LENGTH}
-      action={{
-        run: () => signIn.run(code),
-        isRunning: signIn.isRunning,
-        failure: null,
-      }}
+      action={{ run: () => signIn.run(code), isRunning: signIn.isRunning, failure: null }}
     />
   );
   return (
@@ -84,6 +77,4 @@ export function CodeScreen({ route }: Pick<ScreenProps<'Code'>, 'route'>) {
   );
 }
 
-const styles = StyleSheet.create({
-  code: { fontSize: 24, fontWeight: '700', letterSpacing: 8 },
-});
+const styles = StyleSheet.create({ code: { fontSize: 24, fontWeight: '700', letterSpacing: 8 } });

@@ -6,14 +6,7 @@ import { Refusal } from '../../../domain/refusal';
 import { Scene } from '../../assets/scenes/Scene';
 import { ConsentSheet } from '../../components/auth/ConsentSheet';
 import { LanguageSwitch } from '../../components/auth/LanguageSwitch';
-import {
-  Card,
-  Column,
-  Field,
-  Page,
-  SubmitButton,
-  Text,
-} from '../../components/ui';
+import { Card, Column, Field, Page, SubmitButton, Text } from '../../components/ui';
 import { useRequestCode } from '../../hooks/auth/useRequestCode';
 import { useAction } from '../../hooks/useAction';
 import { useFailureText } from '../../hooks/useFailureText';
@@ -28,17 +21,12 @@ export function PhoneScreen() {
   const { height } = useWindowDimensions();
   const requestCode = useRequestCode();
   const [typedPhone, setTypedPhone] = useState('');
-  const [consent, setConsent] = useState<'missing' | 'asking' | 'given'>(
-    'missing',
-  );
+  const [consent, setConsent] = useState<'missing' | 'asking' | 'given'>('missing');
   const phone = parsePhone(typedPhone);
 
   const sending = useAction(async () => {
     if (!phone) throw new Refusal('invalid_phone');
-    navigation.navigate('Code', {
-      phone,
-      resendAfterSeconds: await requestCode(phone),
-    });
+    navigation.navigate('Code', { phone, resendAfterSeconds: await requestCode(phone) });
   });
   const error = useFailureText(sending.failure);
 
@@ -59,11 +47,7 @@ export function PhoneScreen() {
       footer={
         <SubmitButton
           label={t('auth.getCode')}
-          action={{
-            run: submitPhone,
-            isRunning: sending.isRunning,
-            failure: null,
-          }}
+          action={{ run: submitPhone, isRunning: sending.isRunning, failure: null }}
         />
       }
     >
@@ -95,10 +79,7 @@ export function PhoneScreen() {
         />
       </Card>
       {consent === 'asking' && (
-        <ConsentSheet
-          onAgree={giveConsent}
-          onClose={() => setConsent('missing')}
-        />
+        <ConsentSheet onAgree={giveConsent} onClose={() => setConsent('missing')} />
       )}
     </Page>
   );

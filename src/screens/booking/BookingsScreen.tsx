@@ -27,13 +27,11 @@ export function BookingsScreen({ navigation, route }: ScreenProps<'Bookings'>) {
   const refresh = useRefresh();
   const [chosenView, setChosenView] = useState<(typeof VIEWS)[number]>('byDay');
   const isCarer = useAppSelector(selectIsCarer);
-  const isOfChild = (item: { childId: string }) =>
-    !childId || item.childId === childId;
+  const isOfChild = (item: { childId: string }) => !childId || item.childId === childId;
   const bookings = useAppSelector(selectUpcomingBookings).filter(isOfChild);
   const seriesList = useAppSelector(selectFamilySeries).filter(isOfChild);
   const waitlistEntries =
-    useAppSelector(state => state.booking.waitlistEntries)?.filter(isOfChild) ??
-    [];
+    useAppSelector(state => state.booking.waitlistEntries)?.filter(isOfChild) ?? [];
 
   const isOffered = {
     byDay: true,
@@ -42,26 +40,19 @@ export function BookingsScreen({ navigation, route }: ScreenProps<'Bookings'>) {
   };
   const views = VIEWS.filter(candidate => isOffered[candidate]);
   const view = isOffered[chosenView] ? chosenView : 'byDay';
-  const needsRenewal = bookings.some(
-    booking => booking.needsRenewal && booking.source === 'app',
-  );
+  const needsRenewal = bookings.some(booking => booking.needsRenewal && booking.source === 'app');
 
   const header = (
     <Column gap="sm">
       <FailureMessage failure={refresh.failure} />
       <SiblingSwitcher
         selectedId={childId}
-        onPress={id =>
-          navigation.setParams({ childId: id === childId ? undefined : id })
-        }
+        onPress={id => navigation.setParams({ childId: id === childId ? undefined : id })}
       />
       {views.length > 1 && (
         <SegmentedControl
           label={t('booking.myBookings')}
-          options={views.map(value => ({
-            value,
-            label: t(`booking.${value}`),
-          }))}
+          options={views.map(value => ({ value, label: t(`booking.${value}`) }))}
           value={view}
           onChange={setChosenView}
         />
@@ -76,17 +67,9 @@ export function BookingsScreen({ navigation, route }: ScreenProps<'Bookings'>) {
   );
 
   return (
-    <Page
-      title={t(isCarer ? 'more.classes' : 'booking.myBookings')}
-      isScrollable={false}
-    >
+    <Page title={t(isCarer ? 'more.classes' : 'booking.myBookings')} isScrollable={false}>
       {view === 'byDay' && (
-        <BookingsByDay
-          bookings={bookings}
-          childId={childId}
-          header={header}
-          refresh={refresh}
-        />
+        <BookingsByDay bookings={bookings} childId={childId} header={header} refresh={refresh} />
       )}
       {view === 'everyWeek' && (
         <ItemList

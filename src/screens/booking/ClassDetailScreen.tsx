@@ -10,8 +10,7 @@ export function ClassDetailScreen({ route }: ScreenProps<'ClassDetail'>) {
   const session = useSession(sessionId);
   const records = useAppSelector(selectChildRecords);
 
-  if (!session || !records)
-    return <MissingClassPage isLoading={session !== null} />;
+  if (!session || !records) return <MissingClassPage isLoading={session !== null} />;
 
   return (
     <ClassBookingPage

@@ -30,9 +30,7 @@ export function AboutUsScreen({ navigation }: ScreenProps<'AboutUs'>) {
           title={t('center.noInfoTitle')}
           hint={t('center.noInfoHint')}
         >
-          {isStaff && (
-            <Button label={t('center.addContacts')} onPress={openForm} />
-          )}
+          {isStaff && <Button label={t('center.addContacts')} onPress={openForm} />}
         </EmptyMessage>
       )}
     </Page>

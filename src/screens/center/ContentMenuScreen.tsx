@@ -24,14 +24,11 @@ export function ContentMenuScreen({ navigation }: ScreenProps<'ContentMenu'>) {
   const programs = usePrograms();
   const ageLevels = useAppSelector(state => state.schedule.ageLevels) ?? [];
   const title = t('staff.content');
-  if (!contents || !programs || info === undefined)
-    return <LoadingPage title={title} />;
+  if (!contents || !programs || info === undefined) return <LoadingPage title={title} />;
 
   function describeLanguages(text: LocalizedText): string {
     if (!hasAnyLanguage(text)) return t('center.notWritten');
-    const names = findMissingLanguages(text).map(
-      language => LANGUAGE_NAMES[language],
-    );
+    const names = findMissingLanguages(text).map(language => LANGUAGE_NAMES[language]);
     return names.length > 0
       ? t('center.missingLanguages', { names: names.join(', ') })
       : t('center.allLanguages');

@@ -19,16 +19,13 @@ export function DevelopmentScreen({ navigation }: ScreenProps<'Development'>) {
   const programs = usePrograms();
   const ageLevels = useAppSelector(state => state.schedule.ageLevels);
   const title = t('more.development');
-  if (!contents || !programs || !ageLevels)
-    return <LoadingPage title={title} />;
+  if (!contents || !programs || !ageLevels) return <LoadingPage title={title} />;
 
   const philosophy = pickText(getContentBody(contents), language);
   return (
     <Page
       title={title}
-      headerActions={
-        <EditButton onPress={() => navigation.navigate('ContentMenu')} />
-      }
+      headerActions={<EditButton onPress={() => navigation.navigate('ContentMenu')} />}
     >
       <SceneCard>
         <Section title={t('center.philosophy')}>

@@ -9,7 +9,6 @@ export function ProgramFormScreen({ route }: ScreenProps<'ProgramForm'>) {
   const { programId } = route.params;
   const { t } = useLocalization();
   const programs = usePrograms();
-  if (!programs)
-    return <LoadingPage title={t(`schedule.programs.${programId}`)} />;
+  if (!programs) return <LoadingPage title={t(`schedule.programs.${programId}`)} />;
   return <ProgramForm program={getProgram(programs, programId)} />;
 }

@@ -21,11 +21,7 @@ export function ProgramScreen({ navigation, route }: ScreenProps<'Program'>) {
   const program = getProgram(programs, programId);
   const openForm = () => navigation.navigate('ProgramForm', { programId });
   const openSchedule = () =>
-    navigation.navigate('ScheduleTab', {
-      screen: 'Schedule',
-      params: { programId },
-      pop: true,
-    });
+    navigation.navigate('ScheduleTab', { screen: 'Schedule', params: { programId }, pop: true });
 
   return (
     <Page

@@ -16,10 +16,7 @@ import { useListener } from '../../hooks/useListener';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
-import {
-  selectOpenInvitation,
-  selectOwnAdultRecord,
-} from '../../store/selectors/adults';
+import { selectOpenInvitation, selectOwnAdultRecord } from '../../store/selectors/adults';
 import { selectIsFamilyOwner } from '../../store/selectors/family';
 import { familyAdultsListener } from '../../store/slices/familySlice';
 
@@ -32,9 +29,7 @@ export function AdultsScreen({ navigation }: ScreenProps<'Adults'>) {
   const invitation = useAppSelector(selectOpenInvitation);
   const ownRecord = useAppSelector(selectOwnAdultRecord);
   const acceptance = useAction(
-    async () =>
-      invitation &&
-      backend.callFunction('acceptInvitation', { adultId: invitation.id }),
+    async () => invitation && backend.callFunction('acceptInvitation', { adultId: invitation.id }),
   );
   useListener(familyAdultsListener, isOwner ? uid : null);
 
@@ -72,9 +67,7 @@ export function AdultsScreen({ navigation }: ScreenProps<'Adults'>) {
           </AdultCard>
         </Section>
       )}
-      {(isOwner ? !adults : !ownRecord) && (
-        <LoadingState rowCount={1} rowHeight={160} />
-      )}
+      {(isOwner ? !adults : !ownRecord) && <LoadingState rowCount={1} rowHeight={160} />}
       {adults?.length === 0 && !invitation && (
         <EmptyMessage
           icon="account-multiple-plus-outline"
@@ -83,11 +76,7 @@ export function AdultsScreen({ navigation }: ScreenProps<'Adults'>) {
         />
       )}
       {adults?.map(adult => (
-        <AdultCard
-          key={adult.id}
-          adult={adult}
-          title={formatPhone(adult.phone)}
-        >
+        <AdultCard key={adult.id} adult={adult} title={formatPhone(adult.phone)}>
           <RemoveAdultButton
             adultId={adult.id}
             intent="revoke"

@@ -4,31 +4,16 @@ import { ChildHeading } from '../../components/family/ChildHeading';
 import { DeleteChildDialog } from '../../components/family/DeleteChildDialog';
 import { AttendanceSection } from '../../components/membership/AttendanceSection';
 import { ChildMemberships } from '../../components/membership/ChildMemberships';
-import {
-  Button,
-  Card,
-  Fact,
-  IconButton,
-  LoadingState,
-  Page,
-  Section,
-} from '../../components/ui';
+import { Button, Card, Fact, IconButton, LoadingState, Page, Section } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useCloseScreenWhen } from '../../hooks/useCloseScreenWhen';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectChildRecord } from '../../store/selectors/booking';
-import {
-  selectChild,
-  selectChildren,
-  selectIsFamilyOwner,
-} from '../../store/selectors/family';
+import { selectChild, selectChildren, selectIsFamilyOwner } from '../../store/selectors/family';
 
-export function ChildCardScreen({
-  navigation,
-  route,
-}: ScreenProps<'ChildCard'>) {
+export function ChildCardScreen({ navigation, route }: ScreenProps<'ChildCard'>) {
   const { childId } = route.params;
   const { t, formatDate } = useLocalization();
   const record = useAppSelector(state => selectChildRecord(state, childId));
@@ -57,17 +42,11 @@ export function ChildCardScreen({
     />
   );
   return (
-    <Page
-      title={t('family.childCard')}
-      headerActions={editButton}
-      refresh={refresh}
-    >
+    <Page title={t('family.childCard')} headerActions={editButton} refresh={refresh}>
       <Card>
         <ChildHeading child={child} />
         <Fact icon="cake-variant-outline" text={formatDate(child.birthDate)} />
-        {child.notes ? (
-          <Fact icon="note-text-outline" text={child.notes} />
-        ) : null}
+        {child.notes ? <Fact icon="note-text-outline" text={child.notes} /> : null}
       </Card>
       <Section title={t('membership.title')}>
         <ChildMemberships record={record} />
@@ -83,12 +62,7 @@ export function ChildCardScreen({
           onPress={() => setIsDeleting(true)}
         />
       )}
-      {isDeleting && (
-        <DeleteChildDialog
-          record={record}
-          onClose={() => setIsDeleting(false)}
-        />
-      )}
+      {isDeleting && <DeleteChildDialog record={record} onClose={() => setIsDeleting(false)} />}
     </Page>
   );
 }

@@ -50,9 +50,7 @@ export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>) {
         <Controller
           control={control}
           name="birthDate"
-          rules={{
-            validate: day => getErrorText(validateBirthDate(day, today)),
-          }}
+          rules={{ validate: day => getErrorText(validateBirthDate(day, today)) }}
           render={({ field, fieldState }) => (
             <Column gap="sm">
               <DateField

@@ -1,17 +1,6 @@
 import { formatPhone } from '../../../domain/auth/phone';
-import {
-  normalizeName,
-  validateEmail,
-  validateName,
-} from '../../../domain/family/validation';
-import {
-  Card,
-  DiscardGuard,
-  Fact,
-  FormField,
-  Page,
-  SubmitButton,
-} from '../../components/ui';
+import { normalizeName, validateEmail, validateName } from '../../../domain/family/validation';
+import { Card, DiscardGuard, Fact, FormField, Page, SubmitButton } from '../../components/ui';
 import { useUid } from '../../hooks/auth/useUid';
 import { useFieldErrorText } from '../../hooks/family/useFieldErrorText';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -29,10 +18,7 @@ export function ContactDetailsScreen() {
   const { control, submission, hasUnsavedChanges } = useScreenForm(
     { name: profile?.name ?? '', email: profile?.email ?? '' },
     ({ name, email }) =>
-      backend.saveProfile(uid, {
-        name: normalizeName(name),
-        email: email.trim() || null,
-      }),
+      backend.saveProfile(uid, { name: normalizeName(name), email: email.trim() || null }),
   );
 
   return (
@@ -64,9 +50,7 @@ export function ContactDetailsScreen() {
         {profile && (
           <Fact
             icon="phone-outline"
-            text={t('family.signInNumber', {
-              phone: formatPhone(profile.phone),
-            })}
+            text={t('family.signInNumber', { phone: formatPhone(profile.phone) })}
           />
         )}
       </Card>

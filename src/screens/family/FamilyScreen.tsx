@@ -2,13 +2,7 @@ import { ChildSummaryCard } from '../../components/family/ChildSummaryCard';
 import { InvitationBanner } from '../../components/family/InvitationBanner';
 import { NoChildrenMessage } from '../../components/family/NoChildrenMessage';
 import { ProfileRow } from '../../components/family/ProfileRow';
-import {
-  Button,
-  ListGroup,
-  LoadingState,
-  Page,
-  Row,
-} from '../../components/ui';
+import { Button, ListGroup, LoadingState, Page, Row } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRefresh } from '../../hooks/useRefresh';

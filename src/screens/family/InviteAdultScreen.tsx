@@ -1,9 +1,6 @@
 import { Controller } from 'react-hook-form';
 import { parsePhone } from '../../../domain/auth/phone';
-import {
-  ADULT_ACCESS_LEVELS,
-  type AdultAccess,
-} from '../../../domain/family/familyAdult';
+import { ADULT_ACCESS_LEVELS, type AdultAccess } from '../../../domain/family/familyAdult';
 import { AccessDescription } from '../../components/family/AdultCard';
 import {
   Card,
@@ -24,9 +21,7 @@ export function InviteAdultScreen() {
   const { control, submission, hasUnsavedChanges } = useScreenForm<{
     phone: string;
     access: AdultAccess;
-  }>({ phone: '', access: 'coparent' }, values =>
-    backend.callFunction('inviteAdult', values),
-  );
+  }>({ phone: '', access: 'coparent' }, values => backend.callFunction('inviteAdult', values));
 
   return (
     <Page
@@ -37,9 +32,7 @@ export function InviteAdultScreen() {
         <FormField
           control={control}
           name="phone"
-          validate={text =>
-            parsePhone(text) ? undefined : t('refusal.invalid_phone')
-          }
+          validate={text => (parsePhone(text) ? undefined : t('refusal.invalid_phone'))}
           label={t('auth.phone')}
           icon="phone-outline"
           hint={t('adults.phoneHint')}

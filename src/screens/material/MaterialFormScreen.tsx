@@ -29,10 +29,7 @@ export function MaterialFormScreen({ route }: ScreenProps<'MaterialForm'>) {
 
   const getErrorText = (error: MaterialFieldError | undefined) =>
     error &&
-    t(`material.fieldErrors.${error}`, {
-      maxTitle: MAX_TITLE_LENGTH,
-      maxLink: MAX_LINK_LENGTH,
-    });
+    t(`material.fieldErrors.${error}`, { maxTitle: MAX_TITLE_LENGTH, maxLink: MAX_LINK_LENGTH });
 
   const footer = (
     <>

@@ -10,10 +10,7 @@ import { LoadingState, Page } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRefresh } from '../../hooks/useRefresh';
-import {
-  selectChildRecords,
-  selectCurrentChildRecord,
-} from '../../store/selectors/booking';
+import { selectChildRecords, selectCurrentChildRecord } from '../../store/selectors/booking';
 import { familySlice } from '../../store/slices/familySlice';
 
 export function MembershipScreen() {
@@ -31,9 +28,7 @@ export function MembershipScreen() {
         <>
           <SiblingSwitcher
             selectedId={record.child.id}
-            onPress={selectedChildId =>
-              dispatch(familySlice.setFields({ selectedChildId }))
-            }
+            onPress={selectedChildId => dispatch(familySlice.setFields({ selectedChildId }))}
           />
           <ChildMemberships record={record} />
           <ChildPurchases childId={record.child.id} />

@@ -11,16 +11,12 @@ import { selectStoredBooking } from '../../store/selectors/booking';
 
 /** A visit from before the app's first sync has no class or roster, and so no materials. */
 function VisitMaterials({ sessionId }: { sessionId: string }) {
-  return useSession(sessionId) ? (
-    <MaterialsSection sessionId={sessionId} />
-  ) : null;
+  return useSession(sessionId) ? <MaterialsSection sessionId={sessionId} /> : null;
 }
 
 export function VisitScreen({ route }: ScreenProps<'Visit'>) {
   const { t } = useLocalization();
-  const visit = useAppSelector(state =>
-    selectStoredBooking(state, route.params.bookingId),
-  );
+  const visit = useAppSelector(state => selectStoredBooking(state, route.params.bookingId));
 
   return (
     <Page title={t('membership.visit')}>
@@ -33,9 +29,7 @@ export function VisitScreen({ route }: ScreenProps<'Visit'>) {
             </Row>
             <RateVisitButton visit={visit} />
           </Card>
-          {visit.status !== 'cancelled' && (
-            <VisitMaterials sessionId={visit.sessionId} />
-          )}
+          {visit.status !== 'cancelled' && <VisitMaterials sessionId={visit.sessionId} />}
         </>
       ) : (
         <LoadingState />

@@ -17,31 +17,20 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 
-export function AnnouncementFormScreen({
-  navigation,
-  route,
-}: ScreenProps<'AnnouncementForm'>) {
+export function AnnouncementFormScreen({ navigation, route }: ScreenProps<'AnnouncementForm'>) {
   const { sessionId } = route.params;
   const { t } = useLocalization();
   const { backend } = useServices();
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: { text: '' },
-  });
+  const { control, handleSubmit, formState } = useForm({ defaultValues: { text: '' } });
   const [requestId] = useState(backend.createMessageRequestId);
   const [isSent, setIsSent] = useState(false);
   const submission = useAction(() =>
     handleSubmit(async ({ text }) => {
-      await backend.callFunction('sendAnnouncement', {
-        sessionId,
-        text,
-        requestId,
-      });
+      await backend.callFunction('sendAnnouncement', { sessionId, text, requestId });
       setIsSent(true);
     })(),
   );
-  const title = t(
-    sessionId ? 'teacher.announce' : 'message.announceToEveryone',
-  );
+  const title = t(sessionId ? 'teacher.announce' : 'message.announceToEveryone');
   useAnnouncement(isSent ? t('message.announcementSent') : undefined);
 
   function getErrorText(text: string) {
@@ -53,26 +42,16 @@ export function AnnouncementFormScreen({
     return (
       <Page
         title={title}
-        footer={
-          <Button
-            label={t('common.done')}
-            onPress={() => navigation.goBack()}
-          />
-        }
+        footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
       >
         <EmptyMessage icon="check" title={t('message.announcementSent')} />
       </Page>
     );
   }
   return (
-    <Page
-      title={title}
-      footer={<SubmitButton label={t('message.send')} action={submission} />}
-    >
+    <Page title={title} footer={<SubmitButton label={t('message.send')} action={submission} />}>
       <Card gap="lg">
-        {sessionId !== undefined && (
-          <AnnouncedClassHeading sessionId={sessionId} />
-        )}
+        {sessionId !== undefined && <AnnouncedClassHeading sessionId={sessionId} />}
         <FormField
           control={control}
           name="text"

@@ -1,12 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AnnouncementCard } from '../../components/message/AnnouncementCard';
-import {
-  Button,
-  EmptyMessage,
-  LoadingState,
-  Page,
-  ShowEarlierButton,
-} from '../../components/ui';
+import { Button, EmptyMessage, LoadingState, Page, ShowEarlierButton } from '../../components/ui';
 import { useUid } from '../../hooks/auth/useUid';
 import { useCanMarkRead } from '../../hooks/message/useCanMarkRead';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -15,18 +9,13 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { usePaging } from '../../hooks/usePaging';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
-import {
-  selectAnnouncements,
-  selectAnnouncementsSeenAt,
-} from '../../store/selectors/message';
+import { selectAnnouncements, selectAnnouncementsSeenAt } from '../../store/selectors/message';
 import { selectAppView } from '../../store/selectors/role';
 import { announcementsListener } from '../../store/slices/messageSlice';
 
 const PAGE_SIZE = 10;
 
-export function AnnouncementsScreen({
-  navigation,
-}: ScreenProps<'Announcements'>) {
+export function AnnouncementsScreen({ navigation }: ScreenProps<'Announcements'>) {
   const { t } = useLocalization();
   const { backend } = useServices();
   const uid = useUid();
@@ -40,10 +29,9 @@ export function AnnouncementsScreen({
   useListener(announcementsListener, paging.maxCount);
 
   useEffect(() => {
-    if (shouldMarkSeen)
-      backend
-        .saveProfile(uid, { announcementsSeenAt: newestAt })
-        .catch(console.warn);
+    if (shouldMarkSeen) {
+      backend.saveProfile(uid, { announcementsSeenAt: newestAt }).catch(console.warn);
+    }
   }, [backend, uid, shouldMarkSeen, newestAt]);
 
   return (

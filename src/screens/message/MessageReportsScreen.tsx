@@ -22,19 +22,14 @@ export function MessageReportsScreen() {
   const { t } = useLocalization();
   const [status, setStatus] = useState<MessageReportStatus>('open');
   const paging = usePaging(PAGE_SIZE);
-  const reports = useAppSelector(state =>
-    readCache(state.message.reportsByStatus, status),
-  );
+  const reports = useAppSelector(state => readCache(state.message.reportsByStatus, status));
   useListener(messageReportsListener, { status, maxCount: paging.maxCount });
 
   return (
     <Page title={t('message.reports')}>
       <SegmentedControl
         label={t('message.reports')}
-        options={STATUSES.map(value => ({
-          value,
-          label: t(`message.reportStatuses.${value}`),
-        }))}
+        options={STATUSES.map(value => ({ value, label: t(`message.reportStatuses.${value}`) }))}
         value={status}
         onChange={setStatus}
       />

@@ -14,9 +14,7 @@ import { selectThreadSide } from '../../store/selectors/message';
 export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
   const { title, subtitle, ...threadKey } = route.params;
   const { t } = useLocalization();
-  const side = useAppSelector(state =>
-    selectThreadSide(state, threadKey.parentId),
-  );
+  const side = useAppSelector(state => selectThreadSide(state, threadKey.parentId));
   const { messages, paging } = useThreadMessages(threadKey, side);
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
   const listRef = useRef<FlatList<Message>>(null);

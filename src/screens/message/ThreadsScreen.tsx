@@ -12,11 +12,7 @@ import { useListener } from '../../hooks/useListener';
 import { useLocalization } from '../../hooks/useLocalization';
 import { usePaging } from '../../hooks/usePaging';
 import type { ScreenProps } from '../../navigation/routes';
-import {
-  selectInbox,
-  selectInboxEntries,
-  selectThreads,
-} from '../../store/selectors/message';
+import { selectInbox, selectInboxEntries, selectThreads } from '../../store/selectors/message';
 import { selectAppView } from '../../store/selectors/role';
 import { threadsListener } from '../../store/slices/messageSlice';
 import { tones } from '../../theme';
@@ -30,12 +26,8 @@ export function ThreadsScreen({ navigation }: ScreenProps<'Threads'>) {
   const entries = useAppSelector(selectInboxEntries);
   const loadedCount = useAppSelector(state => selectThreads(state)?.length);
   const isStaff = useAppSelector(selectAppView) === 'staff';
-  const unreadAnnouncementCount = useAppSelector(
-    state => state.message.unreadAnnouncementCount,
-  );
-  const openReportCount = useAppSelector(
-    state => state.message.openReportCount,
-  );
+  const unreadAnnouncementCount = useAppSelector(state => state.message.unreadAnnouncementCount);
+  const openReportCount = useAppSelector(state => state.message.openReportCount);
   useListener(threadsListener, inbox && { inbox, maxCount: paging.maxCount });
 
   return (

@@ -2,21 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { NoticeCard } from '../../components/notice/NoticeCard';
-import {
-  EmptyMessage,
-  LoadingState,
-  Page,
-  ShowEarlierButton,
-} from '../../components/ui';
+import { EmptyMessage, LoadingState, Page, ShowEarlierButton } from '../../components/ui';
 import { useUid } from '../../hooks/auth/useUid';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useServices } from '../../hooks/useServices';
 import { selectIsOffline } from '../../store/selectors/device';
-import {
-  selectNotices,
-  selectNoticesSeenAt,
-} from '../../store/selectors/notice';
+import { selectNotices, selectNoticesSeenAt } from '../../store/selectors/notice';
 import { NOTICE_PAGE_SIZE, noticeSlice } from '../../store/slices/noticeSlice';
 
 export function NoticesScreen() {
@@ -31,16 +23,15 @@ export function NoticesScreen() {
   const maxCount = useAppSelector(state => state.notice.maxCount);
   const loadedCount = useAppSelector(state => state.notice.notices?.length);
   const loadMore = () =>
-    void dispatch(
-      noticeSlice.setFields({ maxCount: maxCount + NOTICE_PAGE_SIZE }),
-    );
+    void dispatch(noticeSlice.setFields({ maxCount: maxCount + NOTICE_PAGE_SIZE }));
   // Notices keep their "New" badge for as long as the screen stays open.
   const [seenAtOpening] = useState(seenAt);
   const newestAt = notices?.[0]?.createdAt ?? 0;
 
   useEffect(() => {
-    if (isFocused && !isOffline && newestAt > seenAt)
+    if (isFocused && !isOffline && newestAt > seenAt) {
       backend.saveProfile(uid, { noticesSeenAt: newestAt }).catch(console.warn);
+    }
   }, [backend, uid, isFocused, isOffline, newestAt, seenAt]);
 
   return (
@@ -54,16 +45,9 @@ export function NoticesScreen() {
         />
       )}
       {notices?.map(notice => (
-        <NoticeCard
-          key={notice.id}
-          notice={notice}
-          isNew={notice.createdAt > seenAtOpening}
-        />
+        <NoticeCard key={notice.id} notice={notice} isNew={notice.createdAt > seenAtOpening} />
       ))}
-      <ShowEarlierButton
-        paging={{ maxCount, loadMore }}
-        loadedCount={loadedCount}
-      />
+      <ShowEarlierButton paging={{ maxCount, loadMore }} loadedCount={loadedCount} />
     </Page>
   );
 }

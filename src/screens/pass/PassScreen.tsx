@@ -7,10 +7,7 @@ import { Column, LoadingState, Page } from '../../components/ui';
 import { useFullBrightness } from '../../hooks/pass/useFullBrightness';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
-import {
-  selectChildRecords,
-  selectCurrentChildRecord,
-} from '../../store/selectors/booking';
+import { selectChildRecords, selectCurrentChildRecord } from '../../store/selectors/booking';
 import { familySlice } from '../../store/slices/familySlice';
 
 export function PassScreen() {

@@ -1,16 +1,8 @@
 import { useState } from 'react';
 import { SiblingSwitcher } from '../../components/family/ChildChips';
 import { PackageRow } from '../../components/payment/PackageRow';
-import {
-  OtherPaymentOptions,
-  PurchaseCheckout,
-} from '../../components/payment/PurchaseActions';
-import {
-  EmptyMessage,
-  ListGroup,
-  LoadingState,
-  Page,
-} from '../../components/ui';
+import { OtherPaymentOptions, PurchaseCheckout } from '../../components/payment/PurchaseActions';
+import { EmptyMessage, ListGroup, LoadingState, Page } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useListener } from '../../hooks/useListener';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -25,13 +17,10 @@ export function BuyPackageScreen({ route }: ScreenProps<'BuyPackage'>) {
   const [chosenPackageId, setChosenPackageId] = useState<string>();
   const child = useAppSelector(state => selectChild(state, childId));
   const packages = useAppSelector(state => state.membership.packages);
-  const suggestedPackage = useAppSelector(state =>
-    selectSuggestedPackage(state, childId),
-  );
+  const suggestedPackage = useAppSelector(state => selectSuggestedPackage(state, childId));
   useListener(packagesListener);
 
-  const membershipPackage =
-    packages?.find(({ id }) => id === chosenPackageId) ?? suggestedPackage;
+  const membershipPackage = packages?.find(({ id }) => id === chosenPackageId) ?? suggestedPackage;
   const purchase = membershipPackage && { childId, membershipPackage };
 
   return (

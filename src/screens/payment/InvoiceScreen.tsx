@@ -26,10 +26,7 @@ export function InvoiceScreen({ navigation, route }: ScreenProps<'Invoice'>) {
     return (
       <Page title={t('payment.invoice')}>
         {invoice === null ? (
-          <EmptyMessage
-            icon="receipt-text-remove-outline"
-            title={t('refusal.invoice_not_found')}
-          />
+          <EmptyMessage icon="receipt-text-remove-outline" title={t('refusal.invoice_not_found')} />
         ) : (
           <LoadingState rowCount={1} rowHeight={300} />
         )}
@@ -41,9 +38,7 @@ export function InvoiceScreen({ navigation, route }: ScreenProps<'Invoice'>) {
   const footer = isPayable(state) ? (
     <CheckoutButtons onPay={provider => openCheckout(invoice, provider)} />
   ) : (
-    state === 'paid' && (
-      <Button label={t('common.done')} onPress={() => navigation.goBack()} />
-    )
+    state === 'paid' && <Button label={t('common.done')} onPress={() => navigation.goBack()} />
   );
   return (
     <Page title={t('payment.invoice')} footer={footer}>
@@ -67,9 +62,7 @@ export function InvoiceScreen({ navigation, route }: ScreenProps<'Invoice'>) {
       {state === 'expired' && (
         <Button
           label={t('membership.buy')}
-          onPress={() =>
-            navigation.replace('BuyPackage', { childId: invoice.childId })
-          }
+          onPress={() => navigation.replace('BuyPackage', { childId: invoice.childId })}
         />
       )}
     </Page>

@@ -1,11 +1,5 @@
 import { PurchaseCard } from '../../components/payment/PurchaseCard';
-import {
-  EmptyMessage,
-  ItemList,
-  LoadingState,
-  Page,
-  ShowEarlierButton,
-} from '../../components/ui';
+import { EmptyMessage, ItemList, LoadingState, Page, ShowEarlierButton } from '../../components/ui';
 import { useFamilyPurchases } from '../../hooks/payment/useFamilyPurchases';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';

@@ -13,15 +13,11 @@ export function RateVisitScreen({ route }: ScreenProps<'RateVisit'>) {
   const { bookingId } = route.params;
   const { t } = useLocalization();
   const visit = useAppSelector(state =>
-    state.booking.bookings?.find(
-      ({ id, status }) => id === bookingId && status === 'attended',
-    ),
+    state.booking.bookings?.find(({ id, status }) => id === bookingId && status === 'attended'),
   );
   const review = useAppSelector(state => selectReview(state, bookingId));
   const isEditable = useAppSelector(
-    state =>
-      selectIsFamilyOwner(state) &&
-      (!review || isReviewEditable(review, selectNow(state))),
+    state => selectIsFamilyOwner(state) && (!review || isReviewEditable(review, selectNow(state))),
   );
 
   if (visit && isEditable) return <RatingPage visit={visit} review={review} />;

@@ -11,12 +11,7 @@ import { ScheduleGrid } from '../../components/schedule/grid/ScheduleGrid';
 import { ScheduleActions } from '../../components/schedule/ScheduleActions';
 import { ScheduleFilterBar } from '../../components/schedule/ScheduleFilterBar';
 import { ScheduleList } from '../../components/schedule/ScheduleList';
-import {
-  HorizontalScroll,
-  Column,
-  FailureMessage,
-  Page,
-} from '../../components/ui';
+import { HorizontalScroll, Column, FailureMessage, Page } from '../../components/ui';
 import { useDaySessions } from '../../hooks/schedule/useDaySessions';
 import { useScheduleDay } from '../../hooks/schedule/useScheduleDay';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -36,8 +31,7 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
   const refresh = useRefresh();
 
   const openSession = useCallback(
-    (sessionId: string) =>
-      navigation.navigate('ClassDetail', { sessionId, childId }),
+    (sessionId: string) => navigation.navigate('ClassDetail', { sessionId, childId }),
     [navigation, childId],
   );
   const clearFilter = Object.values(filter).some(Boolean)
@@ -51,21 +45,14 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
       onNextDay={() => setChosenDay(addDays(day, 1))}
     />
   );
-  const dayProps = {
-    sessions: sessions ?? [],
-    refresh,
-    emptyContent,
-    onOpenSession: openSession,
-  };
+  const dayProps = { sessions: sessions ?? [], refresh, emptyContent, onOpenSession: openSession };
 
   return (
     <Page
       title={t('schedule.title')}
       subtitle={`${formatWeekday(day)}, ${formatDate(day)}`}
       headerActions={
-        <ScheduleActions
-          onToday={day === today ? undefined : () => setChosenDay(today)}
-        />
+        <ScheduleActions onToday={day === today ? undefined : () => setChosenDay(today)} />
       }
       isScrollable={false}
     >

@@ -27,16 +27,11 @@ export function CheckInScreen() {
   const lastSyncText = useLastSyncText();
   const isOffline = useAppSelector(selectIsOffline);
   const passReader = useAppSelector(state => state.preferences.passReader);
-  const [scan, setScan] = useState<{ token: string; check: PassCheck } | null>(
-    null,
-  );
+  const [scan, setScan] = useState<{ token: string; check: PassCheck } | null>(null);
 
   const checking = useAction(async (token: string) => {
     setScan(null);
-    setScan({
-      token,
-      check: await backend.callFunction('checkPass', { token }),
-    });
+    setScan({ token, check: await backend.callFunction('checkPass', { token }) });
   });
   // Shows the classes left after the visit, unless the next pass has been scanned meanwhile.
   const rechecking = useAction(async (token: string) => {
@@ -74,25 +69,16 @@ export function CheckInScreen() {
           { value: 'scanner', label: t('staff.scanner') },
         ]}
         value={passReader}
-        onChange={value =>
-          dispatch(preferencesSlice.setFields({ passReader: value }))
-        }
+        onChange={value => dispatch(preferencesSlice.setFields({ passReader: value }))}
       />
-      {isOffline && (
-        <Callout tone="warning" text={t('common.needsConnection')} />
-      )}
+      {isOffline && <Callout tone="warning" text={t('common.needsConnection')} />}
       {!isOffline && !isCamera && <ScannerField onScan={checking.run} />}
       {!isOffline && isCamera && !hasAnswer && !checking.isRunning && (
         <ScannerView onScan={checking.run} />
       )}
       {checking.isRunning && <LoadingState rowCount={1} rowHeight={220} />}
       <FailureMessage failure={checking.failure} />
-      {scan && (
-        <PassCheckCard
-          check={scan.check}
-          onCheckedIn={() => rechecking.run(scan.token)}
-        />
-      )}
+      {scan && <PassCheckCard check={scan.check} onCheckedIn={() => rechecking.run(scan.token)} />}
     </Page>
   );
 }

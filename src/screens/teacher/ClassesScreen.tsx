@@ -4,12 +4,7 @@ import { addDays, type Day } from '../../../domain/time';
 import { DayStrip } from '../../components/schedule/DayStrip';
 import { EmptyDay } from '../../components/schedule/EmptyDay';
 import { ClassCard } from '../../components/teacher/ClassCard';
-import {
-  FailureMessage,
-  IconButton,
-  ItemList,
-  Page,
-} from '../../components/ui';
+import { FailureMessage, IconButton, ItemList, Page } from '../../components/ui';
 import { useUid } from '../../hooks/auth/useUid';
 import { useDaySessions } from '../../hooks/schedule/useDaySessions';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -28,9 +23,7 @@ export function ClassesScreen() {
   const today = useAppSelector(selectToday);
   const [chosenDay, setChosenDay] = useState<Day | null>(null);
   const day = chosenDay ?? today;
-  const sessions = useDaySessions(day)?.filter(
-    session => isStaff || session.teacherId === uid,
-  );
+  const sessions = useDaySessions(day)?.filter(session => isStaff || session.teacherId === uid);
   const refresh = useRefresh();
 
   return (
@@ -58,14 +51,9 @@ export function ClassesScreen() {
         key={day}
         data={sortBy(sessions ?? [], ['start'])}
         refresh={refresh}
-        ListHeaderComponent={
-          refresh.failure && <FailureMessage failure={refresh.failure} />
-        }
+        ListHeaderComponent={refresh.failure && <FailureMessage failure={refresh.failure} />}
         ListEmptyComponent={
-          <EmptyDay
-            isLoading={!sessions}
-            onNextDay={() => setChosenDay(addDays(day, 1))}
-          />
+          <EmptyDay isLoading={!sessions} onNextDay={() => setChosenDay(addDays(day, 1))} />
         }
         renderItem={({ item }) => <ClassCard session={item} />}
       />

@@ -3,13 +3,7 @@ import { useState } from 'react';
 import { addMonths, getMonth } from '../../../domain/time';
 import { AccrualList } from '../../components/teacher/AccrualList';
 import { EarningsChart } from '../../components/teacher/EarningsChart';
-import {
-  Card,
-  LoadingState,
-  MonthStepper,
-  Page,
-  Text,
-} from '../../components/ui';
+import { Card, LoadingState, MonthStepper, Page, Text } from '../../components/ui';
 import { useTeacherSummary } from '../../hooks/teacher/useTeacherSummary';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -27,26 +21,15 @@ export function EarningsScreen() {
 
   const latestChartStart = addMonths(currentMonth, 1 - CHART_MONTH_COUNT);
   const chartStart = month < latestChartStart ? month : latestChartStart;
-  const chartMonths = range(CHART_MONTH_COUNT).map(offset =>
-    addMonths(chartStart, offset),
-  );
+  const chartMonths = range(CHART_MONTH_COUNT).map(offset => addMonths(chartStart, offset));
 
   return (
     <Page title={t('teacher.earnings')}>
       {summary ? (
         <>
           <Card>
-            <MonthStepper
-              month={month}
-              maxMonth={currentMonth}
-              onChange={setMonth}
-            />
-            <Text
-              role="heading"
-              preset="pageTitle"
-              color={colors.brand}
-              isCentered
-            >
+            <MonthStepper month={month} maxMonth={currentMonth} onChange={setMonth} />
+            <Text role="heading" preset="pageTitle" color={colors.brand} isCentered>
               {formatMoney(totals[month] ?? 0)}
             </Text>
             <EarningsChart

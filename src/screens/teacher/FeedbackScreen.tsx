@@ -49,9 +49,7 @@ export function FeedbackScreen() {
             <LoadingState />
           )
         }
-        ListFooterComponent={
-          <ShowEarlierButton paging={paging} loadedCount={reviews?.length} />
-        }
+        ListFooterComponent={<ShowEarlierButton paging={paging} loadedCount={reviews?.length} />}
         renderItem={({ item }) => <ReviewCard review={item} />}
       />
     </Page>

@@ -16,9 +16,7 @@ export function RosterScreen({ route }: ScreenProps<'Roster'>) {
     <Page title={t('booking.class')}>
       <Card>
         <ClassHeading summary={session} showsDay />
-        {session.isCancelled && (
-          <Callout tone="warning" text={t('refusal.class_cancelled')} />
-        )}
+        {session.isCancelled && <Callout tone="warning" text={t('refusal.class_cancelled')} />}
       </Card>
       <AttendeeList session={session} />
       <MaterialsSection sessionId={session.id} />

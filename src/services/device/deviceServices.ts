@@ -2,11 +2,7 @@ import type { ComponentType } from 'react';
 import type { Language } from '../../../domain/language';
 import type { Day } from '../../../domain/time';
 import type { Unsubscribe } from '../watch';
-import type {
-  GetPosition,
-  MapPinProps,
-  VideoPlayerProps,
-} from './centerServiceTypes';
+import type { GetPosition, MapPinProps, VideoPlayerProps } from './centerServiceTypes';
 import type { PickedFile } from './pickedFile';
 
 export interface KeyValueStorage {

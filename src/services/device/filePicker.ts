@@ -1,9 +1,4 @@
-import {
-  errorCodes,
-  isErrorWithCode,
-  keepLocalCopy,
-  pick,
-} from '@react-native-documents/picker';
+import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
 import { MAX_FILE_SIZE } from '../../../domain/material/validation';
 import { Refusal } from '../../../domain/refusal';
 import type { PickedFile } from './pickedFile';
@@ -29,20 +24,14 @@ export async function pickFile(): Promise<PickedFile | null> {
   try {
     // A virtual file, such as a Google document, has no bytes of its own; it is added as a link.
     const [{ uri, name, size }] = await pick({ allowVirtualFiles: false });
-    if (size !== null && size > MAX_FILE_SIZE)
-      throw new Refusal('file_too_large');
+    if (size !== null && size > MAX_FILE_SIZE) throw new Refusal('file_too_large');
     return {
       name: name ?? GENERIC_NAME,
       size,
-      content: {
-        uri: await copyToCache(uri),
-        name: GENERIC_NAME,
-        type: GENERIC_TYPE,
-      },
+      content: { uri: await copyToCache(uri), name: GENERIC_NAME, type: GENERIC_TYPE },
     };
   } catch (error) {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED)
-      return null;
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
     throw error;
   }
 }

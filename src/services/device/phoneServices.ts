@@ -15,8 +15,7 @@ export const phoneServices: DeviceServices = {
   storage: createAsyncStorage('doira'),
   getLanguageTags: () => getLocales().map(locale => locale.languageTag),
   // `isConnected` is null until the first measurement.
-  watchConnectivity: onChange =>
-    addNetworkListener(state => onChange(state.isConnected !== false)),
+  watchConnectivity: onChange => addNetworkListener(state => onChange(state.isConnected !== false)),
   maximizeBrightness,
   openUrl: url => Linking.openURL(url),
   async shareText(message) {

@@ -1,8 +1,4 @@
-import {
-  onAuthStateChanged,
-  signInWithCustomToken,
-  type Auth,
-} from 'firebase/auth';
+import { onAuthStateChanged, signInWithCustomToken, type Auth } from 'firebase/auth';
 import type { Role } from '../../../domain/auth/user';
 import type { Watch } from '../watch';
 
@@ -20,8 +16,7 @@ export function createAuthApi(auth: Auth) {
     /** Fetches a new ID token if the current one predates a change to `role`. */
     async refreshRoleClaim(role: Role): Promise<void> {
       const token = await auth.currentUser?.getIdTokenResult();
-      if (token && token.claims.role !== role)
-        await auth.currentUser?.getIdToken(true);
+      if (token && token.claims.role !== role) await auth.currentUser?.getIdToken(true);
     },
   };
 }

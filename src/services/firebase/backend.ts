@@ -26,12 +26,7 @@ export interface FirebaseConnection {
 }
 
 /** Everything that the app reads from or sends to the server. */
-export function createBackend({
-  auth,
-  firestore,
-  functions,
-  functionsUrl,
-}: FirebaseConnection) {
+export function createBackend({ auth, firestore, functions, functionsUrl }: FirebaseConnection) {
   const client = createFirestoreClient(firestore);
   return {
     callFunction: createFunctionCaller(functions),

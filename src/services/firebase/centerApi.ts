@@ -9,8 +9,7 @@ const MAX_CONTENT_COUNT = MAX_AGE_LEVEL_COUNT + 1;
 
 export function createCenterApi(client: FirestoreClient) {
   return {
-    watchPrograms: () =>
-      client.watchQuery('programs', limit(PROGRAM_KINDS.length)),
+    watchPrograms: () => client.watchQuery('programs', limit(PROGRAM_KINDS.length)),
     watchContents: () => client.watchQuery('content', limit(MAX_CONTENT_COUNT)),
     watchCenterInfo: () => client.watchDocument('centerInfo', CENTER_INFO_ID),
   };

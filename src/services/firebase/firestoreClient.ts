@@ -15,10 +15,7 @@ import {
   type QueryConstraint,
   type SnapshotMetadata,
 } from 'firebase/firestore';
-import {
-  isInstantField,
-  type ClientCollections,
-} from '../../../domain/collections';
+import { isInstantField, type ClientCollections } from '../../../domain/collections';
 import { SYNC_STATUS_ID } from '../../../domain/schedule/session';
 import { NoAnswerError } from '../noAnswerError';
 import type { Watch } from '../watch';
@@ -39,17 +36,12 @@ function decodeDocument<Name extends CollectionName>(
 
 function encodeFields(fields: DocumentData): DocumentData {
   return mapValues(fields, (value: unknown, name) =>
-    typeof value === 'number' && isInstantField(String(name))
-      ? Timestamp.fromMillis(value)
-      : value,
+    typeof value === 'number' && isInstantField(String(name)) ? Timestamp.fromMillis(value) : value,
   );
 }
 
 // Offline, the SDK reports its empty memory cache as a result. That must not replace saved data.
-function isConfirmed({
-  fromCache,
-  hasPendingWrites,
-}: SnapshotMetadata): boolean {
+function isConfirmed({ fromCache, hasPendingWrites }: SnapshotMetadata): boolean {
   return !fromCache && !hasPendingWrites;
 }
 
@@ -66,8 +58,7 @@ export function createFirestoreClient(firestore: Firestore) {
           query(collection(firestore, name), ...constraints),
           WITH_METADATA,
           snapshot =>
-            isConfirmed(snapshot.metadata) &&
-            onValue(snapshot.docs.map(decodeDocument<Name>)),
+            isConfirmed(snapshot.metadata) && onValue(snapshot.docs.map(decodeDocument<Name>)),
           onError,
         ),
 

@@ -1,13 +1,5 @@
-import {
-  FunctionsError,
-  httpsCallable,
-  type Functions,
-} from 'firebase/functions';
-import type {
-  FunctionInput,
-  FunctionName,
-  FunctionOutput,
-} from '../../../domain/contract';
+import { FunctionsError, httpsCallable, type Functions } from 'firebase/functions';
+import type { FunctionInput, FunctionName, FunctionOutput } from '../../../domain/contract';
 import { Refusal, type RefusalDetails } from '../../../domain/refusal';
 import { NoAnswerError } from '../noAnswerError';
 
@@ -19,11 +11,9 @@ export function createFunctionCaller(functions: Functions) {
     name: Name,
     input: FunctionInput<Name>,
   ): Promise<FunctionOutput<Name>> {
-    const callable = httpsCallable<FunctionInput<Name>, FunctionOutput<Name>>(
-      functions,
-      name,
-      { timeout: CALL_TIMEOUT_MS },
-    );
+    const callable = httpsCallable<FunctionInput<Name>, FunctionOutput<Name>>(functions, name, {
+      timeout: CALL_TIMEOUT_MS,
+    });
     try {
       return (await callable(input)).data;
     } catch (error) {

@@ -15,11 +15,7 @@ function isPermissionDenied(error: Error): boolean {
   return error instanceof FirebaseError && error.code === 'permission-denied';
 }
 
-export function createMaterialApi(
-  client: FirestoreClient,
-  auth: Auth,
-  functionsUrl: string,
-) {
+export function createMaterialApi(client: FirestoreClient, auth: Auth, functionsUrl: string) {
   const watchMaterials = (sessionId: string) =>
     client.watchQuery(
       'materials',
@@ -39,11 +35,7 @@ export function createMaterialApi(
           isPermissionDenied(error) ? onValue([]) : onError(error),
         ),
     createMaterialId: client.createId,
-    addMaterialLink: (
-      { id, ...fields }: MaterialDraft,
-      authorId: string,
-      url: string,
-    ) =>
+    addMaterialLink: ({ id, ...fields }: MaterialDraft, authorId: string, url: string) =>
       client.saveDocument('materials', id, {
         ...fields,
         authorId,
@@ -58,9 +50,6 @@ export function createMaterialApi(
       await sendUpload(`${functionsUrl}/materialFiles`, idToken, upload);
     },
     deleteOwnMaterial: ({ id, authorId }: Material) =>
-      client.saveDocument('materials', id, {
-        deletedAt: serverTimestamp(),
-        deletedBy: authorId,
-      }),
+      client.saveDocument('materials', id, { deletedAt: serverTimestamp(), deletedBy: authorId }),
   };
 }

@@ -58,8 +58,7 @@ export function sendUpload(
         onProgress(loaded / total);
       }
     };
-    request.onloadend = () =>
-      request.status === 204 ? resolve() : reject(toUploadError(request));
+    request.onloadend = () => (request.status === 204 ? resolve() : reject(toUploadError(request)));
     signal.addEventListener('abort', () => request.abort());
     request.send(createForm(draft, file));
   });

@@ -5,11 +5,7 @@ import type { FirestoreClient } from './firestoreClient';
 export function createMembershipApi(client: FirestoreClient) {
   return {
     watchPackages: () => client.watchQuery('packages', orderBy('classes')),
-    watchMemberships: (
-      familyId: string,
-      endingFrom: Day,
-      includesUsedUp = true,
-    ) =>
+    watchMemberships: (familyId: string, endingFrom: Day, includesUsedUp = true) =>
       client.watchQuery(
         'memberships',
         where('parentId', '==', familyId),

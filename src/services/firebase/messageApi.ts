@@ -1,15 +1,11 @@
 import { limit, orderBy, Timestamp, where } from 'firebase/firestore';
-import type {
-  MessageReportStatus,
-  ThreadKey,
-} from '../../../domain/message/message';
+import type { MessageReportStatus, ThreadKey } from '../../../domain/message/message';
 import type { Instant } from '../../../domain/time';
 import type { FirestoreClient } from './firestoreClient';
 
 /** The threads of one family, of one teacher, or of the front desk. */
 export type Inbox =
-  | { side: 'family'; parentId: string }
-  | { side: 'center'; teacherId: string | null };
+  { side: 'family'; parentId: string } | { side: 'center'; teacherId: string | null };
 
 function filterByInbox(inbox: Inbox) {
   return inbox.side === 'family'
@@ -18,10 +14,7 @@ function filterByInbox(inbox: Inbox) {
 }
 
 function filterByThread({ parentId, teacherId }: ThreadKey) {
-  return [
-    where('parentId', '==', parentId),
-    where('teacherId', '==', teacherId),
-  ];
+  return [where('parentId', '==', parentId), where('teacherId', '==', teacherId)];
 }
 
 export function createMessageApi(client: FirestoreClient) {
@@ -42,8 +35,7 @@ export function createMessageApi(client: FirestoreClient) {
         limit(maxCount),
       ),
     /** A query, because the rules deny a read by id while the thread does not exist. */
-    watchThread: (key: ThreadKey) =>
-      client.watchQuery('threads', ...filterByThread(key), limit(1)),
+    watchThread: (key: ThreadKey) => client.watchQuery('threads', ...filterByThread(key), limit(1)),
     watchMessages: (key: ThreadKey, maxCount: number) =>
       client.watchQuery(
         'messages',

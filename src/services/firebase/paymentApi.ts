@@ -11,18 +11,11 @@ export function createPaymentApi(client: FirestoreClient) {
     limit(maxCount),
   ];
   return {
-    watchInvoice: (invoiceId: string) =>
-      client.watchDocument('invoices', invoiceId),
+    watchInvoice: (invoiceId: string) => client.watchDocument('invoices', invoiceId),
     watchFamilyInvoices: (familyId: string, maxCount: number) =>
-      client.watchQuery(
-        'invoices',
-        ...getFamilyConstraints(familyId, maxCount),
-      ),
+      client.watchQuery('invoices', ...getFamilyConstraints(familyId, maxCount)),
     watchFamilyRequests: (familyId: string, maxCount: number) =>
-      client.watchQuery(
-        'purchaseRequests',
-        ...getFamilyConstraints(familyId, maxCount),
-      ),
+      client.watchQuery('purchaseRequests', ...getFamilyConstraints(familyId, maxCount)),
     watchOpenRequests: () =>
       client.watchQuery(
         'purchaseRequests',
@@ -38,16 +31,8 @@ export function createPaymentApi(client: FirestoreClient) {
         limit(maxCount),
       ),
     watchFlaggedInvoices: () =>
-      client.watchQuery(
-        'invoices',
-        where('isFlagged', '==', true),
-        limit(MAX_INBOX_COUNT),
-      ),
+      client.watchQuery('invoices', where('isFlagged', '==', true), limit(MAX_INBOX_COUNT)),
     watchUnrecordedInvoices: () =>
-      client.watchQuery(
-        'invoices',
-        where('pendingCrmWriteCount', '>', 0),
-        limit(MAX_INBOX_COUNT),
-      ),
+      client.watchQuery('invoices', where('pendingCrmWriteCount', '>', 0), limit(MAX_INBOX_COUNT)),
   };
 }

@@ -17,9 +17,7 @@ export function connectFirebaseOnPhone(
 ): FirebaseConnection {
   const app = initializeApp(options);
   return {
-    auth: initializeAuth(app, {
-      persistence: getReactNativePersistence(storage),
-    }),
+    auth: initializeAuth(app, { persistence: getReactNativePersistence(storage) }),
     firestore: getFirestore(app),
     functions: getFunctions(app, region),
     functionsUrl: `https://${region}-${options.projectId}.cloudfunctions.net`,

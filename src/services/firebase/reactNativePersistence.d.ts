@@ -2,7 +2,5 @@ import type { Persistence, ReactNativeAsyncStorage } from 'firebase/auth';
 
 // The SDK's React Native build exports this function, but its shared typings omit it.
 declare module 'firebase/auth' {
-  export function getReactNativePersistence(
-    storage: ReactNativeAsyncStorage,
-  ): Persistence;
+  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
 }

@@ -12,10 +12,7 @@ export function createReviewApi(client: FirestoreClient) {
         where('parentId', '==', familyId),
         where('createdAt', '>=', Timestamp.fromMillis(from)),
       ),
-    createReview: (
-      { id, parentId, teacherId, title, start }: Booking,
-      rating: Rating,
-    ) =>
+    createReview: ({ id, parentId, teacherId, title, start }: Booking, rating: Rating) =>
       client.saveDocument('reviews', id, {
         ...rating,
         bookingId: id,

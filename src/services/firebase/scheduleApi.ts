@@ -10,10 +10,8 @@ export function createScheduleApi(client: FirestoreClient) {
     watchRooms: () => client.watchQuery('rooms', orderBy('sortIndex')),
     watchAgeLevels: () => client.watchQuery('ageLevels', orderBy('minMonths')),
     watchSyncStatus: () => client.watchDocument('syncStatus', SYNC_STATUS_ID),
-    watchDaySessions: (day: Day) =>
-      client.watchQuery('sessions', where('day', '==', day)),
-    watchSession: (sessionId: string) =>
-      client.watchDocument('sessions', sessionId),
+    watchDaySessions: (day: Day) => client.watchQuery('sessions', where('day', '==', day)),
+    watchSession: (sessionId: string) => client.watchDocument('sessions', sessionId),
     watchWeeklySessions: (seriesId: string, from: Day) =>
       client.watchQuery(
         'sessions',

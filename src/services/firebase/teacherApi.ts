@@ -4,10 +4,8 @@ import type { FirestoreClient } from './firestoreClient';
 
 export function createTeacherApi(client: FirestoreClient) {
   return {
-    watchRoster: (sessionId: string) =>
-      client.watchDocument('rosters', sessionId),
-    watchTeacherSummary: (teacherId: string) =>
-      client.watchDocument('teacherSummaries', teacherId),
+    watchRoster: (sessionId: string) => client.watchDocument('rosters', sessionId),
+    watchTeacherSummary: (teacherId: string) => client.watchDocument('teacherSummaries', teacherId),
     watchAccruals: (teacherId: string, month: Month, maxCount: number) =>
       client.watchQuery(
         'accruals',

@@ -9,6 +9,4 @@ export const selectOpenInvitation = (state: RootState) =>
 
 /** The record that makes this user a second adult of their family. */
 export const selectOwnAdultRecord = ({ family }: RootState) =>
-  family.ownInvitations?.find(
-    invitation => invitation.parentId === family.profile?.familyId,
-  );
+  family.ownInvitations?.find(invitation => invitation.parentId === family.profile?.familyId);

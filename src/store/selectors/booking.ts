@@ -1,15 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { groupBy, mapValues, uniq } from 'es-toolkit';
 import type { Booking } from '../../../domain/booking/booking';
-import {
-  computeCoverage,
-  type Coverage,
-} from '../../../domain/booking/coverage';
+import { computeCoverage, type Coverage } from '../../../domain/booking/coverage';
 import type { ChildRecord } from '../../../domain/booking/eligibility';
-import {
-  hasUsableClasses,
-  type Membership,
-} from '../../../domain/membership/membership';
+import { hasUsableClasses, type Membership } from '../../../domain/membership/membership';
 import { getCenterDay } from '../../../domain/time';
 import type { RootState } from '../rootState';
 import { selectNow, selectToday } from './device';
@@ -34,26 +28,13 @@ const selectMemberships = (state: RootState) =>
 
 /** One record per child. Null until children, memberships and bookings have loaded. */
 export const selectChildRecords = createSelector(
-  [
-    selectChildren,
-    selectMemberships,
-    (state: RootState) => state.booking.bookings,
-  ],
+  [selectChildren, selectMemberships, (state: RootState) => state.booking.bookings],
   (children, allMemberships, allBookings): FamilyRecord[] | null => {
     if (!children || !allMemberships || !allBookings) return null;
     return children.map(child => {
-      const memberships = allMemberships.filter(
-        ({ childId }) => childId === child.id,
-      );
-      const bookings = allBookings.filter(
-        ({ childId }) => childId === child.id,
-      );
-      return {
-        child,
-        memberships,
-        bookings,
-        coverage: computeCoverage(bookings, memberships),
-      };
+      const memberships = allMemberships.filter(({ childId }) => childId === child.id);
+      const bookings = allBookings.filter(({ childId }) => childId === child.id);
+      return { child, memberships, bookings, coverage: computeCoverage(bookings, memberships) };
     });
   },
 );
@@ -63,15 +44,12 @@ export const selectNeedsUsedUpMemberships = createSelector(
   [selectChildRecords, selectToday],
   (records, today) =>
     (records ?? []).some(
-      ({ memberships }) =>
-        !memberships.some(membership => hasUsableClasses(membership, today)),
+      ({ memberships }) => !memberships.some(membership => hasUsableClasses(membership, today)),
     ),
 );
 
-export const selectChildRecord = (
-  state: RootState,
-  childId: string | undefined,
-) => selectChildRecords(state)?.find(record => record.child.id === childId);
+export const selectChildRecord = (state: RootState, childId: string | undefined) =>
+  selectChildRecords(state)?.find(record => record.child.id === childId);
 
 /** Looks among the recent bookings, then in the loaded history. */
 export function selectStoredBooking(
@@ -103,36 +81,26 @@ const selectHeldBookings = createSelector(
 /** Includes a class that is in progress, so that a family running late still sees it. */
 export const selectUpcomingBookings = createSelector(
   [selectHeldBookings, selectNow],
-  (bookings, now) =>
-    bookings.filter(
-      booking => booking.status === 'booked' && booking.end > now,
-    ),
+  (bookings, now) => bookings.filter(booking => booking.status === 'booked' && booking.end > now),
 );
 
 function groupChildren(
   bookings: FamilyBooking[],
   getKey: (booking: FamilyBooking) => string,
 ): Partial<Record<string, FamilyChild[]>> {
-  return mapValues(groupBy(bookings, getKey), group =>
-    uniq(group.map(booking => booking.child)),
-  );
+  return mapValues(groupBy(bookings, getKey), group => uniq(group.map(booking => booking.child)));
 }
 
-export const selectBookedChildrenBySession = createSelector(
-  [selectHeldBookings],
-  bookings => groupChildren(bookings, booking => booking.sessionId),
+export const selectBookedChildrenBySession = createSelector([selectHeldBookings], bookings =>
+  groupChildren(bookings, booking => booking.sessionId),
 );
 
-export const selectBookedChildrenByDay = createSelector(
-  [selectHeldBookings],
-  bookings => groupChildren(bookings, booking => getCenterDay(booking.start)),
+export const selectBookedChildrenByDay = createSelector([selectHeldBookings], bookings =>
+  groupChildren(bookings, booking => getCenterDay(booking.start)),
 );
 
 /** The chosen child; until one is chosen, the child whose class comes next. */
-export function selectCurrentChildRecord(
-  state: RootState,
-): FamilyRecord | undefined {
-  const childId =
-    state.family.selectedChildId ?? selectUpcomingBookings(state)[0]?.childId;
+export function selectCurrentChildRecord(state: RootState): FamilyRecord | undefined {
+  const childId = state.family.selectedChildId ?? selectUpcomingBookings(state)[0]?.childId;
   return selectChildRecord(state, childId) ?? selectChildRecords(state)?.[0];
 }

@@ -1,10 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isFamilyOwner } from '../../../domain/auth/user';
-import {
-  pickAppearance,
-  type Child,
-  type ChildAppearance,
-} from '../../../domain/family/child';
+import { pickAppearance, type Child, type ChildAppearance } from '../../../domain/family/child';
 import type { RootState } from '../rootState';
 import { selectIsCarer } from './role';
 
@@ -13,8 +9,7 @@ export type FamilyChild = Child & ChildAppearance;
 
 export const selectProfile = (state: RootState) => state.family.profile;
 
-export const selectFamilyId = (state: RootState) =>
-  state.family.profile?.familyId ?? null;
+export const selectFamilyId = (state: RootState) => state.family.profile?.familyId ?? null;
 
 export const selectIsFamilyOwner = ({ family }: RootState) =>
   family.profile !== null && isFamilyOwner(family.profile);
@@ -22,9 +17,7 @@ export const selectIsFamilyOwner = ({ family }: RootState) =>
 /** A family that the CRM does not know and that has added no child. */
 export function selectIsNewFamily(state: RootState): boolean {
   const { profile, children } = state.family;
-  return (
-    selectIsFamilyOwner(state) && profile?.crmId === null && !children?.length
-  );
+  return selectIsFamilyOwner(state) && profile?.crmId === null && !children?.length;
 }
 
 /** A carer cannot read the children, and knows of each only what its pass shows: no birth date. */
@@ -42,20 +35,12 @@ const selectPassHolders = createSelector(
 
 /** Oldest first. Null until loaded. */
 export const selectChildren = createSelector(
-  [
-    (state: RootState) =>
-      selectIsCarer(state) ? selectPassHolders(state) : state.family.children,
-  ],
+  [(state: RootState) => (selectIsCarer(state) ? selectPassHolders(state) : state.family.children)],
   children => {
     if (!children) return null;
     const completed: FamilyChild[] = [];
-    for (const child of [...children].sort((a, b) =>
-      a.birthDate.localeCompare(b.birthDate),
-    )) {
-      completed.push({
-        ...pickAppearance([...children, ...completed]),
-        ...child,
-      });
+    for (const child of [...children].sort((a, b) => a.birthDate.localeCompare(b.birthDate))) {
+      completed.push({ ...pickAppearance([...children, ...completed]), ...child });
     }
     return completed;
   },

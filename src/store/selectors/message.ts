@@ -22,36 +22,22 @@ export const selectInbox = createSelector(
   [selectAppView, selectProfile],
   (view, profile): Inbox | null => {
     if (!profile || view === 'carer') return null;
-    if (view === 'parent')
-      return { side: 'family', parentId: profile.familyId };
-    return {
-      side: 'center',
-      teacherId: view === 'teacher' ? profile.id : null,
-    };
+    if (view === 'parent') return { side: 'family', parentId: profile.familyId };
+    return { side: 'center', teacherId: view === 'teacher' ? profile.id : null };
   },
 );
 
 /** At work an employee does not see their own family's threads, in which they are a parent. */
 export const selectExcludedParentId = (state: RootState) =>
-  selectAppView(state) === 'parent' || selectIsCarer(state)
-    ? null
-    : selectFamilyId(state);
+  selectAppView(state) === 'parent' || selectIsCarer(state) ? null : selectFamilyId(state);
 
-export const selectThreadSide = (
-  state: RootState,
-  parentId: string,
-): ThreadSide =>
-  parentId === selectFamilyId(state) && !selectIsCarer(state)
-    ? 'family'
-    : 'center';
+export const selectThreadSide = (state: RootState, parentId: string): ThreadSide =>
+  parentId === selectFamilyId(state) && !selectIsCarer(state) ? 'family' : 'center';
 
 export function selectThreads(state: RootState): Thread[] | undefined {
   const side = selectInbox(state)?.side;
   const { threadsBySide, savedThreadsBySide } = state.message;
-  return (
-    side &&
-    (readCache(threadsBySide, side) ?? readCache(savedThreadsBySide, side))
-  );
+  return side && (readCache(threadsBySide, side) ?? readCache(savedThreadsBySide, side));
 }
 
 /** The front desk, and the teachers of the family's recent and upcoming classes. */
@@ -61,16 +47,12 @@ const selectFamilyContacts = createSelector(
     if (!profile || view !== 'parent') return [];
     const teachers = (bookings ?? []).filter(
       ({ status, teacherId }) =>
-        status !== 'cancelled' &&
-        teacherId !== null &&
-        teacherId !== profile.id,
+        status !== 'cancelled' && teacherId !== null && teacherId !== profile.id,
     );
-    return [{ teacherId: null, teacherName: '' }, ...teachers].map(
-      ({ teacherId, teacherName }) => {
-        const key = { parentId: profile.familyId, teacherId };
-        return { ...key, id: getThreadId(key), teacherName };
-      },
-    );
+    return [{ teacherId: null, teacherName: '' }, ...teachers].map(({ teacherId, teacherName }) => {
+      const key = { parentId: profile.familyId, teacherId };
+      return { ...key, id: getThreadId(key), teacherName };
+    });
   },
 );
 
@@ -91,8 +73,7 @@ export const selectMessages = ({ message }: RootState, threadId: string) =>
   readCache(message.messagesByThread, threadId) ??
   readCache(message.savedMessagesByThread, threadId);
 
-export const selectDrafts = ({ message }: RootState) =>
-  message.drafts ?? message.savedDrafts;
+export const selectDrafts = ({ message }: RootState) => message.drafts ?? message.savedDrafts;
 
 export const selectDraft = (state: RootState, threadId: string) =>
   selectDrafts(state).find(draft => draft.threadId === threadId);
@@ -108,8 +89,7 @@ export const selectAnnouncementsSeenAt = ({ family: { profile } }: RootState) =>
 export function selectUnreadMessageCount(state: RootState): number {
   const inbox = selectInbox(state);
   if (!inbox) return 0;
-  const { unreadCountsBySide, unreadAnnouncementCount, openReportCount } =
-    state.message;
+  const { unreadCountsBySide, unreadAnnouncementCount, openReportCount } = state.message;
   const messageCount = readCache(unreadCountsBySide, inbox.side) ?? 0;
   const reportCount = selectAppView(state) === 'staff' ? openReportCount : 0;
   return messageCount + unreadAnnouncementCount + reportCount;

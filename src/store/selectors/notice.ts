@@ -16,10 +16,7 @@ export const selectNotices = createSelector(
     }),
 );
 
-export const selectNoticesSeenAt = (state: RootState) =>
-  state.family.profile?.noticesSeenAt ?? 0;
+export const selectNoticesSeenAt = (state: RootState) => state.family.profile?.noticesSeenAt ?? 0;
 
 export const selectUnreadNoticeCount = (state: RootState) =>
-  selectNotices(state)?.filter(
-    notice => notice.createdAt > selectNoticesSeenAt(state),
-  ).length ?? 0;
+  selectNotices(state)?.filter(notice => notice.createdAt > selectNoticesSeenAt(state)).length ?? 0;

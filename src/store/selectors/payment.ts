@@ -17,28 +17,20 @@ export function selectInvoice(
 }
 
 /** Returns the child's latest package that is still on sale, or else the first on sale. */
-export function selectSuggestedPackage(
-  state: RootState,
-  childId: string,
-): Package | undefined {
+export function selectSuggestedPackage(state: RootState, childId: string): Package | undefined {
   const packages = state.membership.packages ?? [];
   const memberships = selectChildRecord(state, childId)?.memberships ?? [];
-  const [latestPackage] = orderBy(memberships, ['validFrom'], ['desc']).flatMap(
-    ({ packageId }) => packages.filter(({ id }) => id === packageId),
+  const [latestPackage] = orderBy(memberships, ['validFrom'], ['desc']).flatMap(({ packageId }) =>
+    packages.filter(({ id }) => id === packageId),
   );
   return latestPackage ?? packages[0];
 }
 
 /** The family's invoices and requests, newest first. Null until both have loaded. */
 export const selectPurchases = createSelector(
-  [
-    (state: RootState) => state.payment.invoices,
-    (state: RootState) => state.payment.requests,
-  ],
+  [(state: RootState) => state.payment.invoices, (state: RootState) => state.payment.requests],
   (invoices, requests) =>
-    invoices &&
-    requests &&
-    orderBy([...invoices, ...requests], ['createdAt'], ['desc']),
+    invoices && requests && orderBy([...invoices, ...requests], ['createdAt'], ['desc']),
 );
 
 /** The invoices that need staff: flagged ones, then those that the CRM lacks. */
@@ -47,8 +39,7 @@ export const selectProblemInvoices = createSelector(
     (state: RootState) => state.payment.flaggedInvoices,
     (state: RootState) => state.payment.unrecordedInvoices,
   ],
-  (flagged, unrecorded) =>
-    uniqBy([...(flagged ?? []), ...(unrecorded ?? [])], ({ id }) => id),
+  (flagged, unrecorded) => uniqBy([...(flagged ?? []), ...(unrecorded ?? [])], ({ id }) => id),
 );
 
 /** The invoices that need staff, then the paid ones, newest first. Null until loaded. */

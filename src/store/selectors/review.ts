@@ -20,12 +20,8 @@ export function selectNeedsRating(state: RootState, booking: Booking): boolean {
 
 /** The latest visit that has ended and has no review. */
 export function selectVisitToRate(state: RootState): Booking | undefined {
-  const visits = (selectChildRecords(state) ?? []).flatMap(
-    record => record.bookings,
-  );
+  const visits = (selectChildRecords(state) ?? []).flatMap(record => record.bookings);
   return visits
-    .filter(
-      visit => visit.end <= selectNow(state) && selectNeedsRating(state, visit),
-    )
+    .filter(visit => visit.end <= selectNow(state) && selectNeedsRating(state, visit))
     .sort((a, b) => b.start - a.start)[0];
 }

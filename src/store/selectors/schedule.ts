@@ -14,9 +14,6 @@ export function selectSession(
     .find(candidate => candidate?.id === sessionId);
 }
 
-export function selectRoomName(
-  { schedule }: RootState,
-  roomId: string,
-): string | undefined {
+export function selectRoomName({ schedule }: RootState, roomId: string): string | undefined {
   return schedule.rooms?.find(room => room.id === roomId)?.name;
 }

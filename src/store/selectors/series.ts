@@ -24,15 +24,10 @@ export const selectFamilySeries = createSelector(
       const record = records?.find(({ child }) => child.id === series.childId);
       if (!record) return [];
       const from = getSeriesContinuationStart(series, today);
-      const nextOccurrence = addDays(
-        from,
-        (series.weekday - getWeekday(from) + 7) % 7,
-      );
+      const nextOccurrence = addDays(from, (series.weekday - getWeekday(from) + 7) % 7);
       const membershipEnd = getDefaultSeriesEnd(record.memberships, from);
       const isContinuable =
-        series.status === 'active' &&
-        membershipEnd > from &&
-        membershipEnd >= nextOccurrence;
+        series.status === 'active' && membershipEnd > from && membershipEnd >= nextOccurrence;
       if (series.until < today && !isContinuable) return [];
       return {
         ...series,

@@ -1,16 +1,7 @@
-import {
-  getBookingWindowStart,
-  type Booking,
-} from '../../../domain/booking/booking';
+import { getBookingWindowStart, type Booking } from '../../../domain/booking/booking';
 import type { Series } from '../../../domain/booking/series';
 import type { WaitlistEntry } from '../../../domain/booking/waitlist';
-import {
-  addDays,
-  addMonths,
-  toInstant,
-  type Day,
-  type Month,
-} from '../../../domain/time';
+import { addDays, addMonths, toInstant, type Day, type Month } from '../../../domain/time';
 import { defineSlice, type Cache } from '../defineSlice';
 import { defineListener } from '../listener';
 
@@ -33,22 +24,14 @@ interface BookingState {
 export const bookingSlice = defineSlice<BookingState>({
   name: 'booking',
   owner: 'user',
-  initialState: {
-    bookings: null,
-    series: null,
-    waitlistEntries: null,
-    bookingsByMonth: {},
-  },
+  initialState: { bookings: null, series: null, waitlistEntries: null, bookingsByMonth: {} },
   savedFields: ['bookings', 'series', 'waitlistEntries', 'bookingsByMonth'],
   cacheLimits: { bookingsByMonth: 6 },
 });
 
 export const bookingsListener = defineListener(
   (backend, { familyId, today }: FamilyWindow) =>
-    backend.watchBookingsFrom(
-      familyId,
-      getBookingWindowStart(toInstant(today)),
-    ),
+    backend.watchBookingsFrom(familyId, getBookingWindowStart(toInstant(today))),
   bookings => bookingSlice.setFields({ bookings }),
 );
 
@@ -76,6 +59,5 @@ export const monthBookingsListener = defineListener(
       toInstant(`${month}-01`),
       toInstant(`${addMonths(month, 1)}-01`),
     ),
-  (bookings, { month }) =>
-    bookingSlice.setCacheEntry('bookingsByMonth', month, bookings),
+  (bookings, { month }) => bookingSlice.setCacheEntry('bookingsByMonth', month, bookings),
 );

@@ -14,12 +14,7 @@ interface CenterState {
 export const centerSlice = defineSlice<CenterState>({
   name: 'center',
   owner: 'user',
-  initialState: {
-    programs: null,
-    contents: null,
-    info: null,
-    isInfoLoaded: false,
-  },
+  initialState: { programs: null, contents: null, info: null, isInfoLoaded: false },
   savedFields: ['programs', 'contents', 'info', 'isInfoLoaded'],
 });
 

@@ -36,8 +36,7 @@ export const familySlice = defineSlice<FamilyState>({
 
 export const profileListener = defineListener(
   (backend, uid: string) => backend.watchProfile(uid),
-  profile =>
-    familySlice.setFields({ profile, isAccountDeleted: profile === null }),
+  profile => familySlice.setFields({ profile, isAccountDeleted: profile === null }),
 );
 
 export const familyAdultsListener = defineListener(
@@ -52,8 +51,5 @@ export const ownInvitationsListener = defineListener(
 
 export const childrenListener = defineListener(
   (backend, familyId: string) => backend.watchChildren(familyId),
-  children =>
-    familySlice.setFields({
-      children: children.filter(child => !child.isArchived),
-    }),
+  children => familySlice.setFields({ children: children.filter(child => !child.isArchived) }),
 );

@@ -2,9 +2,7 @@ import type { Material } from '../../../domain/material/material';
 import { defineSlice, type Cache } from '../defineSlice';
 import { defineListener } from '../listener';
 
-export const materialSlice = defineSlice<{
-  materialsBySession: Cache<Material[]>;
-}>({
+export const materialSlice = defineSlice<{ materialsBySession: Cache<Material[]> }>({
   name: 'material',
   owner: 'user',
   initialState: { materialsBySession: {} },

@@ -21,19 +21,8 @@ export const membershipSlice = defineSlice<MembershipState>({
 });
 
 export const membershipsListener = defineListener(
-  (
-    backend,
-    {
-      familyId,
-      today,
-      includesUsedUp,
-    }: FamilyWindow & { includesUsedUp: boolean },
-  ) =>
-    backend.watchMemberships(
-      familyId,
-      getMembershipWindowStart(toInstant(today)),
-      includesUsedUp,
-    ),
+  (backend, { familyId, today, includesUsedUp }: FamilyWindow & { includesUsedUp: boolean }) =>
+    backend.watchMemberships(familyId, getMembershipWindowStart(toInstant(today)), includesUsedUp),
   memberships => membershipSlice.setFields({ memberships }),
 );
 

@@ -78,11 +78,7 @@ export const messageSlice = defineSlice<MessageState>({
 /** Like `defineListener`, with one action for the whole list and one for the part that is saved. */
 function defineSavedListListener<Item, Argument>(
   selectWatch: (backend: Backend, argument: Argument) => Watch<Item[]>,
-  createActions: (
-    items: Item[],
-    savedItems: Item[],
-    argument: Argument,
-  ) => UnknownAction[],
+  createActions: (items: Item[], savedItems: Item[], argument: Argument) => UnknownAction[],
 ): Listener<Argument> {
   return (backend, argument) => (onAction, onError) =>
     selectWatch(backend, argument)(items => {
@@ -105,11 +101,7 @@ export const messagesListener = defineSavedListListener(
     backend.watchMessages(key, maxCount),
   (messages, savedMessages, { key }) => [
     messageSlice.setCacheEntry('messagesByThread', getThreadId(key), messages),
-    messageSlice.setCacheEntry(
-      'savedMessagesByThread',
-      getThreadId(key),
-      savedMessages,
-    ),
+    messageSlice.setCacheEntry('savedMessagesByThread', getThreadId(key), savedMessages),
   ],
 );
 
@@ -124,17 +116,13 @@ export const announcementsListener = defineListener(
 
 export const threadListener = defineListener(
   (backend, key: ThreadKey) => backend.watchThread(key),
-  ([thread], key) =>
-    messageSlice.setCacheEntry('threadsById', getThreadId(key), thread ?? null),
+  ([thread], key) => messageSlice.setCacheEntry('threadsById', getThreadId(key), thread ?? null),
 );
 
 export const messageReportsListener = defineListener(
-  (
-    backend,
-    { status, maxCount }: { status: MessageReportStatus; maxCount: number },
-  ) => backend.watchMessageReports(status, maxCount),
-  (reports, { status }) =>
-    messageSlice.setCacheEntry('reportsByStatus', status, reports),
+  (backend, { status, maxCount }: { status: MessageReportStatus; maxCount: number }) =>
+    backend.watchMessageReports(status, maxCount),
+  (reports, { status }) => messageSlice.setCacheEntry('reportsByStatus', status, reports),
 );
 
 export const unreadCountListener = defineListener(
@@ -152,10 +140,8 @@ export const unreadCountListener = defineListener(
 );
 
 export const unreadAnnouncementCountListener = defineListener(
-  (backend, seenAt: Instant) =>
-    backend.watchAnnouncements(seenAt, BADGE_QUERY_LIMIT),
-  announcements =>
-    messageSlice.setFields({ unreadAnnouncementCount: announcements.length }),
+  (backend, seenAt: Instant) => backend.watchAnnouncements(seenAt, BADGE_QUERY_LIMIT),
+  announcements => messageSlice.setFields({ unreadAnnouncementCount: announcements.length }),
 );
 
 export const openReportCountListener = defineListener(

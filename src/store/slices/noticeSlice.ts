@@ -19,9 +19,7 @@ export const noticeSlice = defineSlice<NoticeState>({
   owner: 'user',
   initialState: { notices: null, maxCount: NOTICE_PAGE_SIZE },
   savedFields: ['notices'],
-  savedParts: {
-    notices: ({ notices }) => notices && notices.slice(0, NOTICE_PAGE_SIZE),
-  },
+  savedParts: { notices: ({ notices }) => notices && notices.slice(0, NOTICE_PAGE_SIZE) },
 });
 
 interface NoticePage {
@@ -33,16 +31,9 @@ interface NoticePage {
 
 export const noticesListener = defineListener(
   (backend, { familyId, maxCount, knownNotices: [newest] }: NoticePage) =>
-    backend.watchNotices(
-      familyId,
-      maxCount,
-      newest && newest.createdAt - COMMIT_DELAY_MARGIN_MS,
-    ),
+    backend.watchNotices(familyId, maxCount, newest && newest.createdAt - COMMIT_DELAY_MARGIN_MS),
   (notices, { maxCount, knownNotices }) =>
     noticeSlice.setFields({
-      notices: unionBy(notices, knownNotices, ({ id }) => id).slice(
-        0,
-        maxCount,
-      ),
+      notices: unionBy(notices, knownNotices, ({ id }) => id).slice(0, maxCount),
     }),
 );

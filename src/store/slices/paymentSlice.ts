@@ -41,29 +41,24 @@ export const paymentSlice = defineSlice<PaymentState>({
   // The staff's lists hold other families' names and numbers, so they stay off the phone's disk.
   savedFields: ['invoices', 'requests'],
   savedParts: {
-    invoices: ({ invoices }) =>
-      invoices && invoices.slice(0, PAYMENT_PAGE_SIZE),
-    requests: ({ requests }) =>
-      requests && requests.slice(0, PAYMENT_PAGE_SIZE),
+    invoices: ({ invoices }) => invoices && invoices.slice(0, PAYMENT_PAGE_SIZE),
+    requests: ({ requests }) => requests && requests.slice(0, PAYMENT_PAGE_SIZE),
   },
 });
 
 export const familyInvoicesListener = defineListener(
-  (backend, { familyId, maxCount }: FamilyPage) =>
-    backend.watchFamilyInvoices(familyId, maxCount),
+  (backend, { familyId, maxCount }: FamilyPage) => backend.watchFamilyInvoices(familyId, maxCount),
   invoices => paymentSlice.setFields({ invoices }),
 );
 
 export const familyRequestsListener = defineListener(
-  (backend, { familyId, maxCount }: FamilyPage) =>
-    backend.watchFamilyRequests(familyId, maxCount),
+  (backend, { familyId, maxCount }: FamilyPage) => backend.watchFamilyRequests(familyId, maxCount),
   requests => paymentSlice.setFields({ requests }),
 );
 
 export const invoiceListener = defineListener(
   (backend, invoiceId: string) => backend.watchInvoice(invoiceId),
-  (invoice, invoiceId) =>
-    paymentSlice.setCacheEntry('invoicesById', invoiceId, invoice),
+  (invoice, invoiceId) => paymentSlice.setCacheEntry('invoicesById', invoiceId, invoice),
 );
 
 export const openRequestsListener = defineListener(

@@ -11,10 +11,6 @@ interface PreferencesState {
 export const preferencesSlice = defineSlice<PreferencesState>({
   name: 'preferences',
   owner: 'device',
-  initialState: {
-    language: null,
-    scheduleLayout: 'grid',
-    passReader: 'camera',
-  },
+  initialState: { language: null, scheduleLayout: 'grid', passReader: 'camera' },
   savedFields: ['language', 'scheduleLayout', 'passReader'],
 });

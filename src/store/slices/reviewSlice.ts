@@ -1,7 +1,4 @@
-import {
-  REVIEW_PROMPT_WINDOW_MS,
-  type Review,
-} from '../../../domain/review/review';
+import { REVIEW_PROMPT_WINDOW_MS, type Review } from '../../../domain/review/review';
 import { toInstant } from '../../../domain/time';
 import { defineSlice } from '../defineSlice';
 import { defineListener } from '../listener';
@@ -16,9 +13,6 @@ export const reviewSlice = defineSlice<{ recentReviews: Review[] | null }>({
 
 export const recentReviewsListener = defineListener(
   (backend, { familyId, today }: FamilyWindow) =>
-    backend.watchOwnReviews(
-      familyId,
-      toInstant(today) - REVIEW_PROMPT_WINDOW_MS,
-    ),
+    backend.watchOwnReviews(familyId, toInstant(today) - REVIEW_PROMPT_WINDOW_MS),
   recentReviews => reviewSlice.setFields({ recentReviews }),
 );

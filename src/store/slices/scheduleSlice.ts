@@ -1,11 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { sortBy, takeWhile } from 'es-toolkit';
 import type { AgeLevel } from '../../../domain/family/age';
-import type {
-  ClassSession,
-  Room,
-  SyncStatus,
-} from '../../../domain/schedule/session';
+import type { ClassSession, Room, SyncStatus } from '../../../domain/schedule/session';
 import { countDaysBetween, getCenterDay, type Day } from '../../../domain/time';
 import { defineSlice, type Cache } from '../defineSlice';
 import { defineListener } from '../listener';
@@ -39,14 +35,10 @@ const NEVER_SYNCED_FIELDS: Partial<ScheduleState> = {
 const countDayBytes = weakMapMemoize(countStoredBytes);
 
 /** Returns the days nearest to the last sync that fit in `MAX_SAVED_DAYS_BYTES`. */
-function pickSavedDays({
-  sessionsByDay,
-  syncStatus,
-}: ScheduleState): Cache<ClassSession[]> {
+function pickSavedDays({ sessionsByDay, syncStatus }: ScheduleState): Cache<ClassSession[]> {
   const syncDay = getCenterDay(syncStatus?.scheduleSyncedAt ?? 0);
   const nearestFirst = sortBy(Object.entries(sessionsByDay), [
-    ([, sessions]) =>
-      Math.abs(countDaysBetween(syncDay, sessions?.[0]?.day ?? syncDay)),
+    ([, sessions]) => Math.abs(countDaysBetween(syncDay, sessions?.[0]?.day ?? syncDay)),
   ]);
   let byteCount = 0;
   const savedDays = takeWhile(nearestFirst, ([, sessions]) => {
@@ -95,25 +87,21 @@ export const ageLevelsListener = defineListener(
 
 export const syncStatusListener = defineListener(
   backend => backend.watchSyncStatus(),
-  syncStatus =>
-    scheduleSlice.setFields(syncStatus ? { syncStatus } : NEVER_SYNCED_FIELDS),
+  syncStatus => scheduleSlice.setFields(syncStatus ? { syncStatus } : NEVER_SYNCED_FIELDS),
 );
 
 export const daySessionsListener = defineListener(
   (backend, day: Day) => backend.watchDaySessions(day),
-  (sessions, day) =>
-    scheduleSlice.setCacheEntry('sessionsByDay', day, sessions),
+  (sessions, day) => scheduleSlice.setCacheEntry('sessionsByDay', day, sessions),
 );
 
 export const sessionListener = defineListener(
   (backend, sessionId: string) => backend.watchSession(sessionId),
-  (session, sessionId) =>
-    scheduleSlice.setCacheEntry('sessionsById', sessionId, session),
+  (session, sessionId) => scheduleSlice.setCacheEntry('sessionsById', sessionId, session),
 );
 
 export const weeklySessionsListener = defineListener(
   (backend, { seriesId, day }: Pick<ClassSession, 'id' | 'seriesId' | 'day'>) =>
     backend.watchWeeklySessions(seriesId, day),
-  (sessions, { id }) =>
-    scheduleSlice.setCacheEntry('weeklySessions', id, sessions),
+  (sessions, { id }) => scheduleSlice.setCacheEntry('weeklySessions', id, sessions),
 );

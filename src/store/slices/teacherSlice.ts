@@ -18,20 +18,12 @@ interface TeacherState {
 export const teacherSlice = defineSlice<TeacherState>({
   name: 'teacher',
   owner: 'user',
-  initialState: {
-    rosters: {},
-    summary: null,
-    accrualsByMonth: {},
-    feedback: null,
-  },
+  initialState: { rosters: {}, summary: null, accrualsByMonth: {}, feedback: null },
   // Rosters hold other families' children and notes, so they stay off the phone's disk.
   savedFields: ['summary', 'accrualsByMonth', 'feedback'],
   savedParts: {
     accrualsByMonth: ({ accrualsByMonth }) =>
-      mapValues(
-        accrualsByMonth,
-        accruals => accruals && truncateForStorage(accruals),
-      ),
+      mapValues(accrualsByMonth, accruals => accruals && truncateForStorage(accruals)),
     feedback: ({ feedback }) => feedback && truncateForStorage(feedback),
   },
   cacheLimits: { accrualsByMonth: 3 },
@@ -39,8 +31,7 @@ export const teacherSlice = defineSlice<TeacherState>({
 
 export const rosterListener = defineListener(
   (backend, sessionId: string) => backend.watchRoster(sessionId),
-  (roster, sessionId) =>
-    teacherSlice.setCacheEntry('rosters', sessionId, roster),
+  (roster, sessionId) => teacherSlice.setCacheEntry('rosters', sessionId, roster),
 );
 
 export const teacherSummaryListener = defineListener(
@@ -49,12 +40,9 @@ export const teacherSummaryListener = defineListener(
 );
 
 export const accrualsListener = defineListener(
-  (
-    backend,
-    { uid, month, maxCount }: { uid: string; month: Month; maxCount: number },
-  ) => backend.watchAccruals(uid, month, maxCount),
-  (accruals, { month }) =>
-    teacherSlice.setCacheEntry('accrualsByMonth', month, accruals),
+  (backend, { uid, month, maxCount }: { uid: string; month: Month; maxCount: number }) =>
+    backend.watchAccruals(uid, month, maxCount),
+  (accruals, { month }) => teacherSlice.setCacheEntry('accrualsByMonth', month, accruals),
 );
 
 export const feedbackListener = defineListener(

@@ -10,11 +10,7 @@ import {
 
 const NOW = MONDAY_MORNING;
 const OWNED = { parentId: 'parent1', childId: 'child1', createdAt: NOW };
-const CONTACT = {
-  contactName: 'Dilnoza',
-  contactPhone: '+998901110001',
-  childName: 'Madina',
-};
+const CONTACT = { contactName: 'Dilnoza', contactPhone: '+998901110001', childName: 'Madina' };
 const THREAD_KEY = { parentId: 'parent1', teacherId: null };
 
 const toLocalizedText = en => ({ en, ru: '', uz: '' });
@@ -76,11 +72,7 @@ export function buildSignInValues(role = 'parent') {
     phone: '+998901110001',
     language: 'en',
   };
-  return {
-    watchUid: 'parent1',
-    watchProfile: profile,
-    watchReachability: true,
-  };
+  return { watchUid: 'parent1', watchProfile: profile, watchReachability: true };
 }
 
 /** What each watch of the backend delivers for one family with one of everything. */
@@ -91,11 +83,7 @@ export const FILLED_VALUES = {
   watchSyncStatus: { syncedAt: NOW, scheduleSyncedAt: NOW },
   watchDaySessions: [
     SESSION,
-    buildSession({
-      time: '12:00',
-      title: 'Tiny Orchestra',
-      teacherId: 'parent1',
-    }),
+    buildSession({ time: '12:00', title: 'Tiny Orchestra', teacherId: 'parent1' }),
   ],
   watchSession: SESSION,
   watchChildren: [buildChild({ notes: 'Allergic to nuts' })],
@@ -123,12 +111,8 @@ export const FILLED_VALUES = {
       status: 'active',
     },
   ],
-  watchWaitlistEntries: [
-    { ...OWNED, id: 'child1_full', sessionId: 'full', ticket: 'ticket1' },
-  ],
-  watchPasses: [
-    { ...OWNED, id: 'child1', token: '1234567890', expiresAt: NOW + DAY_MS },
-  ],
+  watchWaitlistEntries: [{ ...OWNED, id: 'child1_full', sessionId: 'full', ticket: 'ticket1' }],
+  watchPasses: [{ ...OWNED, id: 'child1', token: '1234567890', expiresAt: NOW + DAY_MS }],
   watchNotices: [
     {
       ...OWNED,
@@ -148,14 +132,7 @@ export const FILLED_VALUES = {
   watchFlaggedInvoices: [],
   watchUnrecordedInvoices: [],
   watchRoster: {
-    attendees: {
-      crm1: {
-        name: 'Aziz',
-        ageInMonths: 40,
-        isFirstVisit: true,
-        childId: null,
-      },
-    },
+    attendees: { crm1: { name: 'Aziz', ageInMonths: 40, isFirstVisit: true, childId: null } },
     statuses: { crm1: 'booked' },
   },
   watchMaterials: [
@@ -173,17 +150,9 @@ export const FILLED_VALUES = {
     teacherStars: [0, 0, 0, 2, 1],
     lessonStars: [0, 0, 0, 0, 3],
   },
-  watchAccruals: [
-    { id: 'accrual1', title: 'Doira Rhythms', amount: 150_000, accruedAt: NOW },
-  ],
+  watchAccruals: [{ id: 'accrual1', title: 'Doira Rhythms', amount: 150_000, accruedAt: NOW }],
   watchFeedback: [
-    {
-      id: 'review1',
-      teacherStars: 5,
-      lessonStars: 4,
-      comment: 'Rahmat!',
-      createdAt: NOW,
-    },
+    { id: 'review1', teacherStars: 5, lessonStars: 4, comment: 'Rahmat!', createdAt: NOW },
   ],
   watchPrograms: [
     {
@@ -195,9 +164,7 @@ export const FILLED_VALUES = {
       ageLevels: ['age-3-4'],
     },
   ],
-  watchContents: [
-    { id: 'philosophy', body: toLocalizedText('Children learn by playing.') },
-  ],
+  watchContents: [{ id: 'philosophy', body: toLocalizedText('Children learn by playing.') }],
   watchCenterInfo: {
     name: 'Doira',
     phone: '+998712000000',
@@ -206,11 +173,7 @@ export const FILLED_VALUES = {
     lng: 69.28,
     addressText: toLocalizedText('12 Navoi Street'),
   },
-  watchCalendarLink: {
-    id: 'parent1',
-    token: 'token1',
-    url: 'https://example.com/calendar/token1',
-  },
+  watchCalendarLink: { id: 'parent1', token: 'token1', url: 'https://example.com/calendar/token1' },
   watchThreads: [
     {
       ...THREAD_KEY,
@@ -226,12 +189,7 @@ export const FILLED_VALUES = {
   watchUnreadThreads: [],
   watchMessages: [MESSAGE],
   watchAnnouncements: [
-    {
-      id: 'announcement1',
-      authorId: 'staff1',
-      text: 'Closed for Navruz',
-      createdAt: NOW,
-    },
+    { id: 'announcement1', authorId: 'staff1', text: 'Closed for Navruz', createdAt: NOW },
   ],
   watchMessageReports: [
     {

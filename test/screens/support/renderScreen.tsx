@@ -41,9 +41,7 @@ export function setUpRenderer() {
 
 function listStringsOutsideText(node) {
   if (typeof node === 'string') return [node];
-  return !node || node.type === 'Text'
-    ? []
-    : (node.children ?? []).flatMap(listStringsOutsideText);
+  return !node || node.type === 'Text' ? [] : (node.children ?? []).flatMap(listStringsOutsideText);
 }
 
 /** Also checks for strings outside `<Text>`, which crash on a phone but not in the test renderer. */
@@ -55,13 +53,9 @@ export async function advanceTimers(durationMs) {
 /** Supplies the safe area that a phone measures natively. */
 export async function renderOnPhone(element) {
   const wrapper = ({ children }) => (
-    <SafeAreaProvider initialMetrics={PHONE_METRICS}>
-      {children}
-    </SafeAreaProvider>
+    <SafeAreaProvider initialMetrics={PHONE_METRICS}>{children}</SafeAreaProvider>
   );
-  const view = render(element, {
-    wrapper,
-  });
+  const view = render(element, { wrapper });
   await advanceTimers(100);
   return view;
 }
@@ -76,10 +70,7 @@ function StoreListeners({ children }) {
 
 /** Loads the store from `backendValues`, then opens one screen on it, with nothing to go back to. */
 export async function renderScreen(component, params, backendValues) {
-  const services = {
-    backend: createBackend(backendValues),
-    device: createDevice(),
-  };
+  const services = { backend: createBackend(backendValues), device: createDevice() };
   const { store } = createStore(services.device.storage);
   const translator = createTranslator('en');
   const addProviders = content => (
@@ -101,11 +92,7 @@ export async function renderScreen(component, params, backendValues) {
     addProviders(
       <NavigationContainer onUnhandledAction={noop}>
         <Stack.Navigator screenOptions={STACK_OPTIONS}>
-          <Stack.Screen
-            name="Screen"
-            component={component}
-            initialParams={params}
-          />
+          <Stack.Screen name="Screen" component={component} initialParams={params} />
         </Stack.Navigator>
       </NavigationContainer>,
     ),

@@ -22,10 +22,7 @@ test('cancels future bookings in the CRM', async () => {
 });
 
 test('leaves no name, number or note in any collection, also after a sync', async () => {
-  await saveChild(center, family.child.id, {
-    notes: 'Allergic to nuts',
-    areNotesShared: true,
-  });
+  await saveChild(center, family.child.id, { notes: 'Allergic to nuts', areNotesShared: true });
   await center.addAdult(family, 'carer');
   await center.sync();
 
@@ -49,9 +46,7 @@ test('is refused while the CRM cannot confirm the cancellations', async () => {
   center.crmTransport.fault = 'down';
 
   expect(await getOutcome(deleteAccount())).toBe('crm_unavailable');
-  expect(
-    (await center.readDocument('children', family.child.id)).isArchived,
-  ).toBeUndefined();
+  expect((await center.readDocument('children', family.child.id)).isArchived).toBeUndefined();
 });
 
 test('signing in again brings back the unused classes from the CRM', async () => {
@@ -68,9 +63,7 @@ test('signing in again brings back the unused classes from the CRM', async () =>
 test("by a co-parent leaves the family's bookings", async () => {
   await deleteAccount(await center.addAdult(family, 'coparent'));
 
-  expect(await center.readCollection('bookings')).toMatchObject([
-    { status: 'booked' },
-  ]);
+  expect(await center.readCollection('bookings')).toMatchObject([{ status: 'booked' }]);
   expect(await center.readCollection('familyAdults')).toEqual([]);
 });
 
@@ -80,7 +73,5 @@ test('by a teacher keeps the uid that their classes refer to', async () => {
   await deleteAccount(teacher);
   await center.sync();
 
-  expect((await center.readDocument('sessions', lesson.id)).teacherId).toBe(
-    teacher.uid,
-  );
+  expect((await center.readDocument('sessions', lesson.id)).teacherId).toBe(teacher.uid);
 });

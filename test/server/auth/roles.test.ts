@@ -5,10 +5,7 @@ const center = setUpCenter();
 
 async function readRoles(uid) {
   const { customClaims } = await center.context.auth.getUser(uid);
-  return {
-    claim: customClaims.role,
-    document: (await center.readDocument('users', uid)).role,
-  };
+  return { claim: customClaims.role, document: (await center.readDocument('users', uid)).role };
 }
 
 test.each([
@@ -32,20 +29,14 @@ test.each([
   ['dismissed', crm => (crm.employees[0].isActive = false)],
   ['removed from the list', crm => crm.employees.shift()],
   ['given another number', crm => (crm.employees[0].phone = '+998905550000')],
-])(
-  'a teacher who is %s loses the role at the next sync',
-  async (_, changeCrm) => {
-    const { uid } = await center.signIn(TEACHER.phone);
-    changeCrm(center.crm);
+])('a teacher who is %s loses the role at the next sync', async (_, changeCrm) => {
+  const { uid } = await center.signIn(TEACHER.phone);
+  changeCrm(center.crm);
 
-    await center.sync();
+  await center.sync();
 
-    expect(await readRoles(uid)).toEqual({
-      claim: 'parent',
-      document: 'parent',
-    });
-  },
-);
+  expect(await readRoles(uid)).toEqual({ claim: 'parent', document: 'parent' });
+});
 
 test('a dismissed teacher whose account was deleted in the console loses the role', async () => {
   const { uid } = await center.signIn(TEACHER.phone);
@@ -71,13 +62,9 @@ test("a class's teacherId is the uid that the teacher later signs in with", asyn
 
   const teacher = await center.signIn(TEACHER.phone);
 
-  expect((await center.readDocument('sessions', lesson.id)).teacherId).toBe(
-    teacher.uid,
-  );
+  expect((await center.readDocument('sessions', lesson.id)).teacherId).toBe(teacher.uid);
 });
 
 test('a token without a role counts as signed out', async () => {
-  expect(
-    await getOutcome(center.call('syncCrm', {}, { uid: 'anonymous' })),
-  ).toBe('signed_out');
+  expect(await getOutcome(center.call('syncCrm', {}, { uid: 'anonymous' }))).toBe('signed_out');
 });

@@ -3,9 +3,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/time';
 import { getOutcome, setUpCenter } from '../../support/serverTests';
 
 const PHONE = '+998901234567';
-const center = setUpCenter({
-  settings: { SMS_HOURLY_BUDGET: 8, SMS_FOREIGN_HOURLY_BUDGET: 1 },
-});
+const center = setUpCenter({ settings: { SMS_HOURLY_BUDGET: 8, SMS_FOREIGN_HOURLY_BUDGET: 1 } });
 
 async function requestCode(phone = PHONE) {
   await center.call('requestCode', { phone });
@@ -16,8 +14,7 @@ const verifyCode = code => center.call('verifyCode', { phone: PHONE, code });
 const getWrongCode = code => (code === '000000' ? '111111' : '000000');
 
 async function guessWrongly(code, guessCount) {
-  for (const _ of range(guessCount))
-    await getOutcome(verifyCode(getWrongCode(code)));
+  for (const _ of range(guessCount)) await getOutcome(verifyCode(getWrongCode(code)));
 }
 
 async function requestCodesApart(codeCount, intervalMs) {
@@ -31,9 +28,7 @@ describe('requestCode', () => {
   test('sends six digits to the E.164 form of a typed number', async () => {
     await center.call('requestCode', { phone: '90 123-45-67' });
 
-    expect(center.sms.messages).toEqual([
-      { to: PHONE, text: expect.stringMatching(/\b\d{6}\b/) },
-    ]);
+    expect(center.sms.messages).toEqual([{ to: PHONE, text: expect.stringMatching(/\b\d{6}\b/) }]);
   });
 
   test('writes the SMS in the requested language', async () => {
@@ -101,18 +96,13 @@ describe('send limits', () => {
       range(10).map(index => getOutcome(requestCode(`+99890000000${index}`))),
     );
 
-    expect(countBy(outcomes, outcome => outcome)).toEqual({
-      accepted: 8,
-      too_many_requests: 2,
-    });
+    expect(countBy(outcomes, outcome => outcome)).toEqual({ accepted: 8, too_many_requests: 2 });
   });
 
   test('foreign numbers cannot use up the budget of +998 numbers', async () => {
     await requestCode('+79161234567');
 
-    expect(await getOutcome(requestCode('+79161234568'))).toBe(
-      'too_many_requests',
-    );
+    expect(await getOutcome(requestCode('+79161234568'))).toBe('too_many_requests');
     expect(await getOutcome(requestCode())).toBe('accepted');
   });
 });
@@ -163,9 +153,7 @@ describe('verifyCode', () => {
     await guessWrongly(await requestCode(), 4);
     center.advanceTime(MINUTE_MS);
 
-    expect(
-      await getOutcome(verifyCode(getWrongCode(await requestCode()))),
-    ).toBe('number_locked');
+    expect(await getOutcome(verifyCode(getWrongCode(await requestCode())))).toBe('number_locked');
   });
 
   test('guesses without a live code do not count', async () => {
@@ -177,22 +165,15 @@ describe('verifyCode', () => {
   test('of 20 wrong guesses at once, the fifth locks the number', async () => {
     const wrongCode = getWrongCode(await requestCode());
 
-    const outcomes = await Promise.all(
-      range(20).map(() => getOutcome(verifyCode(wrongCode))),
-    );
+    const outcomes = await Promise.all(range(20).map(() => getOutcome(verifyCode(wrongCode))));
 
-    expect(countBy(outcomes, outcome => outcome)).toEqual({
-      wrong_code: 4,
-      number_locked: 16,
-    });
+    expect(countBy(outcomes, outcome => outcome)).toEqual({ wrong_code: 4, number_locked: 16 });
   });
 
   test('with the CRM down, a new number is not taken for a new family', async () => {
     center.crmTransport.fault = 'down';
 
-    expect(await getOutcome(verifyCode(await requestCode()))).toBe(
-      'crm_unavailable',
-    );
+    expect(await getOutcome(verifyCode(await requestCode()))).toBe('crm_unavailable');
     expect(await center.readCollection('users')).toEqual([]);
   });
 
@@ -208,8 +189,6 @@ describe('verifyCode', () => {
   test('the custom token carries no role', async () => {
     const { token } = await verifyCode(await requestCode());
 
-    expect(
-      JSON.parse(Buffer.from(token.split('.')[1], 'base64url')),
-    ).not.toHaveProperty('claims');
+    expect(JSON.parse(Buffer.from(token.split('.')[1], 'base64url'))).not.toHaveProperty('claims');
   });
 });

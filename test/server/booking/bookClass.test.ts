@@ -10,9 +10,7 @@ describe('a successful booking', () => {
 
     const { bookingId } = await center.bookClass(family, lesson);
 
-    expect(center.crm.findBooking(family.child.crmId, lesson.id).status).toBe(
-      'booked',
-    );
+    expect(center.crm.findBooking(family.child.crmId, lesson.id).status).toBe('booked');
     expect(await center.readDocument('bookings', bookingId)).toMatchObject({
       status: 'booked',
       pendingAction: null,
@@ -43,9 +41,7 @@ describe('a successful booking', () => {
     const family = await center.enrollFamily();
     await center.bookClass(family, await center.publishClass());
 
-    expect(await center.readCollection('memberships')).toMatchObject([
-      { remaining: 8 },
-    ]);
+    expect(await center.readCollection('memberships')).toMatchObject([{ remaining: 8 }]);
   });
 });
 
@@ -59,27 +55,21 @@ test.each([
   ['class_full', {}, { booked: 8 }],
   ['class_cancelled', {}, { isCancelled: true }],
   ['class_started', {}, { day: '2027-03-01', time: '09:00' }],
-])(
-  'refuses with %s and stores nothing',
-  async (reason, familyFields, classFields) => {
-    const family = await center.enrollFamily(familyFields);
-    const lesson = await center.publishClass(classFields);
+])('refuses with %s and stores nothing', async (reason, familyFields, classFields) => {
+  const family = await center.enrollFamily(familyFields);
+  const lesson = await center.publishClass(classFields);
 
-    expect(await getOutcome(center.bookClass(family, lesson))).toBe(reason);
-    expect(await center.readCollection('bookings')).toEqual([]);
-  },
-);
+  expect(await getOutcome(center.bookClass(family, lesson))).toBe(reason);
+  expect(await center.readCollection('bookings')).toEqual([]);
+});
 
 test("refuses another family's child", async () => {
-  const [family, stranger] = [
-    await center.enrollFamily(),
-    await center.enrollFamily(),
-  ];
+  const [family, stranger] = [await center.enrollFamily(), await center.enrollFamily()];
   const lesson = await center.publishClass();
 
-  expect(
-    await getOutcome(center.bookClass(stranger, lesson, family.child)),
-  ).toBe('child_not_found');
+  expect(await getOutcome(center.bookClass(stranger, lesson, family.child))).toBe(
+    'child_not_found',
+  );
 });
 
 test('a class that filled in the CRM is refused and shown as full', async () => {
@@ -100,22 +90,19 @@ test('a new family is saved to the CRM before its first booking', async () => {
     name: 'Aziz',
     birthDate: '2023-09-01',
   });
-  await center.context.db.collection('memberships').doc('invoice-1').set({
-    childId: 'child1',
-    remaining: 8,
-    validFrom: '2027-03-01',
-    validTo: '2027-04-29',
-  });
+  await center.context.db
+    .collection('memberships')
+    .doc('invoice-1')
+    .set({ childId: 'child1', remaining: 8, validFrom: '2027-03-01', validTo: '2027-04-29' });
 
   await center.bookClass(parent, lesson, { id: 'child1' });
 
   expect(center.crm.families).toMatchObject([
     { phones: ['+998901234567'], children: [{ name: 'Aziz' }] },
   ]);
-  expect(
-    center.crm.findBooking(center.crm.families[0].children[0].id, lesson.id)
-      .status,
-  ).toBe('booked');
+  expect(center.crm.findBooking(center.crm.families[0].children[0].id, lesson.id).status).toBe(
+    'booked',
+  );
 });
 
 describe('concurrent requests', () => {
@@ -147,25 +134,18 @@ describe('concurrent requests', () => {
 
   test('200 children race for the last 5 places', async () => {
     const children = range(10).map(index => ({ name: `Child ${index}` }));
-    const families = await mapAsync(
-      range(20),
-      () => center.enrollFamily({ children }),
-      { concurrency: 4 },
-    );
+    const families = await mapAsync(range(20), () => center.enrollFamily({ children }), {
+      concurrency: 4,
+    });
     const lesson = await center.publishClass({ capacity: 8, booked: 3 });
 
     const outcomes = await Promise.all(
       families.flatMap(family =>
-        family.children.map(child =>
-          getOutcome(center.bookClass(family, lesson, child)),
-        ),
+        family.children.map(child => getOutcome(center.bookClass(family, lesson, child))),
       ),
     );
 
-    expect(countBy(outcomes, outcome => outcome)).toEqual({
-      accepted: 5,
-      class_full: 195,
-    });
+    expect(countBy(outcomes, outcome => outcome)).toEqual({ accepted: 5, class_full: 195 });
     expect(await center.readCollection('bookings')).toHaveLength(5);
     expect(center.crm.bookings.size).toBe(5);
   });

@@ -55,15 +55,13 @@ test('a parent who was told "free" is not charged by a deadline that passed mean
 });
 
 test("cancelling today's class late does not free the last class for tomorrow", async () => {
-  const { family, cancelBooking } = await createBooking({
-    membership: { remaining: 1 },
-  });
+  const { family, cancelBooking } = await createBooking({ membership: { remaining: 1 } });
   center.setTime('2027-03-02', '09:00');
   await cancelBooking();
 
-  expect(
-    await getOutcome(center.bookClass(family, await center.publishClass())),
-  ).toBe('no_classes_left');
+  expect(await getOutcome(center.bookClass(family, await center.publishClass()))).toBe(
+    'no_classes_left',
+  );
 });
 
 test('book, cancel, book again gives a live booking', async () => {
@@ -72,12 +70,8 @@ test('book, cancel, book again gives a live booking', async () => {
 
   await center.bookClass(family, lesson);
 
-  expect((await center.readDocument('bookings', bookingId)).status).toBe(
-    'booked',
-  );
-  expect(center.crm.findBooking(family.child.crmId, lesson.id).status).toBe(
-    'booked',
-  );
+  expect((await center.readDocument('bookings', bookingId)).status).toBe('booked');
+  expect(center.crm.findBooking(family.child.crmId, lesson.id).status).toBe('booked');
 });
 
 test('cancelling twice at once returns one place', async () => {

@@ -7,23 +7,18 @@ let newLesson;
 let moveBooking;
 
 const readStatuses = async () =>
-  (await center.readCollection('bookings')).map(
-    ({ sessionId, status, pendingAction }) => [
-      sessionId,
-      pendingAction ?? status,
-    ],
-  );
+  (await center.readCollection('bookings')).map(({ sessionId, status, pendingAction }) => [
+    sessionId,
+    pendingAction ?? status,
+  ]);
 
 // The child's last class is booked for 10:00, and the new class overlaps it.
 beforeEach(async () => {
-  const family = await center.enrollFamily({
-    membership: { total: 1, remaining: 1 },
-  });
+  const family = await center.enrollFamily({ membership: { total: 1, remaining: 1 } });
   oldLesson = center.desk.addClass({ time: '10:00' });
   newLesson = await center.publishClass({ time: '10:30', roomId: 'room-2' });
   const { bookingId } = await center.bookClass(family, oldLesson);
-  moveBooking = () =>
-    center.call('moveBooking', { bookingId, sessionId: newLesson.id }, family);
+  moveBooking = () => center.call('moveBooking', { bookingId, sessionId: newLesson.id }, family);
 });
 
 test('a booking moves with one class left', async () => {

@@ -3,14 +3,11 @@ import { getOutcome, setUpCenter } from '../../support/serverTests';
 
 const center = setUpCenter();
 
-const listDays = occurrences =>
-  occurrences.map(({ start }) => getCenterDay(start)).sort();
+const listDays = occurrences => occurrences.map(({ start }) => getCenterDay(start)).sort();
 
 async function readBookedDays() {
   return listDays(
-    (await center.readCollection('bookings')).filter(
-      booking => booking.status === 'booked',
-    ),
+    (await center.readCollection('bookings')).filter(booking => booking.status === 'booked'),
   );
 }
 
@@ -55,9 +52,7 @@ describe('13 Tuesdays, 8 remaining, and 03-16 full in the CRM', () => {
   test('remaining stays 8', async () => {
     await center.sync();
 
-    expect(await center.readCollection('memberships')).toMatchObject([
-      { remaining: 8 },
-    ]);
+    expect(await center.readCollection('memberships')).toMatchObject([{ remaining: 8 }]);
   });
 
   test('it takes one CRM call', () => {
@@ -73,14 +68,11 @@ test('weeks after the membership ends are skipped with that reason', async () =>
   ]);
 });
 
-test.each(['2027-03-01', '2029-01-01'])(
-  'the end date %s is refused',
-  async until => {
-    const { bookSeries } = await prepareTuesdays(1);
+test.each(['2027-03-01', '2029-01-01'])('the end date %s is refused', async until => {
+  const { bookSeries } = await prepareTuesdays(1);
 
-    expect(await getOutcome(bookSeries(until))).toBe('invalid_end_date');
-  },
-);
+  expect(await getOutcome(bookSeries(until))).toBe('invalid_end_date');
+});
 
 test('the same request twice gives one series and one booking a week', async () => {
   const { lessons, bookSeries } = await prepareTuesdays(3);
@@ -94,22 +86,12 @@ test('the same request twice gives one series and one booking a week', async () 
 test('cancelling week 2 of 4 leaves 3 and an active series after any sync', async () => {
   const { family, lessons, bookSeries } = await prepareTuesdays(4);
   await bookSeries();
-  await center.call(
-    'cancelBooking',
-    { bookingId: `${family.child.id}_${lessons[1].id}` },
-    family,
-  );
+  await center.call('cancelBooking', { bookingId: `${family.child.id}_${lessons[1].id}` }, family);
 
   await center.sync('audit');
 
-  expect(await readBookedDays()).toEqual([
-    '2027-03-02',
-    '2027-03-16',
-    '2027-03-23',
-  ]);
-  expect(await center.readCollection('series')).toMatchObject([
-    { status: 'active' },
-  ]);
+  expect(await readBookedDays()).toEqual(['2027-03-02', '2027-03-16', '2027-03-23']);
+  expect(await center.readCollection('series')).toMatchObject([{ status: 'active' }]);
 });
 
 describe('cancelSeries', () => {

@@ -13,11 +13,7 @@ async function runWithFault(fault, action) {
 async function bookWithFault(fault) {
   const family = await center.enrollFamily();
   const lesson = await center.publishClass();
-  return {
-    family,
-    lesson,
-    ...(await runWithFault(fault, () => center.bookClass(family, lesson))),
-  };
+  return { family, lesson, ...(await runWithFault(fault, () => center.bookClass(family, lesson))) };
 }
 
 describe('the CRM saves a booking and drops the response', () => {
@@ -25,9 +21,7 @@ describe('the CRM saves a booking and drops the response', () => {
     const { isConfirmed, bookingId } = await bookWithFault('dropWriteResponse');
 
     expect(isConfirmed).toBe(false);
-    expect(
-      (await center.readDocument('bookings', bookingId)).pendingAction,
-    ).toBe('book');
+    expect((await center.readDocument('bookings', bookingId)).pendingAction).toBe('book');
   });
 
   test('the next sync leaves one booking on each side', async () => {
@@ -42,15 +36,12 @@ describe('the CRM saves a booking and drops the response', () => {
   });
 
   test('the repeat does not undo a cancellation at the desk', async () => {
-    const { family, lesson, bookingId } =
-      await bookWithFault('dropWriteResponse');
+    const { family, lesson, bookingId } = await bookWithFault('dropWriteResponse');
     center.crm.setBookingStatus(family.child.crmId, lesson.id, 'cancelled');
 
     await center.sync();
 
-    expect((await center.readDocument('bookings', bookingId)).status).toBe(
-      'cancelled',
-    );
+    expect((await center.readDocument('bookings', bookingId)).status).toBe('cancelled');
   });
 
   test('pull-to-refresh settles it too', async () => {
@@ -58,9 +49,7 @@ describe('the CRM saves a booking and drops the response', () => {
 
     await center.call('syncCrm', {}, family);
 
-    expect(
-      (await center.readDocument('bookings', bookingId)).pendingAction,
-    ).toBeNull();
+    expect((await center.readDocument('bookings', bookingId)).pendingAction).toBeNull();
   });
 });
 
@@ -83,18 +72,14 @@ test('a throttled booking is retried within the call', async () => {
 describe('cancellations', () => {
   async function cancelWithFault(fault) {
     const { family, lesson, bookingId } = await bookWithFault('none');
-    await runWithFault(fault, () =>
-      center.call('cancelBooking', { bookingId }, family),
-    );
+    await runWithFault(fault, () => center.call('cancelBooking', { bookingId }, family));
     return { lesson, bookingId };
   }
 
   test('a dropped response leaves the cancellation pending', async () => {
     const { bookingId } = await cancelWithFault('dropWriteResponse');
 
-    expect(
-      (await center.readDocument('bookings', bookingId)).pendingAction,
-    ).toBe('cancel');
+    expect((await center.readDocument('bookings', bookingId)).pendingAction).toBe('cancel');
   });
 
   test('the next sync settles it on both sides', async () => {
@@ -156,8 +141,6 @@ describe('a blocked queue', () => {
 
     await runWithFault('dropWriteResponse', () => center.sync());
 
-    expect(center.logEntries).toContainEqual(
-      expect.objectContaining({ event, ageMs }),
-    );
+    expect(center.logEntries).toContainEqual(expect.objectContaining({ event, ageMs }));
   });
 });

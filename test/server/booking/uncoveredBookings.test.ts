@@ -4,14 +4,9 @@ const center = setUpCenter();
 
 /** One class remains, for 03-09 10:00. The booking for 03-09 12:00 is uncovered. */
 async function createUncoveredBooking() {
-  const family = await center.enrollFamily({
-    membership: { total: 1, remaining: 1 },
-  });
+  const family = await center.enrollFamily({ membership: { total: 1, remaining: 1 } });
   const covered = center.desk.addClass({ day: '2027-03-09' });
-  const lesson = await center.publishClass({
-    day: '2027-03-09',
-    time: '12:00',
-  });
+  const lesson = await center.publishClass({ day: '2027-03-09', time: '12:00' });
   await center.bookClass(family, covered);
   return { family, lesson, ...(await center.bookClass(family, lesson)) };
 }
@@ -85,11 +80,7 @@ test('an app booking that replaces a desk booking between two syncs is released'
   const lesson = center.desk.addClass();
   center.crm.bookClass(crmId, lesson.id);
   await center.sync();
-  await center.call(
-    'cancelBooking',
-    { bookingId: `${id}_${lesson.id}` },
-    family,
-  );
+  await center.call('cancelBooking', { bookingId: `${id}_${lesson.id}` }, family);
   crmMembership.remaining = 1;
   await center.call('syncCrm', {}, family);
   await center.bookClass(family, lesson);

@@ -7,23 +7,13 @@ let lesson;
 let holders;
 
 const joinWaitlist = family =>
-  center.call(
-    'joinWaitlist',
-    { childId: family.child.id, sessionId: lesson.id },
-    family,
-  );
+  center.call('joinWaitlist', { childId: family.child.id, sessionId: lesson.id }, family);
 const cancelBooking = family =>
-  center.call(
-    'cancelBooking',
-    { bookingId: `${family.child.id}_${lesson.id}` },
-    family,
-  );
+  center.call('cancelBooking', { bookingId: `${family.child.id}_${lesson.id}` }, family);
 const isBooked = family =>
   center.crm.findBooking(family.child.crmId, lesson.id)?.status === 'booked';
 const readNotices = async family =>
-  (await center.readCollection('notices')).filter(
-    notice => notice.parentId === family.uid,
-  );
+  (await center.readCollection('notices')).filter(notice => notice.parentId === family.uid);
 
 async function enrollWaitingFamily() {
   const family = await center.enrollFamily();
@@ -32,14 +22,8 @@ async function enrollWaitingFamily() {
 }
 
 async function readPosition(family) {
-  const entry = await center.readDocument(
-    'waitlistEntries',
-    `${family.child.id}_${lesson.id}`,
-  );
-  return getWaitlistPosition(
-    await center.readDocument('sessions', lesson.id),
-    entry,
-  );
+  const entry = await center.readDocument('waitlistEntries', `${family.child.id}_${lesson.id}`);
+  return getWaitlistPosition(await center.readDocument('sessions', lesson.id), entry);
 }
 
 // Two families fill the class of Tuesday 2027-03-02 10:00.
@@ -57,11 +41,9 @@ describe('joining', () => {
   });
 
   test('needs a membership', async () => {
-    expect(
-      await getOutcome(
-        joinWaitlist(await center.enrollFamily({ membership: null })),
-      ),
-    ).toBe('no_membership');
+    expect(await getOutcome(joinWaitlist(await center.enrollFamily({ membership: null })))).toBe(
+      'no_membership',
+    );
   });
 
   test('is refused while the class has a place', async () => {
@@ -72,35 +54,22 @@ describe('joining', () => {
 });
 
 test('leaving moves the others up', async () => {
-  const [first, second] = [
-    await enrollWaitingFamily(),
-    await enrollWaitingFamily(),
-  ];
+  const [first, second] = [await enrollWaitingFamily(), await enrollWaitingFamily()];
 
-  await center.call(
-    'leaveWaitlist',
-    { childId: first.child.id, sessionId: lesson.id },
-    first,
-  );
+  await center.call('leaveWaitlist', { childId: first.child.id, sessionId: lesson.id }, first);
 
   expect(await readPosition(second)).toBe(1);
 });
 
 test('a place freed in the app goes to the first child, with a notice and an SMS', async () => {
-  const [first, second] = [
-    await enrollWaitingFamily(),
-    await enrollWaitingFamily(),
-  ];
+  const [first, second] = [await enrollWaitingFamily(), await enrollWaitingFamily()];
 
   await cancelBooking(holders[0]);
 
   expect([first, second].map(isBooked)).toEqual([true, false]);
   expect(await readNotices(first)).toMatchObject([{ kind: 'waitlist_booked' }]);
   expect(center.sms.messages).toEqual([
-    {
-      to: first.phone,
-      text: expect.stringContaining('Doira Rhythms, 02.03 10:00'),
-    },
+    { to: first.phone, text: expect.stringContaining('Doira Rhythms, 02.03 10:00') },
   ]);
 });
 
@@ -133,27 +102,20 @@ test('two cancellations at once book the second and third, and tell the first wh
 
 test('while a child waits, a free place is offered to nobody else', async () => {
   await enrollWaitingFamily();
-  await center.context.db
-    .collection('sessions')
-    .doc(lesson.id)
-    .set({ booked: 1 }, { merge: true });
+  await center.context.db.collection('sessions').doc(lesson.id).set({ booked: 1 }, { merge: true });
   lesson.booked = 1;
 
-  expect(
-    await getOutcome(center.bookClass(await center.enrollFamily(), lesson)),
-  ).toBe('class_full');
+  expect(await getOutcome(center.bookClass(await center.enrollFamily(), lesson))).toBe(
+    'class_full',
+  );
 });
 
 test('a promotion whose CRM response is lost is announced after the next sync', async () => {
   const first = await enrollWaitingFamily();
   center.crmTransport.beforeResponse = name =>
-    (center.crmTransport.fault =
-      name === 'bookClasses' ? 'dropWriteResponse' : 'none');
+    (center.crmTransport.fault = name === 'bookClasses' ? 'dropWriteResponse' : 'none');
   await cancelBooking(holders[0]);
-  Object.assign(center.crmTransport, {
-    fault: 'none',
-    beforeResponse: undefined,
-  });
+  Object.assign(center.crmTransport, { fault: 'none', beforeResponse: undefined });
 
   await center.sync();
 
@@ -208,8 +170,8 @@ describe('less than 12 hours before the start', () => {
   });
 
   test('the place is open to all', async () => {
-    expect(
-      await getOutcome(center.bookClass(await center.enrollFamily(), lesson)),
-    ).toBe('accepted');
+    expect(await getOutcome(center.bookClass(await center.enrollFamily(), lesson))).toBe(
+      'accepted',
+    );
   });
 });

@@ -1,11 +1,7 @@
 import { range } from 'es-toolkit';
 import { CENTER_INFO_ID } from '../../../domain/center/centerInfo';
 import { fetchCalendarEvents } from '../../support/calendarFeed';
-import {
-  getOutcome,
-  saveProfile,
-  setUpCenter,
-} from '../../support/serverTests';
+import { getOutcome, saveProfile, setUpCenter } from '../../support/serverTests';
 
 const MOTHER_PHONE = '+998901110001';
 const FATHER_PHONE = '+998901110002';
@@ -17,8 +13,7 @@ let lesson;
 let bookingId;
 let feedUrl;
 
-const createLink = async caller =>
-  (await center.call('createCalendarLink', {}, caller)).url;
+const createLink = async caller => (await center.call('createCalendarLink', {}, caller)).url;
 const fetchFirstEvent = async () => (await fetchCalendarEvents(feedUrl))[0];
 
 async function changeLesson(fields) {
@@ -65,9 +60,7 @@ describe('an event', () => {
 
     const events = await fetchCalendarEvents(feedUrl);
 
-    expect(events.map(event => event.summary)).toEqual([
-      'Doira Rhythms (M., Т.)',
-    ]);
+    expect(events.map(event => event.summary)).toEqual(['Doira Rhythms (M., Т.)']);
   });
 
   test('has an alarm 2 hours before its start', async () => {
@@ -99,10 +92,7 @@ describe('an event', () => {
   test('keeps its UID when the center moves the class', async () => {
     const { uid } = await fetchFirstEvent();
 
-    await changeLesson({
-      start: '2027-03-02T12:00:00',
-      end: '2027-03-02T12:45:00',
-    });
+    await changeLesson({ start: '2027-03-02T12:00:00', end: '2027-03-02T12:45:00' });
 
     const movedEvent = await fetchFirstEvent();
     expect(movedEvent.uid).toBe(uid);

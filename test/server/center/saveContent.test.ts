@@ -44,9 +44,7 @@ test('saving a program again replaces it', async () => {
 });
 
 test('the philosophy is stored trimmed', async () => {
-  await callAsStaff('saveContent', {
-    body: { uz: ' Salom\n', ru: ' ', en: '' },
-  });
+  await callAsStaff('saveContent', { body: { uz: ' Salom\n', ru: ' ', en: '' } });
 
   expect(await center.readCollection('content')).toEqual([
     { id: 'philosophy', body: { ...EMPTY_TEXT, uz: 'Salom' } },
@@ -58,15 +56,13 @@ test("an age level's description survives a sync", async () => {
 
   await center.sync();
 
-  expect(await center.readCollection('content')).toEqual([
-    { id: 'ageLevel-age-3-4', body: TEXT },
-  ]);
+  expect(await center.readCollection('content')).toEqual([{ id: 'ageLevel-age-3-4', body: TEXT }]);
 });
 
 test('a description of an unknown age level is refused', async () => {
-  expect(
-    await getOutcome(callAsStaff('saveContent', { ageLevelId: 'age-9-10' })),
-  ).toBe('age_level_not_found');
+  expect(await getOutcome(callAsStaff('saveContent', { ageLevelId: 'age-9-10' }))).toBe(
+    'age_level_not_found',
+  );
 });
 
 test('a typed phone number and coordinates are stored parsed', async () => {
@@ -78,41 +74,25 @@ test('a typed phone number and coordinates are stored parsed', async () => {
 });
 
 test('an incomplete phone number is refused', async () => {
-  expect(
-    await getOutcome(callAsStaff('saveCenterInfo', { phone: '71 000' })),
-  ).toBe('invalid_phone');
+  expect(await getOutcome(callAsStaff('saveCenterInfo', { phone: '71 000' }))).toBe(
+    'invalid_phone',
+  );
 });
 
 test.each([
-  [
-    'saveContent',
-    'a text of 4001 characters',
-    { body: { ...TEXT, en: 'a'.repeat(4001) } },
-  ],
+  ['saveContent', 'a text of 4001 characters', { body: { ...TEXT, en: 'a'.repeat(4001) } }],
   ['saveContent', 'a text that omits a language', { body: { en: 'Play' } }],
   ['saveProgram', 'an unknown program', { kind: 'chess' }],
-  [
-    'saveProgram',
-    'a video link that is not a web URL',
-    { videoUrls: ['tel:+998710000000'] },
-  ],
+  ['saveProgram', 'a video link that is not a web URL', { videoUrls: ['tel:+998710000000'] }],
   [
     'saveProgram',
     '11 videos',
     { videoUrls: range(11).map(index => `https://cdn.example/${index}.mp4`) },
   ],
-  [
-    'saveCenterInfo',
-    'a website that is not a web URL',
-    { website: 'javascript:alert(1)' },
-  ],
+  ['saveCenterInfo', 'a website that is not a web URL', { website: 'javascript:alert(1)' }],
   ['saveCenterInfo', 'a latitude over 90', { coordinates: '91.5, 69.28' }],
   ['saveCenterInfo', 'an address in no language', { addressText: EMPTY_TEXT }],
-  [
-    'saveCenterInfo',
-    'an address that omits a language',
-    { addressText: { en: 'Tashkent' } },
-  ],
+  ['saveCenterInfo', 'an address that omits a language', { addressText: { en: 'Tashkent' } }],
 ])('%s refuses %s', async (name, _description, fields) => {
   expect(await getOutcome(callAsStaff(name, fields))).toBe('invalid_input');
 });
@@ -121,16 +101,12 @@ describe.each(Object.entries(VALID_INPUTS))('%s', (name, input) => {
   test('is forbidden to a parent', async () => {
     const family = await center.enrollFamily();
 
-    expect(await getOutcome(center.call(name, input, family))).toBe(
-      'forbidden',
-    );
+    expect(await getOutcome(center.call(name, input, family))).toBe('forbidden');
   });
 
   test('is forbidden to a teacher', async () => {
     const teacher = await center.signIn(TEACHER.phone);
 
-    expect(await getOutcome(center.call(name, input, teacher))).toBe(
-      'forbidden',
-    );
+    expect(await getOutcome(center.call(name, input, teacher))).toBe('forbidden');
   });
 });

@@ -4,9 +4,7 @@ import { CONTRACT_CASES, SIGNED_IN_ACTORS } from '../../support/contractCases';
 import { setUpReadOnlyScenario } from '../../support/contractScenario';
 import { getOutcome } from '../../support/serverTests';
 
-const PRIVATE_CASES = CONTRACT_CASES.filter(
-  ({ allowed }) => !allowed.includes('signedOut'),
-);
+const PRIVATE_CASES = CONTRACT_CASES.filter(({ allowed }) => !allowed.includes('signedOut'));
 const RESTRICTED_CASES = CONTRACT_CASES.filter(({ reason }) => reason);
 
 const scenario = setUpReadOnlyScenario();
@@ -14,14 +12,9 @@ const scenario = setUpReadOnlyScenario();
 async function expectRefusals({ name, buildInput }, actors, reason) {
   const input = buildInput(scenario.records);
   const outcomes = await Promise.all(
-    actors.map(async actor => [
-      actor,
-      await getOutcome(scenario.callAs(actor, name, input)),
-    ]),
+    actors.map(async actor => [actor, await getOutcome(scenario.callAs(actor, name, input))]),
   );
-  expect({ [name]: outcomes }).toEqual({
-    [name]: actors.map(actor => [actor, reason]),
-  });
+  expect({ [name]: outcomes }).toEqual({ [name]: actors.map(actor => [actor, reason]) });
 }
 
 test('CONTRACT_CASES has a case for every function of the contract', () => {
@@ -31,8 +24,9 @@ test('CONTRACT_CASES has a case for every function of the contract', () => {
 });
 
 test('every private function refuses a caller without a token or without a role', async () => {
-  for (const contractCase of PRIVATE_CASES)
+  for (const contractCase of PRIVATE_CASES) {
     await expectRefusals(contractCase, ['signedOut', 'noRole'], 'signed_out');
+  }
 });
 
 test.each(RESTRICTED_CASES)(
@@ -47,9 +41,7 @@ test.each(RESTRICTED_CASES)(
 
 test('every private function refuses the token of a deleted account', async () => {
   // revokeCalendarLink reads nothing, and succeeds when there is no link to delete.
-  const cases = PRIVATE_CASES.filter(
-    ({ name }) => name !== 'revokeCalendarLink',
-  );
+  const cases = PRIVATE_CASES.filter(({ name }) => name !== 'revokeCalendarLink');
 
   for (const { name, buildInput, reason } of cases) {
     const outcome = await getOutcome(

@@ -23,8 +23,9 @@ const scenario = setUpScenario();
 function listExtremeValues(validValue) {
   if (typeof validValue === 'number') return EXTREME_NUMBERS;
   if (Array.isArray(validValue)) return EXTREME_STRINGS.map(text => [text]);
-  if (isPlainObject(validValue))
+  if (isPlainObject(validValue)) {
     return EXTREME_STRINGS.map(text => mapValues(validValue, () => text));
+  }
   return EXTREME_STRINGS;
 }
 
@@ -33,9 +34,7 @@ test.each(CONTRACT_CASES)(
   async ({ name, actor, buildInput }) => {
     const failures = [];
 
-    for (const [field, validValue] of Object.entries(
-      buildInput(scenario.records),
-    )) {
+    for (const [field, validValue] of Object.entries(buildInput(scenario.records))) {
       for (const value of listExtremeValues(validValue)) {
         const input = { ...buildInput(scenario.records), [field]: value };
         await getOutcome(scenario.callAs(actor, name, input)).catch(error =>

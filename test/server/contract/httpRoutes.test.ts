@@ -1,10 +1,6 @@
 import { httpHandlers } from '../../../server/src/handlers/httpHandlers';
 import { setUpReadOnlyScenario } from '../../support/contractScenario';
-import {
-  MALFORMED_IDS,
-  OVERSIZED_VALUES,
-  UNKNOWN_IDS,
-} from '../../support/invalidValues';
+import { MALFORMED_IDS, OVERSIZED_VALUES, UNKNOWN_IDS } from '../../support/invalidValues';
 import { postToMaterialFiles, uploadFile } from '../../support/materials';
 
 const PAYME_INTERNAL_ERROR = -32400;
@@ -35,18 +31,11 @@ const INVALID_BODIES = [
 const scenario = setUpReadOnlyScenario();
 
 function sendRequest(path, options) {
-  return fetch(
-    `${scenario.center.context.settings.PUBLIC_URL}/${path}`,
-    options,
-  );
+  return fetch(`${scenario.center.context.settings.PUBLIC_URL}/${path}`, options);
 }
 
 function postBody(path, [contentType, body]) {
-  return sendRequest(path, {
-    method: 'POST',
-    headers: { 'Content-Type': contentType },
-    body,
-  });
+  return sendRequest(path, { method: 'POST', headers: { 'Content-Type': contentType }, body });
 }
 
 function expectClientError({ url, status }) {
@@ -64,27 +53,21 @@ function expectClickRefusal({ error }) {
 }
 
 describe.each(Object.keys(httpHandlers))('%s without credentials', name => {
-  test.each(METHODS)(
-    'answers %s on an invalid path with a client error',
-    async method => {
-      const responses = await Promise.all(
-        INVALID_PATHS.map(path => sendRequest(`${name}${path}`, { method })),
-      );
+  test.each(METHODS)('answers %s on an invalid path with a client error', async method => {
+    const responses = await Promise.all(
+      INVALID_PATHS.map(path => sendRequest(`${name}${path}`, { method })),
+    );
 
-      for (const response of responses) expectClientError(response);
-    },
-  );
+    for (const response of responses) expectClientError(response);
+  });
 
   test('answers an invalid body with a client error', async () => {
-    for (const body of INVALID_BODIES)
-      expectClientError(await postBody(name, body));
+    for (const body of INVALID_BODIES) expectClientError(await postBody(name, body));
   });
 });
 
 test("pay does not take an invoice's id for its token", async () => {
-  const response = await sendRequest(
-    `pay/${scenario.records.pendingInvoice.id}`,
-  );
+  const response = await sendRequest(`pay/${scenario.records.pendingInvoice.id}`);
 
   expect(response.status).toBe(404);
 });
@@ -107,39 +90,36 @@ describe('an upload to materialFiles', () => {
     expect(await uploadAs(actor)).toMatchObject({ reason });
   });
 
-  test.each(['id', 'sessionId'])(
-    'with a malformed %s is refused',
-    async field => {
-      for (const id of Object.values(MALFORMED_IDS))
-        expect(await uploadAs('teacher', { [field]: id })).toMatchObject({
-          status: 400,
-          reason: 'invalid_input',
-        });
-    },
-  );
+  test.each(['id', 'sessionId'])('with a malformed %s is refused', async field => {
+    for (const id of Object.values(MALFORMED_IDS)) {
+      expect(await uploadAs('teacher', { [field]: id })).toMatchObject({
+        status: 400,
+        reason: 'invalid_input',
+      });
+    }
+  });
 
   test('to an unknown class is refused', async () => {
-    for (const sessionId of Object.values(UNKNOWN_IDS))
+    for (const sessionId of Object.values(UNKNOWN_IDS)) {
       expect(await uploadAs('staff', { sessionId })).toMatchObject({
         status: 404,
         reason: 'class_not_found',
       });
+    }
   });
 
   test.each(['title', 'fileName'])('with a huge %s is refused', async field => {
-    expect(
-      await uploadAs('teacher', { [field]: OVERSIZED_VALUES.hugeString }),
-    ).toMatchObject({ status: 400, reason: 'invalid_input' });
+    expect(await uploadAs('teacher', { [field]: OVERSIZED_VALUES.hugeString })).toMatchObject({
+      status: 400,
+      reason: 'invalid_input',
+    });
   });
 
   test('with an invalid body is refused', async () => {
     for (const [contentType, body] of INVALID_BODIES) {
-      const response = await postToMaterialFiles(
-        scenario.center,
-        scenario.callers.teacher,
-        body,
-        { 'Content-Type': contentType },
-      );
+      const response = await postToMaterialFiles(scenario.center, scenario.callers.teacher, body, {
+        'Content-Type': contentType,
+      });
 
       expect(await response.json()).toEqual({ reason: 'invalid_input' });
     }
@@ -152,39 +132,28 @@ describe('paymentCallback/payme', () => {
   const callMethod = (...args) => scenario.center.payme.callMethod(...args);
 
   test('refuses a valid transaction with a wrong key', async () => {
-    expectPaymeRefusal(
-      await callMethod('CreateTransaction', buildTransaction(), 'Paycom:wrong'),
-    );
+    expectPaymeRefusal(await callMethod('CreateTransaction', buildTransaction(), 'Paycom:wrong'));
   });
 
   test('refuses an invalid body', async () => {
-    for (const [, body] of INVALID_BODIES)
+    for (const [, body] of INVALID_BODIES) {
       expectPaymeRefusal(await scenario.center.payme.sendBody(body));
+    }
   });
 
   test('refuses an unknown method', async () => {
-    for (const method of INVALID_IDS)
+    for (const method of INVALID_IDS) {
       expectPaymeRefusal(await callMethod(method, buildTransaction()));
+    }
   });
 
-  test.each(['id', 'time', 'amount', 'account'])(
-    'refuses an invalid %s',
-    async field => {
-      for (const value of [
-        null,
-        true,
-        -1,
-        1e300,
-        ...Object.values(OVERSIZED_VALUES),
-      ])
-        expectPaymeRefusal(
-          await callMethod('CreateTransaction', {
-            ...buildTransaction(),
-            [field]: value,
-          }),
-        );
-    },
-  );
+  test.each(['id', 'time', 'amount', 'account'])('refuses an invalid %s', async field => {
+    for (const value of [null, true, -1, 1e300, ...Object.values(OVERSIZED_VALUES)]) {
+      expectPaymeRefusal(
+        await callMethod('CreateTransaction', { ...buildTransaction(), [field]: value }),
+      );
+    }
+  });
 
   test.each(['CheckPerformTransaction', 'CreateTransaction'])(
     'refuses %s with an invalid order id',
@@ -206,8 +175,7 @@ describe('paymentCallback/payme', () => {
     ['CancelTransaction', { reason: 5 }],
     ['SetFiscalData', { type: 'PERFORM', fiscal_data: {} }],
   ])('refuses %s with an invalid transaction id', async (method, params) => {
-    for (const id of INVALID_IDS)
-      expectPaymeRefusal(await callMethod(method, { ...params, id }));
+    for (const id of INVALID_IDS) expectPaymeRefusal(await callMethod(method, { ...params, id }));
   });
 });
 
@@ -215,11 +183,7 @@ describe('paymentCallback/click', () => {
   function sendFields(fields, secretKey) {
     const { click } = scenario.center;
     return click.sendFields(
-      {
-        ...click.buildTransaction(scenario.records.pendingInvoice),
-        action: '0',
-        ...fields,
-      },
+      { ...click.buildTransaction(scenario.records.pendingInvoice), action: '0', ...fields },
       secretKey,
     );
   }
@@ -244,21 +208,17 @@ describe('paymentCallback/click', () => {
     'amount',
     'action',
   ])('refuses a signed Prepare with an invalid %s', async field => {
-    for (const value of INVALID_IDS)
-      expectClickRefusal(await sendFields({ [field]: value }));
+    for (const value of INVALID_IDS) expectClickRefusal(await sendFields({ [field]: value }));
   });
 
   test.each(['click_trans_id', 'merchant_trans_id', 'merchant_prepare_id'])(
     'refuses a signed Complete with an invalid %s',
     async field => {
-      for (const value of INVALID_IDS)
+      for (const value of INVALID_IDS) {
         expectClickRefusal(
-          await sendFields({
-            action: '1',
-            merchant_prepare_id: '1',
-            [field]: value,
-          }),
+          await sendFields({ action: '1', merchant_prepare_id: '1', [field]: value }),
         );
+      }
     },
   );
 });

@@ -2,11 +2,7 @@ import fc from 'fast-check';
 import { functionContract } from '../../../domain/contract';
 import { CONTRACT_CASES } from '../../support/contractCases';
 import { setUpReadOnlyScenario } from '../../support/contractScenario';
-import {
-  MALFORMED_IDS,
-  OVERSIZED_VALUES,
-  UNKNOWN_IDS,
-} from '../../support/invalidValues';
+import { MALFORMED_IDS, OVERSIZED_VALUES, UNKNOWN_IDS } from '../../support/invalidValues';
 import { getOutcome } from '../../support/serverTests';
 
 const FIELD_CASES = CONTRACT_CASES.flatMap(contractCase =>
@@ -55,15 +51,11 @@ function getValidValue({ buildInput, field }) {
 function generateOtherType(validValue) {
   return fc
     .jsonValue()
-    .filter(
-      value => value !== null && getJsonType(value) !== getJsonType(validValue),
-    );
+    .filter(value => value !== null && getJsonType(value) !== getJsonType(validValue));
 }
 
 test('CONTRACT_CASES has a valid value for every input field', () => {
-  const missingCases = FIELD_CASES.filter(
-    fieldCase => getValidValue(fieldCase) === undefined,
-  );
+  const missingCases = FIELD_CASES.filter(fieldCase => getValidValue(fieldCase) === undefined);
 
   expect(missingCases.map(({ path }) => path)).toEqual([]);
 });

@@ -25,9 +25,7 @@ async function callEveryFunction() {
   for (const { name, actor, buildInput } of CONTRACT_CASES) {
     const call = scenario.callAs(actor, name, buildInput(scenario.records));
     outcomes[name] = await getOutcome(
-      call.then(output =>
-        issuedTokens.push(output?.token, output?.url, output?.payLink),
-      ),
+      call.then(output => issuedTokens.push(output?.token, output?.url, output?.payLink)),
     );
   }
   return { outcomes, issuedTokens: compact(issuedTokens) };
@@ -37,11 +35,7 @@ function listSensitiveValues() {
   const { families, employees } = center.crm;
   const { messages } = center.sms;
   const { passToken, paidInvoice, pendingInvoice } = scenario.records;
-  const people = [
-    ...employees,
-    ...families,
-    ...families.flatMap(family => family.children),
-  ];
+  const people = [...employees, ...families, ...families.flatMap(family => family.children)];
   const phones = [
     ...employees.map(employee => employee.phone),
     ...families.flatMap(family => family.phones),
@@ -59,13 +53,9 @@ function listSensitiveValues() {
 }
 
 function expectNoSensitiveValue(logged, issuedTokens = []) {
-  const text = inspect(logged, {
-    depth: null,
-    maxArrayLength: null,
-    maxStringLength: null,
-  });
-  const leakedValues = [...listSensitiveValues(), ...issuedTokens].filter(
-    value => text.includes(value),
+  const text = inspect(logged, { depth: null, maxArrayLength: null, maxStringLength: null });
+  const leakedValues = [...listSensitiveValues(), ...issuedTokens].filter(value =>
+    text.includes(value),
   );
 
   expect(leakedValues).toEqual([]);
@@ -80,9 +70,7 @@ function expectSafeLogs(expectedEvents, issuedTokens) {
       !/^\w+\.\w+$/.test(event) || !Object.values(fields).every(isPrimitive),
   );
 
-  expect(logEntries.map(({ event }) => event)).toEqual(
-    expect.arrayContaining(expectedEvents),
-  );
+  expect(logEntries.map(({ event }) => event)).toEqual(expect.arrayContaining(expectedEvents));
   expect(unstructuredEntries).toEqual([]);
   expectNoSensitiveValue(logEntries, issuedTokens);
 }
@@ -100,10 +88,7 @@ test('logs are safe when the SMS service and Click are down', async () => {
 
   const { issuedTokens } = await callEveryFunction();
 
-  expectSafeLogs(
-    ['signIn.smsFailed', 'notice.smsFailed', 'reversal.unconfirmed'],
-    issuedTokens,
-  );
+  expectSafeLogs(['signIn.smsFailed', 'notice.smsFailed', 'reversal.unconfirmed'], issuedTokens);
 });
 
 describe.each(['down', 'malformed'])('with the CRM fault %s', fault => {
@@ -114,10 +99,7 @@ describe.each(['down', 'malformed'])('with the CRM fault %s', fault => {
   test('logs are safe', async () => {
     const { issuedTokens } = await callEveryFunction();
 
-    expectSafeLogs(
-      ['call.gatewayFailed', 'crmWrite.unconfirmed'],
-      issuedTokens,
-    );
+    expectSafeLogs(['call.gatewayFailed', 'crmWrite.unconfirmed'], issuedTokens);
   });
 
   test('the error of a scheduled sync, which the platform logs, is safe', async () => {

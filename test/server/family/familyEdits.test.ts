@@ -1,9 +1,4 @@
-import {
-  getOutcome,
-  saveChild,
-  saveProfile,
-  setUpCenter,
-} from '../../support/serverTests';
+import { getOutcome, saveChild, saveProfile, setUpCenter } from '../../support/serverTests';
 
 const center = setUpCenter();
 
@@ -38,9 +33,7 @@ describe('edits', () => {
 
     await center.sync();
 
-    expect((await center.readDocument('children', child.id)).birthDate).toBe(
-      '2023-07-07',
-    );
+    expect((await center.readDocument('children', child.id)).birthDate).toBe('2023-07-07');
   });
 
   test("a parent's edit wins over the desk's edit of the same field", async () => {
@@ -50,19 +43,15 @@ describe('edits', () => {
 
     await center.sync();
 
-    expect([
-      crmChild.name,
-      (await center.readDocument('children', child.id)).name,
-    ]).toEqual(['From parent', 'From parent']);
+    expect([crmChild.name, (await center.readDocument('children', child.id)).name]).toEqual([
+      'From parent',
+      'From parent',
+    ]);
   });
 
   test('a new child whose save lost its response is one child on each side', async () => {
     const { uid, crmFamily } = await enrollAndSync();
-    await saveChild(center, 'second', {
-      parentId: uid,
-      name: 'Amir',
-      birthDate: '2022-01-01',
-    });
+    await saveChild(center, 'second', { parentId: uid, name: 'Amir', birthDate: '2022-01-01' });
     center.crmTransport.fault = 'dropWriteResponse';
     await center.sync();
     await saveChild(center, 'second', { name: 'Amirxon' });
@@ -70,10 +59,7 @@ describe('edits', () => {
 
     await center.sync();
 
-    expect(crmFamily.children.map(child => child.name)).toEqual([
-      'Madina',
-      'Amirxon',
-    ]);
+    expect(crmFamily.children.map(child => child.name)).toEqual(['Madina', 'Amirxon']);
     expect(await center.readCollection('children')).toHaveLength(2);
   });
 
@@ -92,27 +78,19 @@ describe('edits', () => {
 });
 
 describe('deleteChild', () => {
-  const deleteChild = (caller, child) =>
-    center.call('deleteChild', { childId: child.id }, caller);
+  const deleteChild = (caller, child) => center.call('deleteChild', { childId: child.id }, caller);
 
   test('is refused while the child has a future booking', async () => {
     const family = await center.enrollFamily();
     await center.bookClass(family, await center.publishClass());
 
-    expect(await getOutcome(deleteChild(family, family.child))).toBe(
-      'child_has_bookings',
-    );
+    expect(await getOutcome(deleteChild(family, family.child))).toBe('child_has_bookings');
   });
 
   test('is refused for another family', async () => {
-    const [family, stranger] = [
-      await center.enrollFamily(),
-      await center.enrollFamily(),
-    ];
+    const [family, stranger] = [await center.enrollFamily(), await center.enrollFamily()];
 
-    expect(await getOutcome(deleteChild(stranger, family.child))).toBe(
-      'child_not_found',
-    );
+    expect(await getOutcome(deleteChild(stranger, family.child))).toBe('child_not_found');
   });
 
   test('sync does not bring the child back', async () => {
@@ -121,17 +99,15 @@ describe('deleteChild', () => {
 
     await center.sync('audit');
 
-    expect(await center.readCollection('children')).toMatchObject([
-      { isArchived: true },
-    ]);
+    expect(await center.readCollection('children')).toMatchObject([{ isArchived: true }]);
   });
 
   test('a deleted child cannot be booked', async () => {
     const family = await center.enrollFamily();
     await deleteChild(family, family.child);
 
-    expect(
-      await getOutcome(center.bookClass(family, await center.publishClass())),
-    ).toBe('child_not_found');
+    expect(await getOutcome(center.bookClass(family, await center.publishClass()))).toBe(
+      'child_not_found',
+    );
   });
 });

@@ -8,10 +8,7 @@ describe('first sign-in', () => {
   test('an unknown number gets an empty profile', async () => {
     const { uid } = await center.signIn(MOTHER_PHONE);
 
-    expect(await center.readDocument('users', uid)).toMatchObject({
-      name: '',
-      crmId: null,
-    });
+    expect(await center.readDocument('users', uid)).toMatchObject({ name: '', crmId: null });
   });
 
   test('a known number brings its children and memberships', async () => {
@@ -48,13 +45,9 @@ describe('first sign-in', () => {
       'attended',
     );
     center.crmTransport.beforeResponse = name =>
-      (center.crmTransport.fault =
-        name === 'lookUpPhone' ? 'none' : 'malformed');
+      (center.crmTransport.fault = name === 'lookUpPhone' ? 'none' : 'malformed');
     await center.signIn(MOTHER_PHONE);
-    Object.assign(center.crmTransport, {
-      fault: 'none',
-      beforeResponse: undefined,
-    });
+    Object.assign(center.crmTransport, { fault: 'none', beforeResponse: undefined });
 
     await center.sync();
 
@@ -70,9 +63,7 @@ describe('first sign-in', () => {
   });
 
   test('siblings get different avatars and colours', async () => {
-    await center.enrollFamily({
-      children: [{ name: 'Hasan' }, { name: 'Husan' }],
-    });
+    await center.enrollFamily({ children: [{ name: 'Hasan' }, { name: 'Husan' }] });
 
     const [first, second] = await center.readCollection('children');
     expect(first.avatar).not.toBe(second.avatar);
@@ -94,11 +85,7 @@ test('a family that never signed in is not copied', async () => {
 describe('the desk enters a family that has already signed in', () => {
   async function addChildInApp(name) {
     const { uid } = await center.signIn(MOTHER_PHONE);
-    await saveChild(center, 'local', {
-      parentId: uid,
-      name,
-      birthDate: '2023-05-05',
-    });
+    await saveChild(center, 'local', { parentId: uid, name, birthDate: '2023-05-05' });
   }
 
   test('a child is matched by name and birth date, whatever the apostrophe', async () => {
@@ -117,47 +104,36 @@ describe('the desk enters a family that has already signed in', () => {
 
   test('twins stay two', async () => {
     await addChildInApp('Hasan');
-    const twins = ['Husan', 'Hasan'].map(name => ({
-      name,
-      birthDate: '2023-05-05',
-    }));
+    const twins = ['Husan', 'Hasan'].map(name => ({ name, birthDate: '2023-05-05' }));
     center.desk.addFamily({ phones: [MOTHER_PHONE], children: twins });
 
     await center.sync();
 
-    expect(
-      (await center.readCollection('children')).map(child => child.name).sort(),
-    ).toEqual(['Hasan', 'Husan']);
+    expect((await center.readCollection('children')).map(child => child.name).sort()).toEqual([
+      'Hasan',
+      'Husan',
+    ]);
   });
 
   test('a namesake in another family is not matched', async () => {
     await addChildInApp('Hasan');
-    center.desk.addFamily({
-      children: [{ name: 'Hasan', birthDate: '2023-05-05' }],
-    });
+    center.desk.addFamily({ children: [{ name: 'Hasan', birthDate: '2023-05-05' }] });
 
     await center.sync();
 
-    expect(await center.readDocument('children', 'local')).not.toHaveProperty(
-      'crmId',
-    );
+    expect(await center.readDocument('children', 'local')).not.toHaveProperty('crmId');
   });
 });
 
 describe('a family with two numbers', () => {
-  const enrollMother = () =>
-    center.enrollFamily({ phones: [MOTHER_PHONE, FATHER_PHONE] });
+  const enrollMother = () => center.enrollFamily({ phones: [MOTHER_PHONE, FATHER_PHONE] });
 
   test('two sign-ins at once give one child and one membership', async () => {
     center.desk.addMembership(
-      center.desk.addFamily({ phones: [MOTHER_PHONE, FATHER_PHONE] })
-        .children[0].id,
+      center.desk.addFamily({ phones: [MOTHER_PHONE, FATHER_PHONE] }).children[0].id,
     );
 
-    await Promise.all([
-      center.signIn(MOTHER_PHONE),
-      center.signIn(FATHER_PHONE),
-    ]);
+    await Promise.all([center.signIn(MOTHER_PHONE), center.signIn(FATHER_PHONE)]);
 
     expect(await center.readCollection('children')).toHaveLength(1);
     expect(await center.readCollection('memberships')).toHaveLength(1);
@@ -168,9 +144,7 @@ describe('a family with two numbers', () => {
     const father = await center.signIn(FATHER_PHONE);
 
     expect(
-      await getOutcome(
-        center.bookClass(father, await center.publishClass(), mother.child),
-      ),
+      await getOutcome(center.bookClass(father, await center.publishClass(), mother.child)),
     ).toBe('accepted');
   });
 
@@ -180,9 +154,7 @@ describe('a family with two numbers', () => {
     mother.crmFamily.phones.pop();
 
     expect(
-      await getOutcome(
-        center.bookClass(father, await center.publishClass(), mother.child),
-      ),
+      await getOutcome(center.bookClass(father, await center.publishClass(), mother.child)),
     ).toBe('child_not_found');
   });
 });

@@ -25,9 +25,7 @@ describe('an invitation', () => {
   test('gives no access before it is accepted', async () => {
     await inviteAdult('coparent');
 
-    expect(await tryBooking(await center.signIn(ADULT_PHONE))).toBe(
-      'child_not_found',
-    );
+    expect(await tryBooking(await center.signIn(ADULT_PHONE))).toBe('child_not_found');
   });
 
   test.each([
@@ -39,11 +37,7 @@ describe('an invitation', () => {
 
     expect(
       await getOutcome(
-        center.call(
-          'acceptInvitation',
-          invitation,
-          await center.signIn(ADULT_PHONE),
-        ),
+        center.call('acceptInvitation', invitation, await center.signIn(ADULT_PHONE)),
       ),
     ).toBe(expected);
   });
@@ -53,11 +47,7 @@ describe('an invitation', () => {
 
     expect(
       await getOutcome(
-        center.call(
-          'acceptInvitation',
-          invitation,
-          await center.signIn('+998901110003'),
-        ),
+        center.call('acceptInvitation', invitation, await center.signIn('+998901110003')),
       ),
     ).toBe('invitation_not_found');
   });
@@ -66,15 +56,12 @@ describe('an invitation', () => {
     const invitee = await center.enrollFamily({ phones: [ADULT_PHONE] });
 
     expect(
-      await getOutcome(
-        center.call('acceptInvitation', await inviteAdult('carer'), invitee),
-      ),
+      await getOutcome(center.call('acceptInvitation', await inviteAdult('carer'), invitee)),
     ).toBe('has_own_family');
   });
 
   test('for a sixth adult is refused', async () => {
-    for (const index of range(5))
-      await inviteAdult('carer', `+99890555000${index}`);
+    for (const index of range(5)) await inviteAdult('carer', `+99890555000${index}`);
 
     expect(await getOutcome(inviteAdult('carer'))).toBe('too_many_adults');
   });
@@ -91,16 +78,12 @@ describe('a co-parent', () => {
   });
 
   test('cannot invite others', async () => {
-    expect(
-      await getOutcome(inviteAdult('carer', '+998901110003', coparent)),
-    ).toBe('forbidden');
+    expect(await getOutcome(inviteAdult('carer', '+998901110003', coparent))).toBe('forbidden');
   });
 
   test('cannot delete a child', async () => {
     expect(
-      await getOutcome(
-        center.call('deleteChild', { childId: owner.child.id }, coparent),
-      ),
+      await getOutcome(center.call('deleteChild', { childId: owner.child.id }, coparent)),
     ).toBe('child_not_found');
   });
 
@@ -122,22 +105,17 @@ describe('a carer', () => {
   });
 
   test('cannot cancel', async () => {
-    const { bookingId } = await center.bookClass(
-      owner,
-      await center.publishClass(),
-    );
+    const { bookingId } = await center.bookClass(owner, await center.publishClass());
 
-    expect(
-      await getOutcome(center.call('cancelBooking', { bookingId }, carer)),
-    ).toBe('booking_not_found');
+    expect(await getOutcome(center.call('cancelBooking', { bookingId }, carer))).toBe(
+      'booking_not_found',
+    );
   });
 
   test('refreshes the pass', async () => {
-    expect(
-      await getOutcome(
-        center.call('issuePass', { childId: owner.child.id }, carer),
-      ),
-    ).toBe('accepted');
+    expect(await getOutcome(center.call('issuePass', { childId: owner.child.id }, carer))).toBe(
+      'accepted',
+    );
   });
 });
 
@@ -147,7 +125,5 @@ test('a revoked number that the CRM still lists does not join again', async () =
   const [{ id: adultId }] = await center.readCollection('familyAdults');
   await center.call('removeAdult', { adultId }, owner);
 
-  expect(await tryBooking(await center.signIn(ADULT_PHONE))).toBe(
-    'child_not_found',
-  );
+  expect(await tryBooking(await center.signIn(ADULT_PHONE))).toBe('child_not_found');
 });

@@ -3,11 +3,7 @@ import { MEGABYTE } from '../../../domain/material/validation';
 import { MINUTE_MS } from '../../../domain/time';
 import { STAFF_MEMBER, TEACHER } from '../../support/crmDesk';
 import { uploadFile } from '../../support/materials';
-import {
-  getOutcome,
-  saveProfile,
-  setUpCenter,
-} from '../../support/serverTests';
+import { getOutcome, saveProfile, setUpCenter } from '../../support/serverTests';
 
 const MOTHER_PHONE = '+998901110001';
 const FATHER_PHONE = '+998901110002';
@@ -29,8 +25,7 @@ async function getLink(caller, id = materialId) {
   return (await center.call('getMaterialLink', { materialId: id }, caller)).url;
 }
 
-const deleteMaterial = caller =>
-  center.call('deleteMaterial', { materialId }, caller);
+const deleteMaterial = caller => center.call('deleteMaterial', { materialId }, caller);
 
 beforeEach(async () => {
   family = await center.enrollFamily({ phones: [MOTHER_PHONE, FATHER_PHONE] });

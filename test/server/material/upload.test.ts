@@ -75,9 +75,7 @@ describe('limits', () => {
   test.each([10 * MEGABYTE + 1, 11 * MEGABYTE])(
     'a file of %i bytes is refused and not stored',
     async size => {
-      const result = await uploadToLesson(teacher, {
-        content: Buffer.alloc(size),
-      });
+      const result = await uploadToLesson(teacher, { content: Buffer.alloc(size) });
 
       expect(result).toMatchObject({ status: 413, reason: 'file_too_large' });
       expect(await center.readCollection('fileChunks')).toHaveLength(0);
@@ -102,9 +100,7 @@ describe('limits', () => {
   test('the 51st material of a class is refused', async () => {
     const materials = center.context.db.collection('materials');
     await Promise.all(
-      range(50).map(() =>
-        materials.add({ sessionId: lesson.id, deletedAt: null }),
-      ),
+      range(50).map(() => materials.add({ sessionId: lesson.id, deletedAt: null })),
     );
 
     expect((await uploadToLesson(teacher)).reason).toBe('too_many_materials');
@@ -117,9 +113,7 @@ describe('input', () => {
     ['a blank file name', { fileName: '' }],
     ['an id with a slash', { id: 'a/b' }],
   ])('%s is refused', async (_, fields) => {
-    expect((await uploadToLesson(teacher, fields)).reason).toBe(
-      'invalid_input',
-    );
+    expect((await uploadToLesson(teacher, fields)).reason).toBe('invalid_input');
   });
 
   test.each([

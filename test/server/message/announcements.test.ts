@@ -11,8 +11,7 @@ const center = setUpCenter();
 let family, teacher, staff, lesson, deskKey, teacherKey;
 
 beforeEach(async () => {
-  ({ family, teacher, staff, lesson, deskKey, teacherKey } =
-    await setUpMessaging(center));
+  ({ family, teacher, staff, lesson, deskKey, teacherKey } = await setUpMessaging(center));
 });
 
 describe('to a class', () => {
@@ -23,11 +22,7 @@ describe('to a class', () => {
     await announceToClass(teacher);
 
     expect(await center.readCollection('messages')).toMatchObject([
-      {
-        ...teacherKey,
-        side: 'center',
-        announcedClass: { title: 'Doira Rhythms' },
-      },
+      { ...teacherKey, side: 'center', announcedClass: { title: 'Doira Rhythms' } },
     ]);
   });
 
@@ -64,17 +59,13 @@ describe('to a class', () => {
       ...(await center.readCollection('threads')),
       ...(await center.readCollection('messages')),
     ];
-    expect(
-      JSON.stringify(
-        documents.filter(({ parentId }) => parentId === family.uid),
-      ),
-    ).not.toMatch(new RegExp(`Zarina|Timur|${otherFamily.uid}`));
+    expect(JSON.stringify(documents.filter(({ parentId }) => parentId === family.uid))).not.toMatch(
+      new RegExp(`Zarina|Timur|${otherFamily.uid}`),
+    );
   });
 
   test('the same request 3 times gives one message', async () => {
-    await Promise.all(
-      range(3).map(() => announceToClass(teacher, { requestId: 'request-1' })),
-    );
+    await Promise.all(range(3).map(() => announceToClass(teacher, { requestId: 'request-1' })));
 
     expect(await center.readCollection('messages')).toHaveLength(1);
   });
@@ -82,15 +73,13 @@ describe('to a class', () => {
   test('a class without families is refused', async () => {
     const emptyClass = await center.publishClass({ time: '12:00' });
 
-    expect(
-      await getOutcome(announceToClass(teacher, { sessionId: emptyClass.id })),
-    ).toBe('no_recipients');
+    expect(await getOutcome(announceToClass(teacher, { sessionId: emptyClass.id }))).toBe(
+      'no_recipients',
+    );
   });
 
   test('another teacher is refused', async () => {
-    expect(
-      await getOutcome(announceToClass(await addOtherTeacher(center))),
-    ).toBe('forbidden');
+    expect(await getOutcome(announceToClass(await addOtherTeacher(center)))).toBe('forbidden');
   });
 
   test('a demoted teacher with an old token is refused', async () => {
@@ -102,11 +91,7 @@ describe('to a class', () => {
 
 describe('to everyone', () => {
   test('the same request 3 times gives one announcement', async () => {
-    await Promise.all(
-      range(3).map(() =>
-        announceText(center, staff, { requestId: 'request-1' }),
-      ),
-    );
+    await Promise.all(range(3).map(() => announceText(center, staff, { requestId: 'request-1' })));
 
     expect(await center.readCollection('announcements')).toMatchObject([
       { text: 'Bring an apron' },
@@ -124,16 +109,14 @@ describe('to everyone', () => {
   });
 
   test('2,001 characters are refused', async () => {
-    expect(
-      await getOutcome(announceText(center, staff, { text: 'a'.repeat(2001) })),
-    ).toBe('message_too_long');
+    expect(await getOutcome(announceText(center, staff, { text: 'a'.repeat(2001) }))).toBe(
+      'message_too_long',
+    );
   });
 
   test('the 31st announcement in an hour is refused', async () => {
     for (const _ of range(30)) await announceText(center, staff);
 
-    expect(await getOutcome(announceText(center, staff))).toBe(
-      'too_many_requests',
-    );
+    expect(await getOutcome(announceText(center, staff))).toBe('too_many_requests');
   });
 });

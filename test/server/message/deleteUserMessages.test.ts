@@ -9,20 +9,13 @@ import {
 } from '../../support/messaging';
 import { setUpCenter } from '../../support/serverTests';
 
-const COLLECTION_NAMES = [
-  'threads',
-  'messages',
-  'messageReports',
-  'announcements',
-];
+const COLLECTION_NAMES = ['threads', 'messages', 'messageReports', 'announcements'];
 
 const center = setUpCenter();
 let family, coParent, teacher, staff, teacherKey;
 
 async function readAllDocuments() {
-  const collections = await Promise.all(
-    COLLECTION_NAMES.map(name => center.readCollection(name)),
-  );
+  const collections = await Promise.all(COLLECTION_NAMES.map(name => center.readCollection(name)));
   return collections.flat();
 }
 
@@ -43,12 +36,7 @@ test("deleting the owner removes the family's threads, messages and reports", as
 
 test("deleting the owner keeps another family's messages", async () => {
   const otherFamily = await center.enrollFamily();
-  await sendText(
-    center,
-    otherFamily,
-    { parentId: otherFamily.uid, teacherId: null },
-    'Unrelated',
-  );
+  await sendText(center, otherFamily, { parentId: otherFamily.uid, teacherId: null }, 'Unrelated');
 
   await deleteUserMessages(center.context, family.uid);
 
@@ -91,8 +79,9 @@ test('a second run changes nothing', async () => {
 test('a history longer than one batch is removed', async () => {
   const { db } = center.context;
   const batch = db.batch();
-  for (const index of range(500))
+  for (const index of range(500)) {
     batch.set(db.collection('messages').doc(`message-${index}`), teacherKey);
+  }
   await batch.commit();
 
   await deleteUserMessages(center.context, family.uid);

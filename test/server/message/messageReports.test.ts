@@ -1,11 +1,6 @@
 import { range } from 'es-toolkit';
 import { MINUTE_MS } from '../../../domain/time';
-import {
-  addOtherTeacher,
-  addSecondAdult,
-  sendText,
-  setUpMessaging,
-} from '../../support/messaging';
+import { addOtherTeacher, addSecondAdult, sendText, setUpMessaging } from '../../support/messaging';
 import { getOutcome, setUpCenter } from '../../support/serverTests';
 
 const center = setUpCenter();
@@ -13,16 +8,10 @@ let family, teacher, staff, teacherKey, messageId;
 
 beforeEach(async () => {
   ({ family, teacher, staff, teacherKey } = await setUpMessaging(center));
-  ({ messageId } = await sendText(
-    center,
-    teacher,
-    teacherKey,
-    'Pay me in cash',
-  ));
+  ({ messageId } = await sendText(center, teacher, teacherKey, 'Pay me in cash'));
 });
 
-const reportMessage = caller =>
-  center.call('reportMessage', { messageId }, caller);
+const reportMessage = caller => center.call('reportMessage', { messageId }, caller);
 const resolveReport = caller =>
   center.call('resolveMessageReport', { reportId: messageId }, caller);
 const readReports = () => center.readCollection('messageReports');
@@ -52,19 +41,13 @@ test.each([
   ['another teacher', () => addOtherTeacher(center)],
   ['a carer', () => addSecondAdult(center, family, { isCarer: true })],
 ])('a message cannot be reported by %s', async (_, getCaller) => {
-  expect(await getOutcome(reportMessage(await getCaller()))).toBe(
-    'message_not_found',
-  );
+  expect(await getOutcome(reportMessage(await getCaller()))).toBe('message_not_found');
 });
 
 test('the 21st report in a day is refused', async () => {
   async function reportNewMessage() {
     center.advanceTime(MINUTE_MS);
-    return center.call(
-      'reportMessage',
-      await sendText(center, teacher, teacherKey),
-      family,
-    );
+    return center.call('reportMessage', await sendText(center, teacher, teacherKey), family);
   }
   for (const _ of range(20)) await reportNewMessage();
 

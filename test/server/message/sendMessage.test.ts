@@ -15,8 +15,7 @@ const center = setUpCenter();
 let family, teacher, staff, deskKey, teacherKey, bookingId;
 
 beforeEach(async () => {
-  ({ family, teacher, staff, deskKey, teacherKey, bookingId } =
-    await setUpMessaging(center));
+  ({ family, teacher, staff, deskKey, teacherKey, bookingId } = await setUpMessaging(center));
 });
 
 const getSendOutcome = (...args) => getOutcome(sendText(center, ...args));
@@ -25,10 +24,7 @@ describe('delivery', () => {
   test('a message is unread for the other side only', async () => {
     await sendText(center, family, deskKey);
 
-    expect((await readThread(center, deskKey)).unreadCounts).toEqual({
-      family: 0,
-      center: 1,
-    });
+    expect((await readThread(center, deskKey)).unreadCounts).toEqual({ family: 0, center: 1 });
   });
 
   test('messages sent in the same millisecond keep their order', async () => {
@@ -36,32 +32,21 @@ describe('delivery', () => {
     await sendText(center, teacher, teacherKey, 'Second');
     await sendText(center, family, teacherKey, 'Third');
 
-    expect(await readMessageTexts(center)).toEqual([
-      'First',
-      'Second',
-      'Third',
-    ]);
+    expect(await readMessageTexts(center)).toEqual(['First', 'Second', 'Third']);
   });
 
   test('concurrent messages from both sides are all counted', async () => {
     await Promise.all(
-      [family, staff, family, staff, family].map(caller =>
-        sendText(center, caller, deskKey),
-      ),
+      [family, staff, family, staff, family].map(caller => sendText(center, caller, deskKey)),
     );
 
-    expect((await readThread(center, deskKey)).unreadCounts).toEqual({
-      family: 2,
-      center: 3,
-    });
+    expect((await readThread(center, deskKey)).unreadCounts).toEqual({ family: 2, center: 3 });
   });
 
   test("a teacher's thread names only the children booked with that teacher", async () => {
     await sendText(center, family, teacherKey);
 
-    expect((await readThread(center, teacherKey)).childNames).toEqual([
-      'Madina',
-    ]);
+    expect((await readThread(center, teacherKey)).childNames).toEqual(['Madina']);
   });
 
   test('threads and messages hold no phone number', async () => {
@@ -91,9 +76,7 @@ describe('access', () => {
   test("a staff member is a parent in their own family's thread", async () => {
     await sendText(center, staff, { parentId: staff.uid, teacherId: null });
 
-    expect(await center.readCollection('messages')).toMatchObject([
-      { side: 'family' },
-    ]);
+    expect(await center.readCollection('messages')).toMatchObject([{ side: 'family' }]);
   });
 
   test('a carer is refused', async () => {
@@ -103,9 +86,7 @@ describe('access', () => {
   });
 
   test('another family is refused', async () => {
-    expect(await getSendOutcome(await center.enrollFamily(), deskKey)).toBe(
-      'thread_not_found',
-    );
+    expect(await getSendOutcome(await center.enrollFamily(), deskKey)).toBe('thread_not_found');
   });
 
   test("a teacher is refused in the desk's thread", async () => {
@@ -117,9 +98,9 @@ describe('access', () => {
   });
 
   test("a teacher is refused in another teacher's thread", async () => {
-    expect(
-      await getSendOutcome(await addOtherTeacher(center), teacherKey),
-    ).toBe('thread_not_found');
+    expect(await getSendOutcome(await addOtherTeacher(center), teacherKey)).toBe(
+      'thread_not_found',
+    );
   });
 
   test('a teacher cannot start a thread with a family that has not booked them', async () => {
@@ -130,10 +111,7 @@ describe('access', () => {
   });
 
   test('a family cannot address another parent as a teacher', async () => {
-    const key = {
-      parentId: family.uid,
-      teacherId: (await center.enrollFamily()).uid,
-    };
+    const key = { parentId: family.uid, teacherId: (await center.enrollFamily()).uid };
 
     expect(await getSendOutcome(family, key)).toBe('teacher_not_booked');
   });
@@ -168,15 +146,13 @@ describe('access', () => {
     await sendText(center, family, teacherKey);
     await dismissEmployee(center, teacher);
 
-    expect(await getSendOutcome(family, teacherKey)).toBe(
-      'teacher_unavailable',
-    );
+    expect(await getSendOutcome(family, teacherKey)).toBe('teacher_unavailable');
   });
 
   test('staff cannot write to a family that does not exist', async () => {
-    expect(
-      await getSendOutcome(staff, { parentId: 'unknown', teacherId: null }),
-    ).toBe('thread_not_found');
+    expect(await getSendOutcome(staff, { parentId: 'unknown', teacherId: null })).toBe(
+      'thread_not_found',
+    );
   });
 });
 
@@ -208,11 +184,7 @@ describe('limits', () => {
 
 describe('idempotency', () => {
   const sendWithFixedId = text =>
-    center.call(
-      'sendMessage',
-      { ...deskKey, text, requestId: 'request-1' },
-      family,
-    );
+    center.call('sendMessage', { ...deskKey, text, requestId: 'request-1' }, family);
 
   test('the same request 5 times gives one message', async () => {
     await Promise.all(range(5).map(() => sendWithFixedId('Hello')));
@@ -240,10 +212,7 @@ describe('markThreadRead', () => {
 
     await markDeskThreadRead(family, await readThread(center, deskKey));
 
-    expect((await readThread(center, deskKey)).unreadCounts).toEqual({
-      family: 0,
-      center: 1,
-    });
+    expect((await readThread(center, deskKey)).unreadCounts).toEqual({ family: 0, center: 1 });
   });
 
   test('a thread stays unread if a newer message has arrived', async () => {
@@ -259,10 +228,8 @@ describe('markThreadRead', () => {
   test('a carer cannot mark a thread read', async () => {
     const carer = await addSecondAdult(center, family, { isCarer: true });
 
-    expect(
-      await getOutcome(
-        markDeskThreadRead(carer, { lastMessageAt: center.now }),
-      ),
-    ).toBe('thread_not_found');
+    expect(await getOutcome(markDeskThreadRead(carer, { lastMessageAt: center.now }))).toBe(
+      'thread_not_found',
+    );
   });
 });

@@ -9,18 +9,15 @@ test.each([
   [{ validTo: '2027-03-09' }, []],
   [{ validTo: '2027-03-08' }, ['membership_ending']],
   [{ total: 1, remaining: 1 }, []],
-])(
-  'a membership with %j gives the notices %j',
-  async (membership, expectedKinds) => {
-    await center.enrollFamily({ membership });
+])('a membership with %j gives the notices %j', async (membership, expectedKinds) => {
+  await center.enrollFamily({ membership });
 
-    await center.sync();
+  await center.sync();
 
-    expect(
-      (await center.readCollection('notices')).map(notice => notice.kind),
-    ).toEqual(expectedKinds);
-  },
-);
+  expect((await center.readCollection('notices')).map(notice => notice.kind)).toEqual(
+    expectedKinds,
+  );
+});
 
 test('a later sync does not repeat the notice', async () => {
   await center.enrollFamily({ membership: { remaining: 2 } });

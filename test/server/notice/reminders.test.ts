@@ -7,18 +7,14 @@ let family;
 let lesson;
 
 beforeEach(async () => {
-  family = await center.enrollFamily({
-    children: [{ name: 'Hasan' }, { name: 'Husan' }],
-  });
+  family = await center.enrollFamily({ children: [{ name: 'Hasan' }, { name: 'Husan' }] });
   lesson = await center.publishClass({ day: '2027-03-02', time: '10:00' });
 });
 
 async function remindAt(time) {
   center.setTime('2027-03-02', time);
   await sendReminders(center.context);
-  return (await center.readCollection('notices')).filter(
-    notice => notice.kind === 'reminder',
-  );
+  return (await center.readCollection('notices')).filter(notice => notice.kind === 'reminder');
 }
 
 test('a reminder comes 2 hours before the class and not earlier', async () => {
@@ -47,10 +43,7 @@ test('of two siblings with one cancelled, one is reminded', async () => {
 test('a class that moves after its reminder is reminded at its new time', async () => {
   await center.bookClass(family, lesson);
   await remindAt('08:00');
-  Object.assign(lesson, {
-    start: '2027-03-02T16:00:00',
-    end: '2027-03-02T16:45:00',
-  });
+  Object.assign(lesson, { start: '2027-03-02T16:00:00', end: '2027-03-02T16:45:00' });
   await center.sync();
 
   expect(await remindAt('14:00')).toMatchObject([{ createdAt: center.now }]);
@@ -67,9 +60,7 @@ describe('by SMS', () => {
 
   test('siblings share one, however many runs overlap', async () => {
     await saveProfile(center, family.uid, { hasSmsReminders: true });
-    await Promise.all(
-      family.children.map(child => center.bookClass(family, lesson, child)),
-    );
+    await Promise.all(family.children.map(child => center.bookClass(family, lesson, child)));
 
     await Promise.all([remindAt('08:00'), remindAt('08:00')]);
     await remindAt('08:05');

@@ -9,21 +9,15 @@ let family;
 let staff;
 let token;
 
-const checkPass = (scannedText = token) =>
-  center.call('checkPass', { token: scannedText }, staff);
+const checkPass = (scannedText = token) => center.call('checkPass', { token: scannedText }, staff);
 const checkIn = bookingId => center.call('checkIn', { bookingId }, staff);
 const bookOn = async day =>
-  (await center.bookClass(family, await center.publishClass({ day })))
-    .bookingId;
+  (await center.bookClass(family, await center.publishClass({ day }))).bookingId;
 
 beforeEach(async () => {
   family = await center.enrollFamily();
   staff = await center.signIn(STAFF_MEMBER.phone);
-  ({ token } = await center.call(
-    'issuePass',
-    { childId: family.child.id },
-    family,
-  ));
+  ({ token } = await center.call('issuePass', { childId: family.child.id }, family));
 });
 
 test("a valid pass shows the child, today's booking and the classes left", async () => {
@@ -56,10 +50,7 @@ test('a booking for tomorrow is not one for today', async () => {
 });
 
 test('a booking that the desk has just made in the CRM is found without a sync', async () => {
-  center.crm.bookClass(
-    family.child.crmId,
-    (await center.publishClass({ day: '2027-03-01' })).id,
-  );
+  center.crm.bookClass(family.child.crmId, (await center.publishClass({ day: '2027-03-01' })).id);
 
   expect((await checkPass()).verdict).toBe('ready');
 });
@@ -104,9 +95,7 @@ test('the late confirmation of a check-in does not return classes used since', a
 
   await flushPendingQueues(center.context);
 
-  expect(await center.readCollection('memberships')).toMatchObject([
-    { remaining: 0 },
-  ]);
+  expect(await center.readCollection('memberships')).toMatchObject([{ remaining: 0 }]);
 });
 
 test('a pass expires after 24 hours', async () => {
@@ -115,9 +104,6 @@ test('a pass expires after 24 hours', async () => {
   expect(await checkPass()).toEqual({ verdict: 'expired' });
 });
 
-test.each(['https://example.com', '1234567890', ''])(
-  '"%s" is forged',
-  async text => {
-    expect(await checkPass(text)).toEqual({ verdict: 'forged' });
-  },
-);
+test.each(['https://example.com', '1234567890', ''])('"%s" is forged', async text => {
+  expect(await checkPass(text)).toEqual({ verdict: 'forged' });
+});

@@ -4,8 +4,7 @@ import { getOutcome, setUpCenter } from '../../support/serverTests';
 
 const center = setUpCenter();
 
-const issuePass = (caller, child) =>
-  center.call('issuePass', { childId: child.id }, caller);
+const issuePass = (caller, child) => center.call('issuePass', { childId: child.id }, caller);
 
 test("the token holds the child's id and an expiry 24 hours ahead", async () => {
   const family = await center.enrollFamily();
@@ -23,9 +22,7 @@ test('the family can read the issued pass', async () => {
 
   const { token } = await issuePass(family, family.child);
 
-  expect(await center.readCollection('passes')).toMatchObject([
-    { token, parentId: family.uid },
-  ]);
+  expect(await center.readCollection('passes')).toMatchObject([{ token, parentId: family.uid }]);
 });
 
 test('a new token does not void the last', async () => {
@@ -35,18 +32,11 @@ test('a new token does not void the last', async () => {
 
   await issuePass(family, family.child);
 
-  expect(parsePassToken(center.context.settings, first.token).expiresAt).toBe(
-    first.expiresAt,
-  );
+  expect(parsePassToken(center.context.settings, first.token).expiresAt).toBe(first.expiresAt);
 });
 
 test("another family's child is refused", async () => {
-  const [family, stranger] = [
-    await center.enrollFamily(),
-    await center.enrollFamily(),
-  ];
+  const [family, stranger] = [await center.enrollFamily(), await center.enrollFamily()];
 
-  expect(await getOutcome(issuePass(stranger, family.child))).toBe(
-    'child_not_found',
-  );
+  expect(await getOutcome(issuePass(stranger, family.child))).toBe('child_not_found');
 });

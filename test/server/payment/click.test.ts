@@ -3,11 +3,7 @@ import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { handleInvoiceChange } from '../../../server/src/services/payment/invoiceChanges';
 import { retryReversals } from '../../../server/src/services/payment/reversals';
 import { STAFF_MEMBER } from '../../support/crmDesk';
-import {
-  enrollWithInvoice,
-  readLedger,
-  readMemberships,
-} from '../../support/payments';
+import { enrollWithInvoice, readLedger, readMemberships } from '../../support/payments';
 import { setUpCenter } from '../../support/serverTests';
 
 const WRONG_SIGNATURE = { sign_string: '0'.repeat(32) };
@@ -23,12 +19,8 @@ beforeEach(async () => {
 
 /** Resolves to the error code, and keeps the prepare id for `sendComplete`. */
 async function sendPrepare(fields) {
-  const response = await center.click.sendPrepare({
-    ...transaction,
-    ...fields,
-  });
-  if (response.error === 0)
-    transaction.merchant_prepare_id = String(response.merchant_prepare_id);
+  const response = await center.click.sendPrepare({ ...transaction, ...fields });
+  if (response.error === 0) transaction.merchant_prepare_id = String(response.merchant_prepare_id);
   return response.error;
 }
 
@@ -78,15 +70,12 @@ describe('Prepare', () => {
     expect(response.merchant_prepare_id).toBeLessThan(2 ** 31);
   });
 
-  test.each([0, 31])(
-    'a repeat after %i minutes gets the same id',
-    async minutes => {
-      const first = await center.click.sendPrepare(transaction);
-      center.advanceTime(minutes * MINUTE_MS);
+  test.each([0, 31])('a repeat after %i minutes gets the same id', async minutes => {
+    const first = await center.click.sendPrepare(transaction);
+    center.advanceTime(minutes * MINUTE_MS);
 
-      expect(await center.click.sendPrepare(transaction)).toEqual(first);
-    },
-  );
+    expect(await center.click.sendPrepare(transaction)).toEqual(first);
+  });
 
   test('a held invoice gives -9', async () => {
     await center.payme.beginPayment(invoice);
@@ -172,11 +161,7 @@ describe('Complete after the 30-minute hold', () => {
   test.each([
     ['paid', () => center.payme.payInvoice(invoice), 1],
     ['taken', () => center.payme.beginPayment(invoice), 0],
-    [
-      'cancelled',
-      () => center.call('cancelInvoice', { invoiceId: invoice.id }, family),
-      0,
-    ],
+    ['cancelled', () => center.call('cancelInvoice', { invoiceId: invoice.id }, family), 0],
   ])(
     'is accepted and reversed if the invoice was %s meanwhile',
     async (_, changeInvoice, membershipCount) => {
@@ -184,19 +169,10 @@ describe('Complete after the 30-minute hold', () => {
       const before = await readInvoice();
 
       expect(await sendComplete()).toBe(0);
-      await handleInvoiceChange(
-        center.context,
-        invoice.id,
-        before,
-        await readInvoice(),
-      );
+      await handleInvoiceChange(center.context, invoice.id, before, await readInvoice());
 
-      expect(center.clickApi.reversedPaydocIds).toEqual([
-        transaction.click_paydoc_id,
-      ]);
-      expect(await readMemberships(center, family)).toHaveLength(
-        membershipCount,
-      );
+      expect(center.clickApi.reversedPaydocIds).toEqual([transaction.click_paydoc_id]);
+      expect(await readMemberships(center, family)).toHaveLength(membershipCount);
       expect(await readInvoice()).toMatchObject({
         status: before.status,
         attemptId: before.attemptId,
@@ -216,11 +192,7 @@ describe('Complete after the 30-minute hold', () => {
 
     test('the invoice is flagged with the transaction', async () => {
       expect((await readInvoice()).flags).toEqual([
-        {
-          reason: 'reversal_failed',
-          provider: 'click',
-          transactionId: transaction.click_trans_id,
-        },
+        { reason: 'reversal_failed', provider: 'click', transactionId: transaction.click_trans_id },
       ]);
     });
 

@@ -1,11 +1,7 @@
 import { range } from 'es-toolkit';
 import { PAYMENT_PROVIDERS } from '../../../domain/payment/invoice';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time';
-import {
-  createInvoice,
-  enrollWithInvoice,
-  readMemberships,
-} from '../../support/payments';
+import { createInvoice, enrollWithInvoice, readMemberships } from '../../support/payments';
 import { getOutcome, setUpCenter } from '../../support/serverTests';
 
 const CO_PARENT_PHONE = '+998935550002';
@@ -22,8 +18,7 @@ beforeEach(async () => {
 const readInvoice = () => center.readDocument('invoices', invoice.id);
 const cancelInvoice = (caller = family) =>
   center.call('cancelInvoice', { invoiceId: invoice.id }, caller);
-const deleteChild = () =>
-  center.call('deleteChild', { childId: family.child.id }, family);
+const deleteChild = () => center.call('deleteChild', { childId: family.child.id }, family);
 
 async function changePackage(fields) {
   Object.assign(
@@ -36,9 +31,7 @@ async function changePackage(fields) {
 describe('creating an invoice', () => {
   test('a double tap gives one invoice', async () => {
     const invoices = await Promise.all(
-      range(2).map(() =>
-        createInvoice(center, family, { packageId: 'package-24' }),
-      ),
+      range(2).map(() => createInvoice(center, family, { packageId: 'package-24' })),
     );
 
     expect(invoices[1].id).toBe(invoices[0].id);
@@ -46,10 +39,7 @@ describe('creating an invoice', () => {
   });
 
   test('the Payme checkout has the amount in tiyin and returns to the app', () => {
-    const encoded = invoice.paymeUrl.replace(
-      `${center.context.settings.PAYME_CHECKOUT_URL}/`,
-      '',
-    );
+    const encoded = invoice.paymeUrl.replace(`${center.context.settings.PAYME_CHECKOUT_URL}/`, '');
 
     expect(atob(encoded)).toBe(
       `m=000000000000000000d014a0;ac.order_id=${invoice.id};a=120000000;l=en;c=doira://invoice/${invoice.id}`,
@@ -82,27 +72,24 @@ describe('creating an invoice', () => {
   test("a co-parent's invoice belongs to the family", async () => {
     const coParent = { ...family, ...(await center.signIn(CO_PARENT_PHONE)) };
 
-    expect(
-      await createInvoice(center, coParent, { packageId: 'package-1' }),
-    ).toMatchObject({ parentId: family.uid, contactPhone: CO_PARENT_PHONE });
+    expect(await createInvoice(center, coParent, { packageId: 'package-1' })).toMatchObject({
+      parentId: family.uid,
+      contactPhone: CO_PARENT_PHONE,
+    });
   });
 
   test("another family's child is refused", async () => {
     const otherFamily = await center.enrollFamily();
 
-    expect(
-      await getOutcome(
-        createInvoice(center, otherFamily, { childId: family.child.id }),
-      ),
-    ).toBe('child_not_found');
+    expect(await getOutcome(createInvoice(center, otherFamily, { childId: family.child.id }))).toBe(
+      'child_not_found',
+    );
   });
 
   test('an unknown package is refused', async () => {
-    expect(
-      await getOutcome(
-        createInvoice(center, family, { packageId: 'package-0' }),
-      ),
-    ).toBe('package_not_found');
+    expect(await getOutcome(createInvoice(center, family, { packageId: 'package-0' }))).toBe(
+      'package_not_found',
+    );
   });
 });
 
@@ -112,9 +99,7 @@ describe.each(PAYMENT_PROVIDERS)('paying through %s', provider => {
 
     await center[provider].payInvoice({ id: invoice.id, amount: 1_200_000 });
 
-    expect(await readMemberships(center, family)).toMatchObject([
-      { total: 8, remaining: 8 },
-    ]);
+    expect(await readMemberships(center, family)).toMatchObject([{ total: 8, remaining: 8 }]);
   });
 
   test('30 days paid on 03-25 run 03-25..04-23, here and in the CRM', async () => {
@@ -125,14 +110,7 @@ describe.each(PAYMENT_PROVIDERS)('paying through %s', provider => {
 
     await center[provider].payInvoice({ id, amount });
 
-    const expected = [
-      {
-        invoiceId: id,
-        total: 8,
-        validFrom: '2027-03-25',
-        validTo: '2027-04-23',
-      },
-    ];
+    const expected = [{ invoiceId: id, total: 8, validFrom: '2027-03-25', validTo: '2027-04-23' }];
     expect(await readMemberships(center, family)).toMatchObject(expected);
     await center.sync();
     expect(center.crm.memberships).toMatchObject(expected);
@@ -171,13 +149,8 @@ test('two payers at once through different providers: one charge, one membership
     center.click.payInvoice(invoice),
   ]);
 
-  expect(results.map(({ status }) => status).sort()).toEqual([
-    'fulfilled',
-    'rejected',
-  ]);
-  expect(await center.readCollection('paymentAttempts')).toMatchObject([
-    { state: 'paid' },
-  ]);
+  expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+  expect(await center.readCollection('paymentAttempts')).toMatchObject([{ state: 'paid' }]);
   expect(await readMemberships(center, family)).toHaveLength(1);
 });
 
@@ -188,10 +161,7 @@ test('a late failure never overwrites paid', async () => {
 
   await center.payme.callMethod('CancelTransaction', { id, reason: 4 });
 
-  expect(await readInvoice()).toMatchObject({
-    status: 'paid',
-    provider: 'click',
-  });
+  expect(await readInvoice()).toMatchObject({ status: 'paid', provider: 'click' });
 });
 
 describe.each([
@@ -208,9 +178,7 @@ describe.each([
     await runAction();
 
     expect((await readInvoice()).status).toBe('cancelled');
-    await expect(center.payme.payInvoice(invoice)).rejects.toMatchObject({
-      code: -31051,
-    });
+    await expect(center.payme.payInvoice(invoice)).rejects.toMatchObject({ code: -31051 });
   });
 });
 
@@ -221,7 +189,5 @@ test('a paid invoice cannot be cancelled', async () => {
 });
 
 test('another family cannot cancel the invoice', async () => {
-  expect(await getOutcome(cancelInvoice(await center.enrollFamily()))).toBe(
-    'invoice_not_found',
-  );
+  expect(await getOutcome(cancelInvoice(await center.enrollFamily()))).toBe('invoice_not_found');
 });

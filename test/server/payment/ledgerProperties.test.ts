@@ -23,8 +23,7 @@ function createPaymePayer(invoice) {
   }
 
   return {
-    beginPayment: () =>
-      callMethod('CreateTransaction', { ...transaction, time: center.now }),
+    beginPayment: () => callMethod('CreateTransaction', { ...transaction, time: center.now }),
     completePayment: () => callMethod('PerformTransaction', { id }),
     cancelPayment: () => callMethod('CancelTransaction', { id, reason: 5 }),
     wasCharged: () => reportedStates.has(2),
@@ -38,13 +37,11 @@ function createClickPayer(invoice) {
   let confirmationCount = 0;
 
   async function sendFields(fields) {
-    const response = await center.click.sendFields({
-      ...transaction,
-      ...fields,
-    });
+    const response = await center.click.sendFields({ ...transaction, ...fields });
     expect(response.error).not.toBe(-7);
-    if (response.merchant_prepare_id)
+    if (response.merchant_prepare_id) {
       transaction.merchant_prepare_id = String(response.merchant_prepare_id);
+    }
     if (response.merchant_confirm_id) confirmationCount++;
     expect(confirmationCount).toBeLessThanOrEqual(1);
   }
@@ -54,17 +51,11 @@ function createClickPayer(invoice) {
     completePayment: () => sendFields({ action: '1' }),
     cancelPayment: () => sendFields({ action: '1', error: '-5017' }),
     wasCharged: () => confirmationCount > 0,
-    wasReversed: () =>
-      center.clickApi.reversedPaydocIds.includes(transaction.click_paydoc_id),
+    wasReversed: () => center.clickApi.reversedPaydocIds.includes(transaction.click_paydoc_id),
   };
 }
 
-const PAYER_FACTORIES = [
-  createClickPayer,
-  createPaymePayer,
-  createClickPayer,
-  createPaymePayer,
-];
+const PAYER_FACTORIES = [createClickPayer, createPaymePayer, createClickPayer, createPaymePayer];
 
 const createCallArbitrary = (action, weight) => ({
   weight,
@@ -117,9 +108,7 @@ test(
         expect(keptCount).toBeLessThanOrEqual(1);
         expect(await readMemberships(center, family)).toHaveLength(keptCount);
         expect(
-          center.crm.memberships.filter(
-            ({ invoiceId }) => invoiceId === invoice.id,
-          ),
+          center.crm.memberships.filter(({ invoiceId }) => invoiceId === invoice.id),
         ).toHaveLength(keptCount);
         totals.keptCount += keptCount;
         totals.reversedCount += charged.length - keptCount;

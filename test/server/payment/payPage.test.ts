@@ -35,33 +35,26 @@ test('shows the center, the package, the amount and both providers', async () =>
     formatMoney(1_200_000, 'en'),
     'Pay with Payme',
     'Pay with Click',
-  ])
+  ]) {
     expect(html).toContain(text);
+  }
 });
 
 test('shows nothing about the child or the family', async () => {
   const html = await fetchPage();
 
-  for (const text of [
-    'Madina',
-    'Dilnoza',
-    family.phone,
-    family.uid,
-    family.child.id,
-  ])
+  for (const text of ['Madina', 'Dilnoza', family.phone, family.uid, family.child.id]) {
     expect(html).not.toContain(text);
+  }
 });
 
 test.each([
   ['', 'de, ru-RU;q=0.9', 'Ожидает оплаты'],
   ['/uz', 'ru', 'Toʻlov kutilmoqda'],
   ['/xx', 'de', 'Waiting for payment'],
-])(
-  'path %j with Accept-Language %j reads %j',
-  async (pathSuffix, acceptLanguage, expectedText) => {
-    expect(await fetchPage(pathSuffix, acceptLanguage)).toContain(expectedText);
-  },
-);
+])('path %j with Accept-Language %j reads %j', async (pathSuffix, acceptLanguage, expectedText) => {
+  expect(await fetchPage(pathSuffix, acceptLanguage)).toContain(expectedText);
+});
 
 test.each([
   ['Paid. Thank you!', () => center.click.payInvoice(invoice)],
@@ -83,16 +76,12 @@ test.each([
 test('markup in a name stays text', async () => {
   await saveCenterName('<b>Art & Play</b>');
 
-  expect(await fetchPage()).toContain(
-    '<h1>&lt;b&gt;Art &amp; Play&lt;/b&gt;</h1>',
-  );
+  expect(await fetchPage()).toContain('<h1>&lt;b&gt;Art &amp; Play&lt;/b&gt;</h1>');
 });
 
 test('the invoice id alone opens nothing', async () => {
   for (const token of ['', invoice.id, `${invoice.id}-${'0'.repeat(32)}`]) {
-    const response = await fetch(
-      `${center.context.settings.PUBLIC_URL}/pay/${token}`,
-    );
+    const response = await fetch(`${center.context.settings.PUBLIC_URL}/pay/${token}`);
     expect(response.status).toBe(404);
   }
 });

@@ -20,21 +20,14 @@ beforeEach(async () => {
 /** Resolves to the result or to the error code. Each call takes a second, so that a repeat cannot match by chance. */
 async function callPayme(method, params, credentials) {
   center.advanceTime(SECOND_MS);
-  const { result, error } = await center.payme.callMethod(
-    method,
-    params,
-    credentials,
-  );
+  const { result, error } = await center.payme.callMethod(method, params, credentials);
   return error?.code ?? result;
 }
 
-const sendCreate = (params = transaction) =>
-  callPayme('CreateTransaction', params);
-const sendPerform = () =>
-  callPayme('PerformTransaction', { id: transaction.id });
+const sendCreate = (params = transaction) => callPayme('CreateTransaction', params);
+const sendPerform = () => callPayme('PerformTransaction', { id: transaction.id });
 const sendCheck = () => callPayme('CheckTransaction', { id: transaction.id });
-const sendCancel = reason =>
-  callPayme('CancelTransaction', { id: transaction.id, reason });
+const sendCancel = reason => callPayme('CancelTransaction', { id: transaction.id, reason });
 const readInvoice = () => center.readDocument('invoices', invoice.id);
 
 test('sandbox scenario 1: an unpaid transaction is cancelled', async () => {
@@ -46,18 +39,9 @@ test('sandbox scenario 1: an unpaid transaction is cancelled', async () => {
   expect(await checkOrder({})).toMatchObject({ allow: true });
 
   const created = await sendCreate();
-  expect(created).toEqual({
-    create_time: center.now,
-    transaction: expect.any(String),
-    state: 1,
-  });
+  expect(created).toEqual({ create_time: center.now, transaction: expect.any(String), state: 1 });
   expect(await sendCreate()).toEqual(created);
-  expect(await sendCheck()).toEqual({
-    ...created,
-    perform_time: 0,
-    cancel_time: 0,
-    reason: null,
-  });
+  expect(await sendCheck()).toEqual({ ...created, perform_time: 0, cancel_time: 0, reason: null });
   expect(await sendCreate(center.payme.buildTransaction(invoice))).toBe(-31099);
 
   const cancelled = await sendCancel(3);
@@ -67,18 +51,11 @@ test('sandbox scenario 1: an unpaid transaction is cancelled', async () => {
     state: -1,
   });
   expect(await sendCancel(10)).toEqual(cancelled);
-  expect(await sendCheck()).toEqual({
-    ...created,
-    ...cancelled,
-    perform_time: 0,
-    reason: 3,
-  });
+  expect(await sendCheck()).toEqual({ ...created, ...cancelled, perform_time: 0, reason: 3 });
 });
 
 test('sandbox scenario 2: a paid transaction is refunded', async () => {
-  expect(await callPayme('CheckPerformTransaction', order)).toMatchObject({
-    allow: true,
-  });
+  expect(await callPayme('CheckPerformTransaction', order)).toMatchObject({ allow: true });
   const created = await sendCreate();
   expect(await sendCreate()).toEqual(created);
   expect(await sendCheck()).toMatchObject({ state: 1 });
@@ -90,12 +67,7 @@ test('sandbox scenario 2: a paid transaction is refunded', async () => {
     state: 2,
   });
   expect(await sendPerform()).toEqual(performed);
-  expect(await sendCheck()).toEqual({
-    ...created,
-    ...performed,
-    cancel_time: 0,
-    reason: null,
-  });
+  expect(await sendCheck()).toEqual({ ...created, ...performed, cancel_time: 0, reason: null });
 
   const cancelled = await sendCancel(5);
   expect(cancelled).toEqual({
@@ -104,12 +76,7 @@ test('sandbox scenario 2: a paid transaction is refunded', async () => {
     state: -2,
   });
   expect(await sendCancel(5)).toEqual(cancelled);
-  expect(await sendCheck()).toEqual({
-    ...created,
-    ...performed,
-    ...cancelled,
-    reason: 5,
-  });
+  expect(await sendCheck()).toEqual({ ...created, ...performed, ...cancelled, reason: 5 });
 });
 
 describe('checking an order', () => {
@@ -134,21 +101,16 @@ describe('checking an order', () => {
   test('the order id can be a number', async () => {
     const account = { order_id: Number(invoice.id) };
 
-    expect(
-      await callPayme('CheckPerformTransaction', { ...order, account }),
-    ).toMatchObject({ allow: true });
+    expect(await callPayme('CheckPerformTransaction', { ...order, account })).toMatchObject({
+      allow: true,
+    });
   });
 
   test('an account error repeats the request id and names the field', async () => {
     const params = { ...order, account: { order_id: '1' } };
 
     const response = await center.payme.sendBody(
-      JSON.stringify({
-        jsonrpc: '2.0',
-        id: 77,
-        method: 'CheckPerformTransaction',
-        params,
-      }),
+      JSON.stringify({ jsonrpc: '2.0', id: 77, method: 'CheckPerformTransaction', params }),
     );
 
     expect(response).toEqual({
@@ -156,11 +118,7 @@ describe('checking an order', () => {
       error: {
         code: -31050,
         data: 'order_id',
-        message: {
-          en: 'Invoice not found',
-          ru: 'Счёт не найден',
-          uz: 'Hisob topilmadi',
-        },
+        message: { en: 'Invoice not found', ru: 'Счёт не найден', uz: 'Hisob topilmadi' },
       },
     });
   });
@@ -181,9 +139,9 @@ describe('checking an order', () => {
   test('a key can contain a colon', async () => {
     center.context.settings.PAYME_KEY = 'first:second';
 
-    expect(
-      await callPayme('CheckPerformTransaction', order, 'Paycom:first:second'),
-    ).toMatchObject({ allow: true });
+    expect(await callPayme('CheckPerformTransaction', order, 'Paycom:first:second')).toMatchObject({
+      allow: true,
+    });
   });
 });
 
@@ -192,9 +150,7 @@ describe('the order of calls', () => {
     await sendCreate();
     await sendCancel(3);
 
-    expect(
-      await sendCreate(center.payme.buildTransaction(invoice)),
-    ).toMatchObject({ state: 1 });
+    expect(await sendCreate(center.payme.buildTransaction(invoice))).toMatchObject({ state: 1 });
   });
 
   test('Create checks the amount without an earlier CheckPerform', async () => {
@@ -231,9 +187,7 @@ describe('the order of calls', () => {
 
     expect(second).toEqual(first);
     expect(await readMemberships(center, family)).toHaveLength(1);
-    expect(await center.readCollection('notices')).toMatchObject([
-      { kind: 'payment_received' },
-    ]);
+    expect(await center.readCollection('notices')).toMatchObject([{ kind: 'payment_received' }]);
     expect(center.crm.memberships).toHaveLength(1);
   });
 });
@@ -242,16 +196,13 @@ describe("12 hours after Payme's time", () => {
   test.each([
     ['Perform', sendPerform],
     ['a repeated Create', sendCreate],
-  ])(
-    '%s stores state -1 with reason 4 and gives -31008',
-    async (_, sendCall) => {
-      await sendCreate();
-      center.advanceTime(12 * HOUR_MS);
+  ])('%s stores state -1 with reason 4 and gives -31008', async (_, sendCall) => {
+    await sendCreate();
+    center.advanceTime(12 * HOUR_MS);
 
-      expect(await sendCall()).toBe(-31008);
-      expect(await sendCheck()).toMatchObject({ state: -1, reason: 4 });
-    },
-  );
+    expect(await sendCall()).toBe(-31008);
+    expect(await sendCheck()).toMatchObject({ state: -1, reason: 4 });
+  });
 
   test('a first Create is refused', async () => {
     center.advanceTime(12 * HOUR_MS);
@@ -268,9 +219,7 @@ test("the statement lists every state by Payme's time, both ends included", asyn
     await sendCreate(params);
     await callPayme('CancelTransaction', { id: params.id, reason: 2 });
   }
-  await center.click.payInvoice(
-    await createInvoice(center, family, { packageId: 'package-1' }),
-  );
+  await center.click.payInvoice(await createInvoice(center, family, { packageId: 'package-1' }));
   await sendCreate();
   await sendPerform();
 
@@ -284,11 +233,7 @@ test("the statement lists every state by Payme's time, both ends included", asyn
 
 describe('tax receipts', () => {
   const sendReceipt = (type, url) =>
-    callPayme('SetFiscalData', {
-      id: transaction.id,
-      type,
-      fiscal_data: { qr_code_url: url },
-    });
+    callPayme('SetFiscalData', { id: transaction.id, type, fiscal_data: { qr_code_url: url } });
 
   beforeEach(async () => {
     await sendCreate();
@@ -330,9 +275,7 @@ describe('a malformed call changes nothing', () => {
     ['{"id": 1, "method": 5, "params": {}}', -32600],
     ['{"id": 1, "method": "CreateTransaction"}', -32600],
     ['{"id": 1, "method": "constructor", "params": {}}', -32601],
-  ])('body %j gives %i', (body, code) =>
-    expectRejection(() => center.payme.sendBody(body), code),
-  );
+  ])('body %j gives %i', (body, code) => expectRejection(() => center.payme.sendBody(body), code));
 
   test.each([
     [{ id: 'a/b' }, -32600],
@@ -343,22 +286,14 @@ describe('a malformed call changes nothing', () => {
     [{ account: { order_id: '../users' } }, -31050],
   ])('Create with %j gives %i', (fields, code) =>
     expectRejection(
-      () =>
-        center.payme.callMethod('CreateTransaction', {
-          ...transaction,
-          ...fields,
-        }),
+      () => center.payme.callMethod('CreateTransaction', { ...transaction, ...fields }),
       code,
     ),
   );
 
   test('Create without `time` gives -32600', () =>
     expectRejection(
-      () =>
-        center.payme.callMethod(
-          'CreateTransaction',
-          omit(transaction, ['time']),
-        ),
+      () => center.payme.callMethod('CreateTransaction', omit(transaction, ['time'])),
       -32600,
     ));
 
@@ -369,20 +304,13 @@ describe('a malformed call changes nothing', () => {
     ['SetFiscalData', { type: 'PERFORM', fiscal_data: {} }, -32001],
     ['SetFiscalData', { type: 'OTHER', fiscal_data: {} }, -32602],
   ])('%s of an unknown id with %j gives %i', (method, params, code) =>
-    expectRejection(
-      () => center.payme.callMethod(method, { id: transaction.id, ...params }),
-      code,
-    ),
+    expectRejection(() => center.payme.callMethod(method, { id: transaction.id, ...params }), code),
   );
 
   test('a GET gives -32300', () =>
     expectRejection(
       async () =>
-        (
-          await fetch(
-            `${center.context.settings.PUBLIC_URL}/paymentCallback/payme`,
-          )
-        ).json(),
+        (await fetch(`${center.context.settings.PUBLIC_URL}/paymentCallback/payme`)).json(),
       -32300,
     ));
 });

@@ -6,15 +6,9 @@ const center = setUpCenter();
 let family, staff, requestId;
 
 const requestPurchase = (packageId = 'package-8') =>
-  center.call(
-    'requestPurchase',
-    { childId: family.child.id, packageId },
-    family,
-  );
+  center.call('requestPurchase', { childId: family.child.id, packageId }, family);
 const completeRequest = (note = 'Paid in cash', caller = staff) =>
-  getOutcome(
-    center.call('completePurchaseRequest', { requestId, note }, caller),
-  );
+  getOutcome(center.call('completePurchaseRequest', { requestId, note }, caller));
 const readRequests = () => center.readCollection('purchaseRequests');
 
 beforeEach(async () => {
@@ -43,23 +37,18 @@ test('a child has one open request per package', async () => {
     requestPurchase('package-24'),
   ]);
 
-  expect(
-    (await readRequests()).map(({ packageId }) => packageId).sort(),
-  ).toEqual(['package-24', 'package-8']);
+  expect((await readRequests()).map(({ packageId }) => packageId).sort()).toEqual([
+    'package-24',
+    'package-8',
+  ]);
 });
 
 test('marking it done records the note and notifies the family', async () => {
   await completeRequest();
 
-  expect(await readRequests()).toMatchObject([
-    { status: 'done', staffNote: 'Paid in cash' },
-  ]);
+  expect(await readRequests()).toMatchObject([{ status: 'done', staffNote: 'Paid in cash' }]);
   expect(await center.readCollection('notices')).toMatchObject([
-    {
-      kind: 'request_answered',
-      parentId: family.uid,
-      staffNote: 'Paid in cash',
-    },
+    { kind: 'request_answered', parentId: family.uid, staffNote: 'Paid in cash' },
   ]);
 });
 

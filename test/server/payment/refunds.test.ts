@@ -15,8 +15,7 @@ beforeEach(async () => {
 });
 
 const readInvoice = () => center.readDocument('invoices', invoice.id);
-const getCrmStatus = ({ id }) =>
-  center.crm.findBooking(family.child.crmId, id)?.status;
+const getCrmStatus = ({ id }) => center.crm.findBooking(family.child.crmId, id)?.status;
 const setCrmStatus = ({ id }, status) =>
   center.crm.setBookingStatus(family.child.crmId, id, status);
 
@@ -80,10 +79,7 @@ describe("a refund from Payme's cabinet", () => {
     await refundPayment();
     await center.sync();
 
-    expect([lesson, laterLesson].map(getCrmStatus)).toEqual([
-      'booked',
-      'cancelled',
-    ]);
+    expect([lesson, laterLesson].map(getCrmStatus)).toEqual(['booked', 'cancelled']);
   });
 
   test('keeps a booking made at the desk', async () => {
@@ -112,9 +108,7 @@ describe("a refund from Payme's cabinet", () => {
     await runWithCrmDown(() => center.bookClass(family, laterLesson));
     await refundPayment();
 
-    expect(await getOutcome(center.bookClass(family, laterLesson))).toBe(
-      'confirmation_pending',
-    );
+    expect(await getOutcome(center.bookClass(family, laterLesson))).toBe('confirmation_pending');
   });
 
   test('reaches the CRM although the CRM refuses the pending booking', async () => {
@@ -141,10 +135,7 @@ describe("a refund from Payme's cabinet", () => {
     await center.sync();
     setCrmStatus(laterLesson, 'booked');
     await center.sync();
-    Object.assign(center.crmTransport, {
-      fault: 'none',
-      beforeResponse: undefined,
-    });
+    Object.assign(center.crmTransport, { fault: 'none', beforeResponse: undefined });
 
     await center.sync();
 
@@ -157,9 +148,7 @@ describe("a refund from Payme's cabinet", () => {
     await center.sync();
 
     await expectRefundRefused();
-    expect((await readInvoice()).flags).toMatchObject([
-      { reason: 'refund_refused' },
-    ]);
+    expect((await readInvoice()).flags).toMatchObject([{ reason: 'refund_refused' }]);
   });
 
   test('is refused once a booked class has started, before the CRM reports it', async () => {
@@ -182,9 +171,7 @@ describe("a refund from Payme's cabinet", () => {
   test('is refused after a late cancellation that the CRM has not confirmed', async () => {
     const { bookingId } = await center.bookClass(family, lesson);
     center.setTime('2027-03-02', '08:00');
-    await runWithCrmDown(() =>
-      center.call('cancelBooking', { bookingId }, family),
-    );
+    await runWithCrmDown(() => center.call('cancelBooking', { bookingId }, family));
 
     await expectRefundRefused();
   });
@@ -192,11 +179,7 @@ describe("a refund from Payme's cabinet", () => {
   test('is refused after a check-in that the CRM has not confirmed', async () => {
     await center.bookClass(family, lesson);
     center.setTime('2027-03-02', '09:50');
-    const mark = {
-      sessionId: lesson.id,
-      attendeeId: family.child.crmId,
-      status: 'attended',
-    };
+    const mark = { sessionId: lesson.id, attendeeId: family.child.crmId, status: 'attended' };
     await runWithCrmDown(() => center.call('markAttendance', mark, staff));
 
     await expectRefundRefused();
@@ -213,18 +196,13 @@ describe("a refund from Payme's cabinet", () => {
 
     await refundPayment();
 
-    expect(await readInvoice()).toMatchObject({
-      refundedAt: center.now,
-      isFlagged: false,
-    });
+    expect(await readInvoice()).toMatchObject({ refundedAt: center.now, isFlagged: false });
   });
 
   test('cannot be started from the app', async () => {
-    expect(
-      await getOutcome(
-        center.call('refundInvoice', { invoiceId: invoice.id }, staff),
-      ),
-    ).toBe('not_refundable');
+    expect(await getOutcome(center.call('refundInvoice', { invoiceId: invoice.id }, staff))).toBe(
+      'not_refundable',
+    );
   });
 });
 
@@ -235,9 +213,7 @@ describe('a Click refund by staff', () => {
 
   async function expectRefundedOnce() {
     await center.sync();
-    expect(center.clickApi.reversedPaydocIds).toEqual([
-      transaction.click_paydoc_id,
-    ]);
+    expect(center.clickApi.reversedPaydocIds).toEqual([transaction.click_paydoc_id]);
     expect(await readMemberships(center, family)).toEqual([]);
     expect(center.crm.memberships).toEqual([]);
     expect(await readInvoice()).toMatchObject({

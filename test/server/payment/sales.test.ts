@@ -1,9 +1,5 @@
 import { handleInvoiceChange } from '../../../server/src/services/payment/invoiceChanges';
-import {
-  createInvoice,
-  enrollWithInvoice,
-  readMemberships,
-} from '../../support/payments';
+import { createInvoice, enrollWithInvoice, readMemberships } from '../../support/payments';
 import { getOutcome, saveChild, setUpCenter } from '../../support/serverTests';
 
 const center = setUpCenter();
@@ -47,9 +43,7 @@ test('paid while the CRM is down: the membership shows at once, and later is one
   center.crmTransport.fault = 'down';
 
   await center.click.payInvoice(invoice);
-  expect(await readMemberships(center, family)).toMatchObject([
-    { remaining: 8, crmId: null },
-  ]);
+  expect(await readMemberships(center, family)).toMatchObject([{ remaining: 8, crmId: null }]);
 
   center.crmTransport.fault = 'none';
   await center.sync();
@@ -82,14 +76,9 @@ test('paid at 10:01 survives syncs that lack it, and is one membership once the 
     center.setTime('2027-03-01', time);
     await center.sync();
   }
-  expect(await readMemberships(center, family)).toMatchObject([
-    { crmId: null },
-  ]);
+  expect(await readMemberships(center, family)).toMatchObject([{ crmId: null }]);
 
-  Object.assign(center.crmTransport, {
-    fault: 'none',
-    beforeResponse: undefined,
-  });
+  Object.assign(center.crmTransport, { fault: 'none', beforeResponse: undefined });
   center.crm.memberships = unlistedMemberships;
   await center.sync();
   await expectOneMembershipOnEachSide(invoice);
@@ -126,9 +115,7 @@ describe('paying for a child whom the CRM does not know yet', () => {
 
   test('the child cannot be deleted until the CRM has the sale', async () => {
     const deleteChild = () =>
-      getOutcome(
-        center.call('deleteChild', { childId: family.child.id }, family),
-      );
+      getOutcome(center.call('deleteChild', { childId: family.child.id }, family));
 
     expect(await deleteChild()).toBe('confirmation_pending');
     await center.sync();

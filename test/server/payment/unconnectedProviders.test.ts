@@ -1,9 +1,7 @@
 import { enrollWithInvoice } from '../../support/payments';
 import { getOutcome, setUpCenter } from '../../support/serverTests';
 
-const center = setUpCenter({
-  settings: { PAYME_KEY: undefined, CLICK_SECRET_KEY: '' },
-});
+const center = setUpCenter({ settings: { PAYME_KEY: undefined, CLICK_SECRET_KEY: '' } });
 
 test.each(['', 'undefined'])('Payme refuses the key %j', async key => {
   const { invoice } = await enrollWithInvoice(center);
@@ -17,19 +15,16 @@ test.each(['', 'undefined'])('Payme refuses the key %j', async key => {
   expect(error.code).toBe(-32504);
 });
 
-test.each(['', 'undefined'])(
-  'Click refuses a call signed with %j',
-  async secretKey => {
-    const { invoice } = await enrollWithInvoice(center);
+test.each(['', 'undefined'])('Click refuses a call signed with %j', async secretKey => {
+  const { invoice } = await enrollWithInvoice(center);
 
-    const { error } = await center.click.sendFields(
-      { ...center.click.buildTransaction(invoice), action: '0' },
-      secretKey,
-    );
+  const { error } = await center.click.sendFields(
+    { ...center.click.buildTransaction(invoice), action: '0' },
+    secretKey,
+  );
 
-    expect(error).toBe(-1);
-  },
-);
+  expect(error).toBe(-1);
+});
 
 test('the log names the missing setting', async () => {
   await enrollWithInvoice(center);

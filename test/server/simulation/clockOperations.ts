@@ -69,24 +69,27 @@ async function checkIn(simulation, child, lesson) {
   const bookingId = getBookingId(child.id, lesson.id);
   simulation.logDetail(bookingId);
   await center.call('checkIn', { bookingId }, staff);
-  if (!model.hasUnsyncedStaffChange(simulation.getCrmChildId(child)))
+  if (!model.hasUnsyncedStaffChange(simulation.getCrmChildId(child))) {
     model.checkIns.push({ child, lesson });
+  }
 }
 
 /** Most children whose pass shows the class as covered come to it. */
 async function checkInArrivals(simulation, lesson) {
   for (const child of await simulation.listBookedChildren(lesson)) {
     const visit = await simulation.scanPass(child, lesson);
-    if (visit?.isCovered && simulation.random.datatype.boolean(0.8))
+    if (visit?.isCovered && simulation.random.datatype.boolean(0.8)) {
       await simulation.runOperation(checkIn, child, lesson);
+    }
   }
 }
 
 /** The CRM's missed-class policy: it charges whoever was not checked in. */
 function chargeStartedClasses({ center, model }) {
   for (const { childId, classId } of model.listUnchargedBookings()) {
-    if (getClassStart(center.crm.classes.get(classId)) <= center.now)
+    if (getClassStart(center.crm.classes.get(classId)) <= center.now) {
       center.crm.setBookingStatus(childId, classId, 'missed');
+    }
   }
 }
 

@@ -1,8 +1,5 @@
 import { createCrmGateway } from '../../../server/src/gateways/crm/crmGateway';
-import {
-  catchGatewayError,
-  GatewayError,
-} from '../../../server/src/gateways/gatewayError';
+import { catchGatewayError, GatewayError } from '../../../server/src/gateways/gatewayError';
 
 /** Shorter than the first retry delay, so a request that is bound to fail is sent once. */
 const NO_RETRY_TIMEOUT_MS = 190;
@@ -28,8 +25,7 @@ export class FaultyCrm {
     this.fault = fault;
     Object.assign(this.transport, {
       fault: fault === 'slow' ? 'none' : fault,
-      maxPageSize:
-        fault === 'failPageTwo' ? SMALL_PAGE_SIZE : this.defaultPageSize,
+      maxPageSize: fault === 'failPageTwo' ? SMALL_PAGE_SIZE : this.defaultPageSize,
       calls: [],
     });
   }
@@ -51,14 +47,14 @@ export class FaultyCrm {
 
   wasBookingRequested({ childId, classId }) {
     return this.bookingRequests.some(
-      request =>
-        request.childId === childId && request.classIds.includes(classId),
+      request => request.childId === childId && request.classIds.includes(classId),
     );
   }
 
   /** A slow CRM executes requests after their callers have timed out, here in reverse order. */
   async executeTimedOutRequests() {
-    for (const { name, input } of this.timedOutRequests.splice(0).reverse())
+    for (const { name, input } of this.timedOutRequests.splice(0).reverse()) {
       await catchGatewayError(this.gateway.call(name, input));
+    }
   }
 }

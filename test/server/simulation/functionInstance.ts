@@ -1,9 +1,4 @@
-import {
-  DocumentReference,
-  Firestore,
-  Query,
-  WriteBatch,
-} from 'firebase-admin/firestore';
+import { DocumentReference, Firestore, Query, WriteBatch } from 'firebase-admin/firestore';
 
 /** The methods that send a request, by the class that has them. */
 const REQUEST_METHODS = new Map([
@@ -61,8 +56,7 @@ export class FunctionInstance {
 
   interceptFirestoreObject(value) {
     for (const [type, methodNames] of REQUEST_METHODS) {
-      if (value instanceof type)
-        return this.interceptMethods(value, methodNames);
+      if (value instanceof type) return this.interceptMethods(value, methodNames);
     }
     return value;
   }
@@ -72,12 +66,10 @@ export class FunctionInstance {
       get: (target, name) => {
         const member = target[name];
         if (name === 'firestore') return this.interceptFirestoreObject(member);
-        if (typeof member !== 'function' || name === 'constructor')
-          return member;
+        if (typeof member !== 'function' || name === 'constructor') return member;
         return (...args) => {
           const callMethod = () => member.apply(target, args);
-          if (!methodNames.includes(name))
-            return this.interceptFirestoreObject(callMethod());
+          if (!methodNames.includes(name)) return this.interceptFirestoreObject(callMethod());
           const request = this.sendRequest(callMethod);
           this.requests.push(request);
           return request;

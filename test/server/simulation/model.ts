@@ -33,15 +33,15 @@ export class Model {
 
   recordUndisturbedSync() {
     this.isSyncOverdue = false;
-    for (const [crmChildId, count] of this.requiredSyncCounts)
+    for (const [crmChildId, count] of this.requiredSyncCounts) {
       this.requiredSyncCounts.set(crmChildId, Math.max(0, count - 1));
+    }
   }
 
   /** A desk booking that is cancelled and then made again in the app is an app booking. */
   forgetCancelledDeskBookings() {
     for (const booking of this.deskBookings) {
-      if (booking.status.endsWith('cancelled'))
-        this.deskBookings.delete(booking);
+      if (booking.status.endsWith('cancelled')) this.deskBookings.delete(booking);
     }
   }
 
@@ -69,9 +69,7 @@ export class Model {
 
   /** Charges every uncharged booking to a copy of `memberships`. Returns the places that find no class left. */
   listUnpaidBookings(memberships = this.crm.memberships) {
-    const balances = sortBy(memberships, ['validTo']).map(membership => ({
-      ...membership,
-    }));
+    const balances = sortBy(memberships, ['validTo']).map(membership => ({ ...membership }));
     const unpaidBookings = [];
     for (const booking of this.listUnchargedBookings()) {
       const day = this.crm.classes.get(booking.classId).start.slice(0, 10);

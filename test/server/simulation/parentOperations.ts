@@ -28,9 +28,7 @@ function expectConfirmedPlace(simulation, result, child, lesson, isBooked) {
 }
 
 async function pickChildDocument(simulation, collectionName) {
-  const document = simulation.pickItem(
-    await simulation.readCollection(collectionName),
-  );
+  const document = simulation.pickItem(await simulation.readCollection(collectionName));
   simulation.logDetail(document.id);
   const child = simulation.children.find(({ id }) => id === document.childId);
   return { document, child };
@@ -49,13 +47,12 @@ export async function bookBeyondPackage(simulation) {
   const today = center.desk.getDayFromToday(0);
   const child = simulation.pickItem(
     simulation.children.filter(
-      candidate =>
-        model.countUsableClasses(simulation.getCrmChildId(candidate), today) ===
-        1,
+      candidate => model.countUsableClasses(simulation.getCrmChildId(candidate), today) === 1,
     ),
   );
-  for (const lesson of simulation.listUpcomingClasses().slice(0, 2))
+  for (const lesson of simulation.listUpcomingClasses().slice(0, 2)) {
     await callForClass(simulation, 'bookClass', child, lesson);
+  }
 }
 
 export async function bookSeries(simulation) {
@@ -70,19 +67,14 @@ export async function bookSeries(simulation) {
 
 export async function continueSeries(simulation) {
   const { document, child } = await pickChildDocument(simulation, 'series');
-  await callAsParent(simulation, child, 'continueSeries', {
-    seriesId: document.id,
-  });
+  await callAsParent(simulation, child, 'continueSeries', { seriesId: document.id });
 }
 
 export async function cancelSeries(simulation) {
   const { center, random } = simulation;
   const from = center.desk.getDayFromToday(random.number.int(10));
   const { document, child } = await pickChildDocument(simulation, 'series');
-  await callAsParent(simulation, child, 'cancelSeries', {
-    seriesId: document.id,
-    from,
-  });
+  await callAsParent(simulation, child, 'cancelSeries', { seriesId: document.id, from });
 }
 
 export async function cancelBooking(simulation) {
@@ -107,17 +99,12 @@ export async function moveBooking(simulation) {
 
 export async function joinWaitlist(simulation) {
   const child = simulation.pickChild();
-  const lesson = simulation.pickUpcomingClass(
-    ({ booked, capacity }) => booked >= capacity,
-  );
+  const lesson = simulation.pickUpcomingClass(({ booked, capacity }) => booked >= capacity);
   await callForClass(simulation, 'joinWaitlist', child, lesson);
 }
 
 export async function leaveWaitlist(simulation) {
-  const { document, child } = await pickChildDocument(
-    simulation,
-    'waitlistEntries',
-  );
+  const { document, child } = await pickChildDocument(simulation, 'waitlistEntries');
   await callAsParent(simulation, child, 'leaveWaitlist', {
     childId: child.id,
     sessionId: document.sessionId,

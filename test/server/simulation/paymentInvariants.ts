@@ -19,13 +19,8 @@ const RELEASE_LEAD_MS = 48 * HOUR_MS;
 
 export function listUnpaidImminentBookings({ center, model }) {
   return model.listUnpaidBookings().filter(booking => {
-    const leadMs =
-      getClassStart(center.crm.classes.get(booking.classId)) - center.now;
-    return (
-      leadMs > 0 &&
-      leadMs <= RELEASE_LEAD_MS &&
-      !model.deskBookings.has(booking)
-    );
+    const leadMs = getClassStart(center.crm.classes.get(booking.classId)) - center.now;
+    return leadMs > 0 && leadMs <= RELEASE_LEAD_MS && !model.deskBookings.has(booking);
   });
 }
 
@@ -37,9 +32,7 @@ export function expectImminentBookingsPaid(simulation, before) {
     (before.unpaidBookings.includes(booking) ||
       [...before.queuedChildIds, ...queuedChildIds].includes(booking.childId));
   const unpaidAppBookings = listUnpaidImminentBookings(simulation).filter(
-    booking =>
-      !isAwaitingSync(booking) &&
-      !model.hasUnsyncedStaffChange(booking.childId),
+    booking => !isAwaitingSync(booking) && !model.hasUnsyncedStaffChange(booking.childId),
   );
   expect({ unpaidAppBookings }).toEqual({ unpaidAppBookings: [] });
 }
@@ -57,10 +50,7 @@ async function listPaidMemberships(simulation) {
           childId: simulation.getCrmChildId({ id: invoice.childId }),
         },
     );
-  return [
-    ...memberships.filter(({ invoiceId }) => !invoiceId),
-    ...appMemberships,
-  ];
+  return [...memberships.filter(({ invoiceId }) => !invoiceId), ...appMemberships];
 }
 
 /** Holds at the start of every class, whatever has failed. */
@@ -101,15 +91,11 @@ export function listProtectedBookings({ model, crm }, queuedChildIds) {
   return model
     .listUnchargedBookings()
     .filter(({ childId }) => !queuedChildIds.includes(childId))
-    .filter(
-      booking => isDeskOnly(booking) || !unpaidBookings.includes(booking),
-    );
+    .filter(booking => isDeskOnly(booking) || !unpaidBookings.includes(booking));
 }
 
 export function expectNoneReleased(protectedBookings) {
-  const wronglyReleased = protectedBookings.filter(
-    ({ status }) => status === 'cancelled',
-  );
+  const wronglyReleased = protectedBookings.filter(({ status }) => status === 'cancelled');
   expect({ wronglyReleased }).toEqual({ wronglyReleased: [] });
 }
 
@@ -118,8 +104,7 @@ export function expectOneMembershipPerPayment({ center, model }, database) {
   const { invoices = [], memberships = [] } = database;
   const keptCharges = model.charges.filter(
     ({ isRefunded, transaction }) =>
-      !isRefunded &&
-      !center.clickApi.reversedPaydocIds.includes(transaction.click_paydoc_id),
+      !isRefunded && !center.clickApi.reversedPaydocIds.includes(transaction.click_paydoc_id),
   );
 
   for (const { id, status, refundedAt, flags } of invoices) {
@@ -133,9 +118,6 @@ export function expectOneMembershipPerPayment({ center, model }, database) {
 
     // Click refuses to repeat a reversal whose response was lost. The flag hands the invoice to staff.
     if (flags.some(({ reason }) => reason === 'reversal_failed')) continue;
-    expect({ id, chargeCount: countRows(keptCharges) }).toEqual({
-      id,
-      chargeCount: expectedCount,
-    });
+    expect({ id, chargeCount: countRows(keptCharges) }).toEqual({ id, chargeCount: expectedCount });
   }
 }

@@ -13,8 +13,7 @@ async function callPayme({ payme }, method, params) {
 }
 
 async function sendCompletion(center, { provider, transaction }) {
-  if (provider === 'payme')
-    return callPayme(center, 'PerformTransaction', { id: transaction });
+  if (provider === 'payme') return callPayme(center, 'PerformTransaction', { id: transaction });
   const { error } = await center.click.sendComplete(transaction);
   if (error === CLICK_INTERNAL_ERROR) return 'unanswered';
   return error === 0 || error === CLICK_ALREADY_PAID ? 'accepted' : 'refused';
@@ -25,12 +24,7 @@ async function runWithInvoiceTrigger(simulation, invoiceId, action) {
   const before = await simulation.readDocument('invoices', invoiceId);
   await action();
   const after = await simulation.readDocument('invoices', invoiceId);
-  await handleInvoiceChange(
-    simulation.center.context,
-    invoiceId,
-    before,
-    after,
-  );
+  await handleInvoiceChange(simulation.center.context, invoiceId, before, after);
 }
 
 /** A provider repeats a callback until the server answers it. */
@@ -64,11 +58,7 @@ export async function buyPackage(simulation) {
   );
   const packageId = simulation.pickItem(center.crm.catalog.packages).id;
   const provider = simulation.pickItem(PAYMENT_PROVIDERS);
-  const checkout = simulation.pickWeighted({
-    paid: 6,
-    delayed: 3,
-    declined: 1,
-  });
+  const checkout = simulation.pickWeighted({ paid: 6, delayed: 3, declined: 1 });
   simulation.logDetail(`${child.id} ${packageId} ${provider} ${checkout}`);
 
   const { invoiceId } = await center.call(

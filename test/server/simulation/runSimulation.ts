@@ -4,10 +4,7 @@ import { STAFF_MEMBER, TEACHER } from '../../support/crmDesk';
 import { saveChild } from '../../support/serverTests';
 import * as clock from './clockOperations';
 import * as parent from './parentOperations';
-import {
-  expectCheckInsRecorded,
-  expectOneMembershipPerPayment,
-} from './paymentInvariants';
+import { expectCheckInsRecorded, expectOneMembershipPerPayment } from './paymentInvariants';
 import * as payment from './paymentOperations';
 import { Simulation } from './simulation';
 import * as staff from './staffOperations';
@@ -25,13 +22,7 @@ const SETTLING_SYNC_COUNT = 4;
 
 const PACKAGES = [
   { id: 'package-1', title: 'One', classes: 1, validDays: 14, price: 180_000 },
-  {
-    id: 'package-2',
-    title: 'Two',
-    classes: 2,
-    validDays: 21,
-    price: 340_000,
-  },
+  { id: 'package-2', title: 'Two', classes: 2, validDays: 21, price: 340_000 },
 ];
 
 function executeTimedOutRequests({ crm }) {
@@ -110,15 +101,17 @@ async function settleCenter(simulation) {
   await simulation.runOperation(payment.sendDueCallbacks);
   // Outlasts the lease of a sync that crashed.
   await clock.advanceClock(simulation, clock.SYNC_INTERVAL_MS);
-  for (let count = 1; count < SETTLING_SYNC_COUNT; count++)
+  for (let count = 1; count < SETTLING_SYNC_COUNT; count++) {
     await simulation.runOperation(clock.runFullSync);
+  }
   simulation.areDisturbancesEnabled = true;
 }
 
 function updateCrmFault({ crm, random }) {
   if (crm.fault === 'none') {
-    if (random.datatype.boolean(OUTAGE_START_PROBABILITY))
+    if (random.datatype.boolean(OUTAGE_START_PROBABILITY)) {
       crm.setFault(random.helpers.arrayElement(CRM_FAULTS));
+    }
   } else if (random.datatype.boolean(OUTAGE_END_PROBABILITY)) {
     crm.setFault('none');
   }
@@ -127,14 +120,13 @@ function updateCrmFault({ crm, random }) {
 async function runRound(simulation, operationCount) {
   for (let count = 0; count < operationCount; count++) {
     updateCrmFault(simulation);
-    if (simulation.random.datatype.boolean(CLOCK_PROBABILITY))
+    if (simulation.random.datatype.boolean(CLOCK_PROBABILITY)) {
       await clock.advanceClock(simulation, simulation.pickItem(CLOCK_STEPS_MS));
-    else await simulation.runOperation(simulation.pickOperation());
+    } else await simulation.runOperation(simulation.pickOperation());
   }
   await settleCenter(simulation);
   const database = await simulation.center.readDatabase();
-  for (const expectInvariant of SETTLED_INVARIANTS)
-    expectInvariant(simulation, database);
+  for (const expectInvariant of SETTLED_INVARIANTS) expectInvariant(simulation, database);
 }
 
 function formatLogEntry({ time, name, details, outcome = 'failed' }) {
@@ -147,10 +139,7 @@ export async function runSimulation(center, seed, operationCount) {
   await populateCenter(simulation);
   try {
     for (let count = 0; count < operationCount; count += OPERATIONS_PER_ROUND) {
-      await runRound(
-        simulation,
-        Math.min(OPERATIONS_PER_ROUND, operationCount - count),
-      );
+      await runRound(simulation, Math.min(OPERATIONS_PER_ROUND, operationCount - count));
     }
   } catch (error) {
     const lines = [

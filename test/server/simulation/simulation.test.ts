@@ -13,9 +13,7 @@ test(
   async () => {
     const log = await runSimulation(center, seed, operationCount);
 
-    expect(log).toContainEqual(
-      expect.objectContaining({ name: 'bookClass', outcome: 'ok' }),
-    );
+    expect(log).toContainEqual(expect.objectContaining({ name: 'bookClass', outcome: 'ok' }));
   },
   timeoutMs,
 );

@@ -8,10 +8,7 @@ import { GatewayError } from '../../../server/src/gateways/gatewayError';
 import { FaultyCrm } from './faultyCrm';
 import { CrashError, FunctionInstance } from './functionInstance';
 import { getClassStart, Model } from './model';
-import {
-  expectImminentBookingsPaid,
-  listUnpaidImminentBookings,
-} from './paymentInvariants';
+import { expectImminentBookingsPaid, listUnpaidImminentBookings } from './paymentInvariants';
 
 const DISTURBANCE_WEIGHTS = { none: 70, crash: 15, interleaving: 15 };
 const INITIAL_STEP_COUNT = 12;
@@ -100,8 +97,7 @@ export class Simulation {
       ? this.pickWeighted(DISTURBANCE_WEIGHTS)
       : 'none';
     const disturbedStepIndex = Math.floor(
-      this.random.number.float() *
-        (this.stepCounts.get(operation) ?? INITIAL_STEP_COUNT),
+      this.random.number.float() * (this.stepCounts.get(operation) ?? INITIAL_STEP_COUNT),
     );
     this.isInterleaved = false;
     this.hasCrashed = false;
@@ -153,9 +149,7 @@ export class Simulation {
   /** Returns the CRM ids of the children who have unconfirmed writes. */
   async readQueuedChildIds() {
     const queues = await readQuery(
-      this.baseContext.db
-        .collection('crmQueues')
-        .where('hasWrites', '==', true),
+      this.baseContext.db.collection('crmQueues').where('hasWrites', '==', true),
     );
     return queues.map(queue => this.getCrmChildId(queue));
   }
@@ -168,9 +162,7 @@ export class Simulation {
         .where('sessionId', '==', lesson.id)
         .where('status', '==', 'booked'),
     );
-    return this.children.filter(({ id }) =>
-      bookings.some(({ childId }) => childId === id),
-    );
+    return this.children.filter(({ id }) => bookings.some(({ childId }) => childId === id));
   }
 
   /** Returns what the desk sees about `lesson` on scanning the child's pass. */
@@ -191,9 +183,7 @@ export class Simulation {
   }
 
   findChild(crmChildId) {
-    return this.children.find(
-      child => this.getCrmChildId(child) === crmChildId,
-    );
+    return this.children.find(child => this.getCrmChildId(child) === crmChildId);
   }
 
   listUpcomingClasses() {
@@ -210,10 +200,7 @@ export class Simulation {
 
   pickWeighted(weightsByValue) {
     return this.random.helpers.weightedArrayElement(
-      Object.entries(weightsByValue).map(([value, weight]) => ({
-        value,
-        weight,
-      })),
+      Object.entries(weightsByValue).map(([value, weight]) => ({ value, weight })),
     );
   }
 
@@ -236,11 +223,8 @@ export class Simulation {
     const bookings = [...this.center.crm.bookings.values()].filter(
       ({ status }) => status === 'booked',
     );
-    const listBookings = ({ id }) =>
-      bookings.filter(({ classId }) => classId === id);
-    const lesson = this.pickUpcomingClass(
-      candidate => listBookings(candidate).length > 0,
-    );
+    const listBookings = ({ id }) => bookings.filter(({ classId }) => classId === id);
+    const lesson = this.pickUpcomingClass(candidate => listBookings(candidate).length > 0);
     const child = this.findChild(this.pickItem(listBookings(lesson)).childId);
     this.logDetail(`${child.id} ${lesson.id}`);
     return { child, lesson };

@@ -1,10 +1,5 @@
 import { ATTENDANCE_STATUSES } from '../../../domain/teacher/roster';
-import {
-  DAY_MS,
-  formatCenterDateTime,
-  HOUR_MS,
-  MINUTE_MS,
-} from '../../../domain/time';
+import { DAY_MS, formatCenterDateTime, HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { getClassStart } from './model';
 
 function pickChildForChange(simulation) {
@@ -19,17 +14,16 @@ function pickChildForChange(simulation) {
 function pickClassForChange(simulation) {
   const lesson = simulation.pickUpcomingClass();
   simulation.logDetail(lesson.id);
-  for (const child of simulation.children)
+  for (const child of simulation.children) {
     simulation.model.recordStaffChange(simulation.getCrmChildId(child));
+  }
   return lesson;
 }
 
 function pickMembership(simulation, isCandidate = () => true) {
   const { crm, desk } = simulation.center;
   const membership = simulation.pickItem(
-    crm.memberships
-      .filter(({ validTo }) => validTo >= desk.getDayFromToday(0))
-      .filter(isCandidate),
+    crm.memberships.filter(({ validTo }) => validTo >= desk.getDayFromToday(0)).filter(isCandidate),
   );
   simulation.logDetail(`${membership.childId} ${membership.id}`);
   return membership;
@@ -42,8 +36,9 @@ export function bookAtDesk(simulation) {
     ({ id }) => crm.findBooking(crmId, id)?.status !== 'booked',
   );
   simulation.logDetail(lesson.id);
-  if (crm.bookClass(crmId, lesson.id) === null)
+  if (crm.bookClass(crmId, lesson.id) === null) {
     simulation.model.deskBookings.add(crm.findBooking(crmId, lesson.id));
+  }
 }
 
 export function cancelAtDesk(simulation) {
@@ -90,8 +85,7 @@ export function rescheduleClass(simulation) {
   const { center, random } = simulation;
   const lesson = pickClassForChange(simulation);
   const takenStarts = [...center.crm.classes.values()].map(getClassStart);
-  const start =
-    getClassStart(lesson) + random.number.int({ min: -48, max: 48 }) * HOUR_MS;
+  const start = getClassStart(lesson) + random.number.int({ min: -48, max: 48 }) * HOUR_MS;
   if (start <= center.now || takenStarts.includes(start)) return;
   lesson.start = formatCenterDateTime(start);
   lesson.end = formatCenterDateTime(start + 45 * MINUTE_MS);
@@ -115,9 +109,5 @@ export async function correctAttendance(simulation) {
   const status = simulation.pickItem(ATTENDANCE_STATUSES);
   simulation.logDetail(`${childId} ${classId} ${status}`);
   model.recordStaffChange(childId);
-  await center.call(
-    'markAttendance',
-    { sessionId: classId, attendeeId: childId, status },
-    teacher,
-  );
+  await center.call('markAttendance', { sessionId: classId, attendeeId: childId, status }, teacher);
 }

@@ -9,8 +9,7 @@ const AUTO_BOOKING_LEAD_MS = 12 * HOUR_MS;
 
 function listCrmPlaces({ bookings, classes }) {
   return [...bookings.values()].filter(
-    ({ status, classId }) =>
-      status !== 'cancelled' && !classes.get(classId).isCancelled,
+    ({ status, classId }) => status !== 'cancelled' && !classes.get(classId).isCancelled,
   );
 }
 
@@ -21,19 +20,14 @@ function listAppPlaces(bookings) {
 }
 
 function expectSameEntries(appEntries, crmEntries) {
-  expect(Object.fromEntries(appEntries)).toEqual(
-    Object.fromEntries(crmEntries),
-  );
+  expect(Object.fromEntries(appEntries)).toEqual(Object.fromEntries(crmEntries));
   expect(appEntries).toHaveLength(crmEntries.length);
 }
 
 export function expectSameClasses({ center }, { sessions }) {
   const fieldNames = ['booked', 'capacity', 'isCancelled'];
   expectSameEntries(
-    sessions.map(session => [
-      session.id,
-      pick(session, [...fieldNames, 'start']),
-    ]),
+    sessions.map(session => [session.id, pick(session, [...fieldNames, 'start'])]),
     [...center.crm.classes.values()].map(lesson => [
       lesson.id,
       { ...pick(lesson, fieldNames), start: getClassStart(lesson) },
@@ -60,17 +54,11 @@ export function expectSameRosters({ center }, { rosters = [] }) {
     rosters
       .filter(({ id }) => !center.crm.classes.get(id).isCancelled)
       .flatMap(({ id, statuses = {} }) =>
-        Object.entries(statuses).map(([childId, status]) => [
-          `${childId} in ${id}`,
-          status,
-        ]),
+        Object.entries(statuses).map(([childId, status]) => [`${childId} in ${id}`, status]),
       ),
     listCrmPlaces(center.crm)
       .filter(({ status }) => status !== 'late_cancelled')
-      .map(({ childId, classId, status }) => [
-        `${childId} in ${classId}`,
-        status,
-      ]),
+      .map(({ childId, classId, status }) => [`${childId} in ${classId}`, status]),
   );
 }
 
@@ -78,12 +66,7 @@ export function expectSameMemberships(simulation, { memberships }) {
   expectSameEntries(
     memberships.map(membership => [
       membership.crmId,
-      pick(membership, [
-        ...MEMBERSHIP_FIELDS,
-        'suspension',
-        'childId',
-        'parentId',
-      ]),
+      pick(membership, [...MEMBERSHIP_FIELDS, 'suspension', 'childId', 'parentId']),
     ]),
     simulation.center.crm.memberships.map(membership => {
       const child = simulation.findChild(membership.childId);
@@ -104,8 +87,7 @@ export function expectNoClassOverCapacity(_, { sessions, bookings = [] }) {
   const places = listAppPlaces(bookings);
   const overbookedSessions = sessions.filter(
     ({ id, booked, capacity }) =>
-      booked > capacity ||
-      places.filter(({ sessionId }) => sessionId === id).length > capacity,
+      booked > capacity || places.filter(({ sessionId }) => sessionId === id).length > capacity,
   );
   expect({ overbookedSessions }).toEqual({ overbookedSessions: [] });
 }
@@ -114,14 +96,12 @@ export function expectWaitlistsServed({ center }, database) {
   const { sessions, waitlistEntries = [] } = database;
   const unservedSessions = sessions.filter(
     ({ waitlistTickets = [], booked, capacity, start }) =>
-      waitlistTickets.length > 0 &&
-      booked < capacity &&
-      start - center.now >= AUTO_BOOKING_LEAD_MS,
+      waitlistTickets.length > 0 && booked < capacity && start - center.now >= AUTO_BOOKING_LEAD_MS,
   );
   expect({ unservedSessions }).toEqual({ unservedSessions: [] });
-  expect(
-    sessions.flatMap(({ waitlistTickets = [] }) => waitlistTickets).sort(),
-  ).toEqual(waitlistEntries.map(({ ticket }) => ticket).sort());
+  expect(sessions.flatMap(({ waitlistTickets = [] }) => waitlistTickets).sort()).toEqual(
+    waitlistEntries.map(({ ticket }) => ticket).sort(),
+  );
 }
 
 export function expectNothingPending(_, database) {
@@ -130,9 +110,7 @@ export function expectNothingPending(_, database) {
   const pendingDocuments = [
     ...crmQueues.filter(({ writes }) => writes.length > 0),
     ...bookings.filter(({ pendingAction }) => pendingAction),
-    ...rosters.filter(
-      ({ pendingStatuses = {} }) => Object.keys(pendingStatuses).length > 0,
-    ),
+    ...rosters.filter(({ pendingStatuses = {} }) => Object.keys(pendingStatuses).length > 0),
     ...invoices.filter(invoice => invoice.pendingCrmWriteCount !== 0),
     ...paymentAttempts.filter(({ isReversalDue }) => isReversalDue),
     ...syncMarks,

@@ -25,9 +25,7 @@ test('one visit and three syncs leave 7 of 8', async () => {
   await center.sync();
   await center.sync();
 
-  expect(await center.readCollection('memberships')).toMatchObject([
-    { remaining: 7 },
-  ]);
+  expect(await center.readCollection('memberships')).toMatchObject([{ remaining: 7 }]);
   expect((await readBooking()).status).toBe('attended');
 });
 
@@ -38,9 +36,7 @@ test('undoing the mark restores 8', async () => {
 
   await center.sync();
 
-  expect(await center.readCollection('memberships')).toMatchObject([
-    { remaining: 8 },
-  ]);
+  expect(await center.readCollection('memberships')).toMatchObject([{ remaining: 8 }]);
 });
 
 test('a mark that only pull-to-refresh saw can be undone too', async () => {
@@ -51,9 +47,7 @@ test('a mark that only pull-to-refresh saw can be undone too', async () => {
 
   await center.sync();
 
-  expect(await center.readCollection('memberships')).toMatchObject([
-    { remaining: 8 },
-  ]);
+  expect(await center.readCollection('memberships')).toMatchObject([{ remaining: 8 }]);
 });
 
 test('a cancelled class cancels its bookings without charge, with a notice', async () => {
@@ -62,28 +56,18 @@ test('a cancelled class cancels its bookings without charge, with a notice', asy
 
   await center.sync();
 
-  expect(await readBooking()).toMatchObject({
-    status: 'cancelled',
-    isCancelledLate: false,
-  });
-  expect(await center.readCollection('notices')).toMatchObject([
-    { kind: 'class_cancelled' },
-  ]);
+  expect(await readBooking()).toMatchObject({ status: 'cancelled', isCancelledLate: false });
+  expect(await center.readCollection('notices')).toMatchObject([{ kind: 'class_cancelled' }]);
 });
 
 test('a moved class moves its bookings, with a notice', async () => {
-  Object.assign(lesson, {
-    start: '2027-03-03T15:00:00',
-    end: '2027-03-03T15:45:00',
-  });
+  Object.assign(lesson, { start: '2027-03-03T15:00:00', end: '2027-03-03T15:45:00' });
 
   await center.sync();
 
   const start = toInstant('2027-03-03', '15:00');
   expect((await readBooking()).start).toBe(start);
-  expect(await center.readCollection('notices')).toMatchObject([
-    { kind: 'class_moved', start },
-  ]);
+  expect(await center.readCollection('notices')).toMatchObject([{ kind: 'class_moved', start }]);
 });
 
 test('a substitute teacher is announced by name', async () => {
@@ -107,9 +91,7 @@ test('a booking that the desk cancels is reported', async () => {
 
   await center.sync();
 
-  expect(await center.readCollection('notices')).toMatchObject([
-    { kind: 'booking_cancelled' },
-  ]);
+  expect(await center.readCollection('notices')).toMatchObject([{ kind: 'booking_cancelled' }]);
 });
 
 test("the desk's cancellation shows although the class's row equals the last synced one", async () => {

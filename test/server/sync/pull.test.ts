@@ -63,18 +63,13 @@ test('a booking made while a pull is under way survives that pull', async () => 
 
   await center.sync();
 
-  expect((await center.readDocument('bookings', bookingId)).status).toBe(
-    'booked',
-  );
+  expect((await center.readDocument('bookings', bookingId)).status).toBe('booked');
   expect((await center.readDocument('sessions', lesson.id)).booked).toBe(1);
 });
 
 test('the audit repairs a document that changed without a mark', async () => {
   const lesson = await center.publishClass({ booked: 4 });
-  await center.context.db
-    .collection('sessions')
-    .doc(lesson.id)
-    .set({ booked: 7 }, { merge: true });
+  await center.context.db.collection('sessions').doc(lesson.id).set({ booked: 7 }, { merge: true });
 
   await center.sync('audit');
 
@@ -102,17 +97,14 @@ describe('the lease', () => {
 
     await center.sync();
 
-    expect(
-      center.crmTransport.calls.filter(name => name === 'getCatalog'),
-    ).toHaveLength(1);
+    expect(center.crmTransport.calls.filter(name => name === 'getCatalog')).toHaveLength(1);
   });
 
   test('a scheduled sync waits for a pull of the schedule', async () => {
     let scheduledSync;
     interleaveWith('getCatalog', async () => {
       scheduledSync = center.sync();
-      while (!center.logEntries.some(({ event }) => event === 'sync.skipped'))
-        await delay(10);
+      while (!center.logEntries.some(({ event }) => event === 'sync.skipped')) await delay(10);
     });
 
     await center.sync('schedule');
@@ -149,20 +141,15 @@ describe('pull-to-refresh', () => {
   });
 
   test("updates the caller's family and no other", async () => {
-    const [family, otherFamily] = [
-      await center.enrollFamily(),
-      await center.enrollFamily(),
-    ];
+    const [family, otherFamily] = [await center.enrollFamily(), await center.enrollFamily()];
     family.child.crmMembership.remaining = 5;
     otherFamily.child.crmMembership.remaining = 5;
 
     await center.call('syncCrm', {}, family);
 
-    expect(
-      (await center.readCollection('memberships')).map(
-        ({ remaining }) => remaining,
-      ),
-    ).toEqual([5, 8]);
+    expect((await center.readCollection('memberships')).map(({ remaining }) => remaining)).toEqual([
+      5, 8,
+    ]);
   });
 
   test('shares a recent schedule pull', async () => {
@@ -179,8 +166,6 @@ describe('pull-to-refresh', () => {
     const family = await center.enrollFamily();
     center.crmTransport.fault = 'down';
 
-    expect(await getOutcome(center.call('syncCrm', {}, family))).toBe(
-      'crm_unavailable',
-    );
+    expect(await getOutcome(center.call('syncCrm', {}, family))).toBe('crm_unavailable');
   });
 });

@@ -30,7 +30,5 @@ test('a sale whose confirmation is lost still follows the classes that the CRM c
 
   await center.sync();
 
-  expect(await center.readCollection('memberships')).toMatchObject([
-    { remaining: 7 },
-  ]);
+  expect(await center.readCollection('memberships')).toMatchObject([{ remaining: 7 }]);
 });

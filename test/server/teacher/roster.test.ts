@@ -9,23 +9,12 @@ let lesson;
 let bookingId;
 let teacher;
 
-const readEntries = async () =>
-  listRosterEntries(await center.readDocument('rosters', lesson.id));
-const markAttendance = (
-  status,
-  attendeeId = family.child.crmId,
-  caller = teacher,
-) =>
-  center.call(
-    'markAttendance',
-    { sessionId: lesson.id, attendeeId, status },
-    caller,
-  );
+const readEntries = async () => listRosterEntries(await center.readDocument('rosters', lesson.id));
+const markAttendance = (status, attendeeId = family.child.crmId, caller = teacher) =>
+  center.call('markAttendance', { sessionId: lesson.id, attendeeId, status }, caller);
 
 async function bookChildWithoutApp() {
-  const [child] = center.desk.addFamily({
-    children: [{ name: 'Aziz' }],
-  }).children;
+  const [child] = center.desk.addFamily({ children: [{ name: 'Aziz' }] }).children;
   center.crm.bookClass(child.id, lesson.id);
   center.crm.findBooking(child.id, lesson.id).isFirstVisit = true;
   await center.sync();
@@ -73,17 +62,14 @@ describe('the roster', () => {
 test('"running late" is refused on another day', async () => {
   center.setTime('2027-02-28', '15:00');
 
-  expect(
-    await getOutcome(center.call('reportRunningLate', { bookingId }, family)),
-  ).toBe('class_not_today');
+  expect(await getOutcome(center.call('reportRunningLate', { bookingId }, family))).toBe(
+    'class_not_today',
+  );
 });
 
 describe('notes', () => {
   const saveNotes = areNotesShared =>
-    saveChild(center, family.child.id, {
-      notes: 'Allergic to nuts',
-      areNotesShared,
-    });
+    saveChild(center, family.child.id, { notes: 'Allergic to nuts', areNotesShared });
   const readNotes = async () => (await readEntries())[0].notes;
 
   test('are hidden by default', async () => {
@@ -123,12 +109,8 @@ describe('markAttendance', () => {
   test("goes to the CRM and brings back the CRM's remaining", async () => {
     await markAttendance('attended');
 
-    expect(center.crm.findBooking(family.child.crmId, lesson.id).status).toBe(
-      'attended',
-    );
-    expect(await center.readCollection('memberships')).toMatchObject([
-      { remaining: 7 },
-    ]);
+    expect(center.crm.findBooking(family.child.crmId, lesson.id).status).toBe('attended');
+    expect(await center.readCollection('memberships')).toMatchObject([{ remaining: 7 }]);
   });
 
   test('can be undone', async () => {
@@ -136,9 +118,7 @@ describe('markAttendance', () => {
 
     await markAttendance('booked');
 
-    expect(await center.readCollection('memberships')).toMatchObject([
-      { remaining: 8 },
-    ]);
+    expect(await center.readCollection('memberships')).toMatchObject([{ remaining: 8 }]);
   });
 
   test('works for a child whose family does not use the app', async () => {
@@ -159,9 +139,7 @@ describe('markAttendance', () => {
     await markAttendance('attended');
 
     expect(await readEntries()).toMatchObject([{ isPending: true }]);
-    expect((await center.readDocument('bookings', bookingId)).status).toBe(
-      'booked',
-    );
+    expect((await center.readDocument('bookings', bookingId)).status).toBe('booked');
   });
 
   test('counts a visit once when its response is lost', async () => {
@@ -171,26 +149,16 @@ describe('markAttendance', () => {
 
     await center.sync();
 
-    expect(await readEntries()).toMatchObject([
-      { status: 'attended', isPending: false },
-    ]);
+    expect(await readEntries()).toMatchObject([{ status: 'attended', isPending: false }]);
     expect(family.child.crmMembership.remaining).toBe(7);
   });
 
   test("is refused in another teacher's class", async () => {
-    center.crm.employees.push({
-      ...TEACHER,
-      id: 'teacher-2',
-      phone: '+998902220002',
-    });
+    center.crm.employees.push({ ...TEACHER, id: 'teacher-2', phone: '+998902220002' });
 
     expect(
       await getOutcome(
-        markAttendance(
-          'attended',
-          family.child.crmId,
-          await center.signIn('+998902220002'),
-        ),
+        markAttendance('attended', family.child.crmId, await center.signIn('+998902220002')),
       ),
     ).toBe('forbidden');
   });
@@ -205,9 +173,7 @@ describe('markAttendance', () => {
   test('is refused before the day of the class', async () => {
     center.setTime('2027-02-28', '23:59');
 
-    expect(await getOutcome(markAttendance('attended'))).toBe(
-      'register_closed',
-    );
+    expect(await getOutcome(markAttendance('attended'))).toBe('register_closed');
   });
 });
 

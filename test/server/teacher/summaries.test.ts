@@ -6,18 +6,14 @@ import { setUpCenter } from '../../support/serverTests';
 const center = setUpCenter();
 
 async function readSummary() {
-  return center.readDocument(
-    'teacherSummaries',
-    (await center.signIn(TEACHER.phone)).uid,
-  );
+  return center.readDocument('teacherSummaries', (await center.signIn(TEACHER.phone)).uid);
 }
 
 describe('earnings', () => {
   const readEarnings = async () => (await readSummary()).earningsByMonth;
 
   test('150 000 + 150 000 − 50 000 is 250 000 after any number of syncs', async () => {
-    for (const amount of [150_000, 150_000, -50_000])
-      center.desk.addAccrual({ amount });
+    for (const amount of [150_000, 150_000, -50_000]) center.desk.addAccrual({ amount });
 
     for (const scope of ['full', 'full', 'audit']) await center.sync(scope);
 
@@ -57,19 +53,15 @@ describe('earnings', () => {
 
 test('stars 5, 4 and 4 average 4.3, however often the trigger fires', async () => {
   const { uid: teacherId } = await center.signIn(TEACHER.phone);
-  for (const teacherStars of [5, 4, 4])
+  for (const teacherStars of [5, 4, 4]) {
     await center.context.db
       .collection('reviews')
       .doc()
       .set({ teacherId, teacherStars, lessonStars: 3 });
+  }
 
-  await Promise.all(
-    [1, 2].map(() => recomputeFeedback(center.context, { teacherId })),
-  );
+  await Promise.all([1, 2].map(() => recomputeFeedback(center.context, { teacherId })));
 
   const { teacherStars, lessonStars } = await readSummary();
-  expect([computeAverageStars(teacherStars), lessonStars]).toEqual([
-    4.3,
-    [0, 0, 3, 0, 0],
-  ]);
+  expect([computeAverageStars(teacherStars), lessonStars]).toEqual([4.3, [0, 0, 3, 0, 0]]);
 });

@@ -12,8 +12,7 @@ export function findOverflowingTexts(page) {
 
     function isOffScreen(element) {
       const { left, right } = element.getBoundingClientRect();
-      const isOutside =
-        left < -1 || right > document.documentElement.clientWidth + 1;
+      const isOutside = left < -1 || right > document.documentElement.clientWidth + 1;
       return isOutside && !isInHorizontalScroller(element);
     }
 
@@ -48,8 +47,7 @@ export function findSmallTargets(page, minSize) {
       (controls, minTargetSize) =>
         controls.flatMap(control => {
           // The row around a switch toggles it too.
-          const target =
-            control.role === 'switch' ? control.closest('[tabindex]') : control;
+          const target = control.role === 'switch' ? control.closest('[tabindex]') : control;
           const { width, height } = target.getBoundingClientRect();
           const name = control.ariaLabel ?? control.textContent;
           return Math.round(Math.min(width, height)) < minTargetSize

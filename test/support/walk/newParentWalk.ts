@@ -28,16 +28,9 @@ async function visitSignIn({ phone, t, captureState, center }) {
   return unknownNumber;
 }
 
-async function declineInvitation(
-  { phone, t, captureState, center },
-  phoneNumber,
-) {
+async function declineInvitation({ phone, t, captureState, center }, phoneNumber) {
   const inviter = await center.enrollFamily({ membership: null });
-  await center.call(
-    'inviteAdult',
-    { phone: phoneNumber, access: 'carer' },
-    inviter,
-  );
+  await center.call('inviteAdult', { phone: phoneNumber, access: 'carer' }, inviter);
   await phone.tapFirst(t('adults.youAreInvited'));
   await captureState('invitation');
   await phone.tapFirst(t('adults.decline.action'));
@@ -76,10 +69,7 @@ async function addChild({ phone, t, captureState, center }) {
   await phone.tap(t('common.save'));
   await captureState('child-form-invalid');
   await phone.fill(t('family.childName'), CHILD_NAME);
-  await phone.pickDate(
-    t('family.birthDate'),
-    center.desk.getDayFromToday(-CHILD_AGE_DAYS),
-  );
+  await phone.pickDate(t('family.birthDate'), center.desk.getDayFromToday(-CHILD_AGE_DAYS));
   await phone.goBack();
   await captureState('discard-changes');
   await phone.closeDialog();
@@ -113,12 +103,7 @@ function buildInvoiceStates({ createdAt, expiresAt }) {
     held: { provider: 'payme', holdExpiresAt: expiresAt },
     expired: { expiresAt: createdAt - HOUR_MS },
     cancelled: { status: 'cancelled' },
-    refunded: {
-      status: 'paid',
-      provider: 'click',
-      paidAt: createdAt,
-      refundedAt: createdAt,
-    },
+    refunded: { status: 'paid', provider: 'click', paidAt: createdAt, refundedAt: createdAt },
   };
 }
 

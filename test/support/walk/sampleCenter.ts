@@ -1,12 +1,6 @@
 import { loadSampleCenter } from '../../../dev/sample/loadSampleCenter';
 import { SAMPLE_LOGINS } from '../../../dev/sample/logins';
-import {
-  addDays,
-  addMonths,
-  getCenterDay,
-  getMonth,
-  getWeekStart,
-} from '../../../domain/time';
+import { addDays, addMonths, getCenterDay, getMonth, getWeekStart } from '../../../domain/time';
 import { sendReminders } from '../../../server/src/services/notice/sendReminders';
 import { getTestUrls, startStackCenter } from '../stackCenter';
 

@@ -22,8 +22,9 @@ async function visitRoster({ phone, t, captureState, teacherClassLabel }) {
 async function visitEarnings({ phone, t, captureState }) {
   await phone.tap(t('teacher.earnings'), 'tab');
   await captureState('earnings');
-  for (let index = 0; index < HISTORY_MONTH_COUNT; index++)
+  for (let index = 0; index < HISTORY_MONTH_COUNT; index++) {
     await phone.tap(t('common.previousMonth'));
+  }
   await captureState('earnings-empty');
 }
 

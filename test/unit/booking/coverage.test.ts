@@ -2,14 +2,9 @@ import { range, sum } from 'es-toolkit';
 import fc from 'fast-check';
 import { computeCoverage } from '../../../domain/booking/coverage';
 import { addDays } from '../../../domain/time';
-import {
-  buildBooking,
-  buildMembership,
-  buildSession,
-} from '../../support/entities';
+import { buildBooking, buildMembership, buildSession } from '../../support/entities';
 
-const buildBookingOn = (day, fields) =>
-  buildBooking(buildSession({ day }), fields);
+const buildBookingOn = (day, fields) => buildBooking(buildSession({ day }), fields);
 
 test('the membership that ends first is used first', () => {
   const memberships = [
@@ -53,14 +48,9 @@ test('with overlapping memberships, exactly the bookings beyond the remaining cl
           buildBookingOn(addDays('2027-03-02', index)),
         );
 
-        const { uncoveredIds } = computeCoverage(
-          bookings.toReversed(),
-          memberships,
-        );
+        const { uncoveredIds } = computeCoverage(bookings.toReversed(), memberships);
 
-        expect([...uncoveredIds]).toEqual(
-          bookings.slice(sum(remainingCounts)).map(({ id }) => id),
-        );
+        expect([...uncoveredIds]).toEqual(bookings.slice(sum(remainingCounts)).map(({ id }) => id));
       },
     ),
   );

@@ -1,7 +1,4 @@
-import {
-  toGoogleCalendarUrl,
-  toWebcalUrl,
-} from '../../../domain/calendar/calendarLink';
+import { toGoogleCalendarUrl, toWebcalUrl } from '../../../domain/calendar/calendarLink';
 
 const FEED_URL = 'https://example.com/calendar/abc.ics';
 

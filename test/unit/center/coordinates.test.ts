@@ -1,7 +1,4 @@
-import {
-  formatCoordinates,
-  parseCoordinates,
-} from '../../../domain/center/coordinates';
+import { formatCoordinates, parseCoordinates } from '../../../domain/center/coordinates';
 
 test.each([
   '41.31, 69.28',

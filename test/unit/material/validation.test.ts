@@ -1,7 +1,4 @@
-import {
-  validateLink,
-  validateTitle,
-} from '../../../domain/material/validation';
+import { validateLink, validateTitle } from '../../../domain/material/validation';
 import { normalizeWebUrl } from '../../../domain/webUrl';
 
 test.each([
@@ -35,9 +32,7 @@ test.each([
   [2000, undefined],
   [2001, 'link_too_long'],
 ])('a link of %i characters gives %s', (length, expectedError) => {
-  expect(validateLink('https://example.com/'.padEnd(length, 'a'))).toBe(
-    expectedError,
-  );
+  expect(validateLink('https://example.com/'.padEnd(length, 'a'))).toBe(expectedError);
 });
 
 test.each([

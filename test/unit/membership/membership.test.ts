@@ -1,7 +1,4 @@
-import {
-  getMembershipStatus,
-  getValidTo,
-} from '../../../domain/membership/membership';
+import { getMembershipStatus, getValidTo } from '../../../domain/membership/membership';
 import { buildMembership } from '../../support/entities';
 
 test('30 days from 03-01 are valid to 03-30', () => {
@@ -16,10 +13,7 @@ test.each([
   ['frozen', '2027-03-10', { suspension: 'frozen' }],
   ['not_started', '2027-02-28', {}],
 ])('the status is %s on %s with %j', (expected, day, fields) => {
-  expect(
-    getMembershipStatus(
-      buildMembership({ validTo: '2027-03-30', ...fields }),
-      day,
-    ),
-  ).toBe(expected);
+  expect(getMembershipStatus(buildMembership({ validTo: '2027-03-30', ...fields }), day)).toBe(
+    expected,
+  );
 });

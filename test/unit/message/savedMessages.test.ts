@@ -10,10 +10,7 @@ import {
 import { createStore } from '../../../src/store/store';
 import { truncateForStorage } from '../../../src/store/truncateForStorage';
 
-const getThreadKey = index => ({
-  parentId: `parent-${index}`,
-  teacherId: null,
-});
+const getThreadKey = index => ({ parentId: `parent-${index}`, teacherId: null });
 
 async function openStore(savedValues) {
   const { store, persistor } = createStore({
@@ -39,14 +36,14 @@ async function saveLongHistory(text) {
     watchAnnouncements: watchItems,
   };
 
-  for (const index of range(20))
+  for (const index of range(20)) {
     messagesListener(backend, { key: getThreadKey(index) })(store.dispatch);
-  for (const side of ['family', 'center'])
+  }
+  for (const side of ['family', 'center']) {
     threadsListener(backend, { inbox: { side } })(store.dispatch);
+  }
   announcementsListener(backend, items.length)(store.dispatch);
-  store.dispatch(
-    messageSlice.setFields({ savedDrafts: truncateForStorage(items) }),
-  );
+  store.dispatch(messageSlice.setFields({ savedDrafts: truncateForStorage(items) }));
   await persistor.flush();
   return savedValues;
 }
@@ -59,9 +56,7 @@ test.each([
 ])('a long history of %s saves under 100 kB', async (_, text) => {
   const savedValues = await saveLongHistory(text);
 
-  expect(Buffer.byteLength(savedValues.get('persist:message'))).toBeLessThan(
-    100_000,
-  );
+  expect(Buffer.byteLength(savedValues.get('persist:message'))).toBeLessThan(100_000);
 });
 
 test('the largest possible message is restored after a restart', async () => {
@@ -69,7 +64,7 @@ test('the largest possible message is restored after a restart', async () => {
 
   const { store } = await openStore(await saveLongHistory(text));
 
-  expect(
-    selectMessages(store.getState(), getThreadId(getThreadKey(19))),
-  ).toEqual([{ id: 'item-0', text }]);
+  expect(selectMessages(store.getState(), getThreadId(getThreadKey(19)))).toEqual([
+    { id: 'item-0', text },
+  ]);
 });

@@ -1,8 +1,5 @@
 import fc from 'fast-check';
-import {
-  createPassToken,
-  parsePassToken,
-} from '../../../server/src/services/pass/passToken';
+import { createPassToken, parsePassToken } from '../../../server/src/services/pass/passToken';
 
 const settings = { SIGNING_KEY: 'a-key-for-this-test' };
 const claimsArbitrary = fc.record({
@@ -13,9 +10,7 @@ const claimsArbitrary = fc.record({
 test('a token parses to the claims that it was made from', () => {
   fc.assert(
     fc.property(claimsArbitrary, claims => {
-      expect(
-        parsePassToken(settings, createPassToken(settings, claims)),
-      ).toEqual(claims);
+      expect(parsePassToken(settings, createPassToken(settings, claims))).toEqual(claims);
     }),
   );
 });

@@ -1,9 +1,6 @@
 import { parseClickRequest } from '../../../server/src/gateways/click/clickRequests';
 
-const settings = {
-  CLICK_SECRET_KEY: 'example-secret',
-  CLICK_SERVICE_ID: '111',
-};
+const settings = { CLICK_SECRET_KEY: 'example-secret', CLICK_SERVICE_ID: '111' };
 
 const transaction = {
   click_trans_id: '3000000001',
@@ -32,14 +29,11 @@ test.each([
   ['Prepare', prepareFields],
   ['Complete', completeFields],
 ])('the test vector for %s is accepted', (_, fields) => {
-  expect(parseClickRequest(settings, fields)).toMatchObject({
-    ...fields,
-    error: 0,
-  });
+  expect(parseClickRequest(settings, fields)).toMatchObject({ ...fields, error: 0 });
 });
 
 test('the amount is signed exactly as received', () => {
-  expect(() =>
-    parseClickRequest(settings, { ...prepareFields, amount: '1200000.00' }),
-  ).toThrow('kind=wrong_signature');
+  expect(() => parseClickRequest(settings, { ...prepareFields, amount: '1200000.00' })).toThrow(
+    'kind=wrong_signature',
+  );
 });

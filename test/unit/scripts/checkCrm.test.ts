@@ -26,19 +26,13 @@ beforeEach(async () => {
   fakes = createFakeServices(() => NOW);
   desk = new CrmDesk(fakes.crm, () => NOW);
   family = desk.addFamily({ id: 'family-a' });
-  for (const dayOffset of [-10, 1, 2, 3, 4])
-    desk.addClass({
-      id: `day${dayOffset}`,
-      day: desk.getDayFromToday(dayOffset),
-    });
+  for (const dayOffset of [-10, 1, 2, 3, 4]) {
+    desk.addClass({ id: `day${dayOffset}`, day: desk.getDayFromToday(dayOffset) });
+  }
   fakes.crm.bookClass(family.children[0].id, 'day1');
 
   overrides = express.Router();
-  server = await startHttpServer(
-    express().use(overrides, fakes.app),
-    LOOPBACK_HOST,
-    0,
-  );
+  server = await startHttpServer(express().use(overrides, fakes.app), LOOPBACK_HOST, 0);
 });
 afterEach(() => server.stop());
 
@@ -87,9 +81,7 @@ describe('a conforming CRM', () => {
 
     await findViolations();
 
-    expect(
-      fakes.crmTransport.calls.filter(name => name in writeHandlers),
-    ).toEqual([]);
+    expect(fakes.crmTransport.calls.filter(name => name in writeHandlers)).toEqual([]);
   });
 });
 
@@ -134,8 +126,7 @@ describe('authentication', () => {
     ['a wrong token', header => header !== undefined],
   ])('reports an operation that accepts %s', async (label, isAccepted) => {
     overrides.get('/crm/families', ({ headers }, _response, next) => {
-      if (isAccepted(headers.authorization))
-        headers.authorization = `Bearer ${DEV_CRM_TOKEN}`;
+      if (isAccepted(headers.authorization)) headers.authorization = `Bearer ${DEV_CRM_TOKEN}`;
       next();
     });
 
@@ -149,36 +140,27 @@ describe('paging', () => {
   test('reports a failing second page', async () => {
     Object.assign(fakes.crmTransport, { fault: 'failPageTwo', maxPageSize: 3 });
 
-    expect((await findViolations()).paging).toEqual([
-      'crm.listClasses failed: HTTP 500',
-    ]);
+    expect((await findViolations()).paging).toEqual(['crm.listClasses failed: HTTP 500']);
   });
 
   test('reports an ignored limit', async () => {
     rewriteQuery('/classes', query => query.set('limit', '500'));
 
-    expect((await findViolations()).paging).toEqual([
-      'listClasses with limit=2 returns 5 rows',
-    ]);
+    expect((await findViolations()).paging).toEqual(['listClasses with limit=2 returns 5 rows']);
   });
 
   test('reports a row that is skipped between pages', async () => {
     rewriteQuery('/classes', query => {
-      if (query.has('cursor'))
-        query.set('cursor', Number(query.get('cursor')) + 1);
+      if (query.has('cursor')) query.set('cursor', Number(query.get('cursor')) + 1);
     });
 
-    expect((await findViolations()).paging).toEqual([
-      'listClasses with limit=2 omits rows: day2',
-    ]);
+    expect((await findViolations()).paging).toEqual(['listClasses with limit=2 omits rows: day2']);
   });
 
   test('reports a repeated id', async () => {
     fakes.crm.families.push(family);
 
-    expect((await findViolations()).paging).toEqual([
-      'listFamilies repeats ids: family-a',
-    ]);
+    expect((await findViolations()).paging).toEqual(['listFamilies repeats ids: family-a']);
   });
 });
 
@@ -233,12 +215,7 @@ describe('lookup', () => {
 
 describe('the command', () => {
   function runCommand(token) {
-    const args = [
-      '--import',
-      'tsx',
-      'scripts/checkCrm.ts',
-      `${server.url}/crm`,
-    ];
+    const args = ['--import', 'tsx', 'scripts/checkCrm.ts', `${server.url}/crm`];
     const env = { ...process.env, CRM_TOKEN: token };
     return new Promise(resolve => {
       execFile('node', args, { env }, (error, stdout, stderr) =>

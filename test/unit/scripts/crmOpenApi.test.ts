@@ -6,8 +6,7 @@ test('docs/crm-openapi.json is current; "npm run build:openapi" updates it', () 
 });
 
 test('the references and the defined schemas are the same set', () => {
-  const references =
-    JSON.stringify(publishedDocument).match(/(?<="\$ref":")[^"]+/g);
+  const references = JSON.stringify(publishedDocument).match(/(?<="\$ref":")[^"]+/g);
   const schemaUris = Object.keys(publishedDocument.components.schemas).map(
     id => `#/components/schemas/${id}`,
   );
@@ -16,7 +15,5 @@ test('the references and the defined schemas are the same set', () => {
 });
 
 test('a time is published as the string that the CRM sends', () => {
-  expect(publishedDocument.components.schemas.Class.properties.start.type).toBe(
-    'string',
-  );
+  expect(publishedDocument.components.schemas.Class.properties.start.type).toBe('string');
 });

@@ -19,7 +19,7 @@ test.each(['CRM_URL', 'SERVER_REGION'])('names an empty %s', name => {
 });
 
 test('refuses a secret in a .env file', () => {
-  expect(() =>
-    assertDeploySettings({ ...settings, CRM_TOKEN: 'token' }),
-  ).toThrow('Secrets in a .env file: CRM_TOKEN.');
+  expect(() => assertDeploySettings({ ...settings, CRM_TOKEN: 'token' })).toThrow(
+    'Secrets in a .env file: CRM_TOKEN.',
+  );
 });

@@ -15,10 +15,7 @@ export interface ClickGateway {
   reversePayment(paydocId: string): Promise<number>;
 }
 
-export function createClickGateway(
-  settings: Settings,
-  getNow: () => Instant,
-): ClickGateway {
+export function createClickGateway(settings: Settings, getNow: () => Instant): ClickGateway {
   const client = axios.create({
     baseURL: settings.CLICK_API_URL,
     timeout: CLICK_TIMEOUT_MS,
@@ -27,8 +24,7 @@ export function createClickGateway(
 
   function buildAuthHeader(): string {
     const missingNames = findMissingSettings(settings, CLICK_SETTING_NAMES);
-    if (missingNames.length > 0)
-      throw new Error(`Missing settings: ${missingNames.join(', ')}`);
+    if (missingNames.length > 0) throw new Error(`Missing settings: ${missingNames.join(', ')}`);
     const timestamp = Math.floor(getNow() / SECOND_MS);
     const digest = createHash('sha1')
       .update(`${timestamp}${settings.CLICK_SECRET_KEY}`)

@@ -27,9 +27,7 @@ const requestSchema = z
     sign_string: textSchema,
   })
   .refine(
-    request =>
-      request.action !== CLICK_ACTIONS.complete ||
-      request.merchant_prepare_id !== '',
+    request => request.action !== CLICK_ACTIONS.complete || request.merchant_prepare_id !== '',
   );
 
 export type ClickRequest = z.infer<typeof requestSchema>;
@@ -40,9 +38,7 @@ function computeSignature(request: ClickRequest, secretKey: string): string {
     request.service_id,
     secretKey,
     request.merchant_trans_id,
-    request.action === CLICK_ACTIONS.complete
-      ? request.merchant_prepare_id
-      : '',
+    request.action === CLICK_ACTIONS.complete ? request.merchant_prepare_id : '',
     request.amount,
     request.action,
     request.sign_time,
@@ -58,12 +54,11 @@ export function parseClickRequest(
   const request = requestSchema.safeParse(fields).data;
   if (!request) throw new ClickError('invalid_request');
   const signature = computeSignature(request, settings.CLICK_SECRET_KEY);
-  if (!areSecretsEqual(request.sign_string, signature))
-    throw new ClickError('wrong_signature');
-  if (request.service_id !== settings.CLICK_SERVICE_ID)
-    throw new ClickError('invalid_request');
-  if (!Object.values(CLICK_ACTIONS).includes(request.action))
+  if (!areSecretsEqual(request.sign_string, signature)) throw new ClickError('wrong_signature');
+  if (request.service_id !== settings.CLICK_SERVICE_ID) throw new ClickError('invalid_request');
+  if (!Object.values(CLICK_ACTIONS).includes(request.action)) {
     throw new ClickError('unknown_action');
+  }
   return request;
 }
 

@@ -1,8 +1,4 @@
-import axios, {
-  type AxiosError,
-  type AxiosInstance,
-  type AxiosRequestConfig,
-} from 'axios';
+import axios, { type AxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import axiosRetry, { exponentialDelay } from 'axios-retry';
 import type { Settings } from '../../settings';
 import { GatewayError } from '../gatewayError';
@@ -19,19 +15,13 @@ const MAX_RETRIES = 3;
 const MAX_PAGES = 2000;
 const MAX_RESPONSE_BYTES = 20 * 1024 * 1024;
 
-export type CrmSettings = Pick<
-  Settings,
-  'CRM_URL' | 'CRM_TOKEN' | 'CRM_TIMEOUT_MS'
->;
+export type CrmSettings = Pick<Settings, 'CRM_URL' | 'CRM_TOKEN' | 'CRM_TIMEOUT_MS'>;
 
 export type CrmItems<Name extends CrmListName> = CrmOutput<Name>['items'];
 
 /** Both methods reject with `GatewayError`, which means "unknown", never "refused". */
 export interface CrmGateway {
-  call<Name extends CrmOperationName>(
-    name: Name,
-    input: CrmInput<Name>,
-  ): Promise<CrmOutput<Name>>;
+  call<Name extends CrmOperationName>(name: Name, input: CrmInput<Name>): Promise<CrmOutput<Name>>;
   /** Reads every page. */
   listAll<Name extends CrmListName>(
     name: Name,
@@ -41,10 +31,7 @@ export interface CrmGateway {
 
 // A timeout is not retried: a user may be waiting, and the next sync repeats a write anyway.
 function isRetryable({ response }: AxiosError): boolean {
-  return (
-    response !== undefined &&
-    (response.status === 429 || response.status >= 500)
-  );
+  return response !== undefined && (response.status === 429 || response.status >= 500);
 }
 
 export function createCrmClient(settings: CrmSettings): AxiosInstance {
@@ -63,10 +50,7 @@ export function createCrmClient(settings: CrmSettings): AxiosInstance {
   return client;
 }
 
-export function toCrmRequest(
-  name: CrmOperationName,
-  input: object,
-): AxiosRequestConfig {
+export function toCrmRequest(name: CrmOperationName, input: object): AxiosRequestConfig {
   const { method, path } = crmOperations[name];
   const payload = method === 'GET' ? { params: input } : { data: input };
   return { method, url: path, ...payload };
@@ -75,10 +59,7 @@ export function toCrmRequest(
 export function createCrmGateway(settings: CrmSettings): CrmGateway {
   const client = createCrmClient(settings);
 
-  async function sendRequest<Name extends CrmOperationName>(
-    name: Name,
-    input: object,
-  ) {
+  async function sendRequest<Name extends CrmOperationName>(name: Name, input: object) {
     try {
       const response = await client.request(toCrmRequest(name, input));
       return crmOperations[name].output.parse(response.data) as CrmOutput<Name>;
@@ -87,10 +68,7 @@ export function createCrmGateway(settings: CrmSettings): CrmGateway {
     }
   }
 
-  async function listAll<Name extends CrmListName>(
-    name: Name,
-    filters: object,
-  ) {
+  async function listAll<Name extends CrmListName>(name: Name, filters: object) {
     const items: unknown[] = [];
     let cursor: string | undefined;
     for (let pageCount = 0; pageCount < MAX_PAGES; pageCount++) {
@@ -101,8 +79,9 @@ export function createCrmGateway(settings: CrmSettings): CrmGateway {
       });
       items.push(...page.items);
       if (page.nextCursor === null) return items as CrmItems<Name>;
-      if (page.nextCursor === cursor)
+      if (page.nextCursor === cursor) {
         throw new GatewayError(`crm.${name}`, 'nextCursor did not advance');
+      }
       cursor = page.nextCursor;
     }
     throw new GatewayError(`crm.${name}`, `more than ${MAX_PAGES} pages`);

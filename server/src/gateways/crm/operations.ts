@@ -41,29 +41,19 @@ function defineList<Item extends z.ZodType, Filters extends z.ZodRawShape>(
         .min(1)
         .max(CRM_PAGE_SIZE)
         .describe('A page may be shorter.'),
-      cursor: z
-        .string()
-        .optional()
-        .describe('`nextCursor` of the previous page.'),
+      cursor: z.string().optional().describe('`nextCursor` of the previous page.'),
     }),
-    output: z.object({
-      items: z.array(item),
-      nextCursor: z.string().min(1).nullable(),
-    }),
+    output: z.object({ items: z.array(item), nextCursor: z.string().min(1).nullable() }),
   } as const;
 }
 
 const familyId = crmIdSchema
   .optional()
   .describe("Only this family's rows. An unknown id gives an empty list.");
-const from = crmDaySchema
-  .optional()
-  .describe('Inclusive. Without it, all history.');
+const from = crmDaySchema.optional().describe('Inclusive. Without it, all history.');
 const reference = z
   .string()
-  .describe(
-    'Idempotency key. A repeat changes nothing and returns the first outcome.',
-  );
+  .describe('Idempotency key. A repeat changes nothing and returns the first outcome.');
 const booked = z
   .int()
   .nonnegative()
@@ -97,12 +87,9 @@ export const crmOperations = {
     crmEmployeeSchema,
     {},
   ),
-  listFamilies: defineList(
-    '/families',
-    'Families with their children.',
-    crmFamilySchema,
-    { familyId },
-  ),
+  listFamilies: defineList('/families', 'Families with their children.', crmFamilySchema, {
+    familyId,
+  }),
   listClasses: defineList(
     '/classes',
     'Classes on or after `from`. With `familyId`, those in which the family has a booking.',
@@ -154,11 +141,7 @@ export const crmOperations = {
     path: '/bookings',
     summary:
       'Book one child into classes, each decided on its own. An existing booking counts as a success.',
-    input: z.object({
-      reference,
-      childId: crmIdSchema,
-      classIds: z.array(crmIdSchema).min(1),
-    }),
+    input: z.object({ reference, childId: crmIdSchema, classIds: z.array(crmIdSchema).min(1) }),
     output: z.object({
       results: z.array(
         z.object({
@@ -185,18 +168,10 @@ export const crmOperations = {
     input: z.object({
       reference,
       childId: crmIdSchema,
-      items: z
-        .array(z.object({ classId: crmIdSchema, isLate: z.boolean() }))
-        .min(1),
+      items: z.array(z.object({ classId: crmIdSchema, isLate: z.boolean() })).min(1),
     }),
     output: z.object({
-      results: z.array(
-        z.object({
-          classId: crmIdSchema,
-          status: crmBookingStatusSchema,
-          booked,
-        }),
-      ),
+      results: z.array(z.object({ classId: crmIdSchema, status: crmBookingStatusSchema, booked })),
     }),
   },
   markAttendance: {
@@ -249,13 +224,7 @@ type Operations = typeof crmOperations;
 
 export type CrmOperationName = keyof Operations;
 export type CrmListName = Extract<CrmOperationName, `list${string}`>;
-export type CrmInput<Name extends CrmOperationName> = z.output<
-  Operations[Name]['input']
->;
-export type CrmOutput<Name extends CrmOperationName> = z.output<
-  Operations[Name]['output']
->;
+export type CrmInput<Name extends CrmOperationName> = z.output<Operations[Name]['input']>;
+export type CrmOutput<Name extends CrmOperationName> = z.output<Operations[Name]['output']>;
 /** A response as the CRM sends it, before times and phone numbers are parsed. */
-export type CrmResponse<Name extends CrmOperationName> = z.input<
-  Operations[Name]['output']
->;
+export type CrmResponse<Name extends CrmOperationName> = z.input<Operations[Name]['output']>;

@@ -8,8 +8,7 @@ import {
 import { PROGRAM_KINDS } from '../../../../domain/schedule/session';
 import { toInstant, type Instant } from '../../../../domain/time';
 
-const TIME_PATTERN =
-  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(Z|[+-]\d\d:\d\d)?$/;
+const TIME_PATTERN = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(Z|[+-]\d\d:\d\d)?$/;
 
 function parseCrmTime(text: string): Instant {
   const [, day = '', time, offset] = TIME_PATTERN.exec(text) ?? [];
@@ -27,9 +26,7 @@ const nameSchema = z
   .transform(name => normalizeName(name).slice(0, MAX_NAME_LENGTH).trim());
 const phoneSchema = z
   .string()
-  .describe(
-    'Any common spelling; +998 is assumed. A number that cannot be parsed is ignored.',
-  )
+  .describe('Any common spelling; +998 is assumed. A number that cannot be parsed is ignored.')
   .transform(parsePhone);
 const timeSchema = z
   .string()
@@ -42,11 +39,7 @@ export const crmChildSchema = z.object({
   id: crmIdSchema,
   name: nameSchema,
   birthDate: crmDaySchema,
-  reference: z
-    .string()
-    .nullable()
-    .default(null)
-    .describe('The reference it was created with.'),
+  reference: z.string().nullable().default(null).describe('The reference it was created with.'),
 });
 
 export const crmFamilySchema = z.object({
@@ -56,12 +49,8 @@ export const crmFamilySchema = z.object({
     .string()
     .nullable()
     .default(null)
-    .transform(email =>
-      email?.trim() && !validateEmail(email) ? email.trim() : null,
-    ),
-  phones: z
-    .array(phoneSchema)
-    .transform(phones => phones.filter(phone => phone !== null)),
+    .transform(email => (email?.trim() && !validateEmail(email) ? email.trim() : null)),
+  phones: z.array(phoneSchema).transform(phones => phones.filter(phone => phone !== null)),
   children: z.array(crmChildSchema),
 });
 
@@ -74,9 +63,7 @@ export const crmEmployeeSchema = z.object({
 });
 
 export const crmCatalogSchema = z.object({
-  rooms: z
-    .array(z.object({ id: crmIdSchema, name: titleSchema }))
-    .describe('In display order.'),
+  rooms: z.array(z.object({ id: crmIdSchema, name: titleSchema })).describe('In display order.'),
   ageLevels: z.array(
     z.object({
       id: crmIdSchema,
@@ -103,9 +90,7 @@ export const crmClassSchema = z.object({
   seriesId: crmIdSchema
     .nullable()
     .default(null)
-    .describe(
-      'Shared by weekly occurrences. Without it, weekday, time, room and program decide.',
-    ),
+    .describe('Shared by weekly occurrences. Without it, weekday, time, room and program decide.'),
   program: z.enum(PROGRAM_KINDS),
   title: titleSchema,
   description: z.string().max(4000).default(''),
@@ -142,19 +127,14 @@ export const crmMembershipSchema = z.object({
   validFrom: crmDaySchema,
   validTo: crmDaySchema.describe('Inclusive.'),
   suspension: z.enum(['frozen', 'not_started']).nullable().default(null),
-  invoiceId: crmIdSchema
-    .nullable()
-    .default(null)
-    .describe('Set if `recordSale` created it.'),
+  invoiceId: crmIdSchema.nullable().default(null).describe('Set if `recordSale` created it.'),
 });
 
 export const crmAccrualSchema = z.object({
   id: crmIdSchema,
   teacherId: crmIdSchema,
   classId: crmIdSchema.nullable().default(null),
-  title: titleSchema.describe(
-    'The class title, or the reason for an adjustment.',
-  ),
+  title: titleSchema.describe('The class title, or the reason for an adjustment.'),
   amount: z.int().describe("Whole so'm; negative for a deduction."),
   accruedAt: timeSchema,
 });

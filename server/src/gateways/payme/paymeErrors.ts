@@ -39,11 +39,7 @@ const ERRORS = {
   },
   wrong_amount: {
     code: -31001,
-    message: {
-      en: 'Wrong amount',
-      ru: 'Неверная сумма',
-      uz: 'Summa notoʻgʻri',
-    },
+    message: { en: 'Wrong amount', ru: 'Неверная сумма', uz: 'Summa notoʻgʻri' },
   },
   not_refundable: {
     code: -31007,
@@ -63,11 +59,7 @@ const ERRORS = {
   },
   unknown_invoice: {
     code: -31050,
-    message: {
-      en: 'Invoice not found',
-      ru: 'Счёт не найден',
-      uz: 'Hisob topilmadi',
-    },
+    message: { en: 'Invoice not found', ru: 'Счёт не найден', uz: 'Hisob topilmadi' },
   },
   invoice_closed: {
     code: -31051,
@@ -110,8 +102,7 @@ export class PaymeError extends Error {
 /** Returns the `error` member of a JSON-RPC response. */
 export function buildPaymeError(settings: Settings, kind: PaymeErrorKind) {
   const code = ERRORS[kind].code ?? settings.PAYME_HELD_ERROR_CODE;
-  const isAccountError =
-    code >= ACCOUNT_ERROR_CODES.min && code <= ACCOUNT_ERROR_CODES.max;
+  const isAccountError = code >= ACCOUNT_ERROR_CODES.min && code <= ACCOUNT_ERROR_CODES.max;
   return {
     code,
     message: ERRORS[kind].message,

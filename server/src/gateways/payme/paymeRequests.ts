@@ -13,10 +13,7 @@ const orderSchema = z.object({
 
 const paramsSchemas = {
   CheckPerformTransaction: orderSchema,
-  CreateTransaction: orderSchema.extend({
-    id,
-    time: z.int().nonnegative().max(MAX_TIME),
-  }),
+  CreateTransaction: orderSchema.extend({ id, time: z.int().nonnegative().max(MAX_TIME) }),
   PerformTransaction: z.object({ id }),
   CancelTransaction: z.object({ id, reason: z.int() }),
   CheckTransaction: z.object({ id }),
@@ -28,16 +25,11 @@ const paramsSchemas = {
   }),
 };
 
-const envelopeSchema = z.object({
-  method: z.string(),
-  params: z.unknown().optional(),
-});
+const envelopeSchema = z.object({ method: z.string(), params: z.unknown().optional() });
 const requestIdSchema = z.object({ id: z.union([z.number(), z.string()]) });
 
 export type PaymeMethod = keyof typeof paramsSchemas;
-export type PaymeParams<Method extends PaymeMethod> = z.infer<
-  (typeof paramsSchemas)[Method]
->;
+export type PaymeParams<Method extends PaymeMethod> = z.infer<(typeof paramsSchemas)[Method]>;
 export type PaymeRequest = {
   [Method in PaymeMethod]: { method: Method; params: PaymeParams<Method> };
 }[PaymeMethod];
@@ -59,9 +51,8 @@ export function parsePaymeRequest(body: unknown): PaymeRequest {
   if (!isPaymeMethod(method)) throw new PaymeError('unknown_method');
 
   const params = paramsSchemas[method].safeParse(envelope.params).data;
-  if (!params)
-    throw new PaymeError(
-      method === 'SetFiscalData' ? 'invalid_fiscal_data' : 'invalid_request',
-    );
+  if (!params) {
+    throw new PaymeError(method === 'SetFiscalData' ? 'invalid_fiscal_data' : 'invalid_request');
+  }
   return { method, params } as PaymeRequest;
 }

@@ -8,11 +8,7 @@ import type { HttpHandler } from '../httpHandler';
 const FEED_LIMITS = [{ maxCount: 60, windowMs: HOUR_MS }];
 
 /** A calendar app cannot sign in, so the token in the path is the only credential. */
-export const handleCalendarFeed: HttpHandler = async (
-  context,
-  request,
-  response,
-) => {
+export const handleCalendarFeed: HttpHandler = async (context, request, response) => {
   response.set({ 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex' });
   const user = await findSubscriber(context, request.path);
   if (!user) {
@@ -23,9 +19,7 @@ export const handleCalendarFeed: HttpHandler = async (
     await consumeRateLimit(context, `calendar-${user.id}`, FEED_LIMITS);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    response
-      .set('Retry-After', String(error.retryAfterSeconds ?? 1))
-      .sendStatus(429);
+    response.set('Retry-After', String(error.retryAfterSeconds ?? 1)).sendStatus(429);
     return;
   }
   const calendarText = await buildFamilyCalendar(context, user);

@@ -10,15 +10,8 @@ const UNAVAILABLE_TEXT = [
   'This link no longer works. Open the material in the Doira app again.',
 ].join('\n\n');
 
-export const handleDownload: HttpHandler = async (
-  context,
-  request,
-  response,
-) => {
-  response.set({
-    'Cache-Control': 'no-store',
-    'X-Content-Type-Options': 'nosniff',
-  });
+export const handleDownload: HttpHandler = async (context, request, response) => {
+  response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
   const materialId = verifyDownloadQuery(context, request.query);
   if (!materialId) {
     response.status(403).type('text').send(UNAVAILABLE_TEXT);

@@ -1,10 +1,6 @@
 import { FirebaseAuthError } from 'firebase-admin/auth';
 import type { Request } from 'firebase-functions/https';
-import {
-  Refusal,
-  type RefusalDetails,
-  type RefusalReason,
-} from '../../../../domain/refusal';
+import { Refusal, type RefusalDetails, type RefusalReason } from '../../../../domain/refusal';
 import type { Context } from '../../context';
 import { authorizeCaller, type AuthClaims } from '../../services/auth/access';
 import { addMaterialFile } from '../../services/material/addMaterialFile';

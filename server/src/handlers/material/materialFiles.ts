@@ -2,11 +2,7 @@ import type { HttpHandler } from '../httpHandler';
 import { handleDownload } from './handleDownload';
 import { handleUpload } from './handleUpload';
 
-export const handleMaterialFiles: HttpHandler = async (
-  context,
-  request,
-  response,
-) => {
+export const handleMaterialFiles: HttpHandler = async (context, request, response) => {
   switch (request.method) {
     case 'GET':
     case 'HEAD':

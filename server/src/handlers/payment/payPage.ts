@@ -2,10 +2,7 @@ import { CENTER_INFO_ID } from '../../../../domain/center/centerInfo';
 import { resolveLanguage } from '../../../../domain/language';
 import { getInvoiceState } from '../../../../domain/payment/invoice';
 import { readDocument } from '../../database/reads';
-import {
-  buildCheckoutUrls,
-  findInvoiceByPayToken,
-} from '../../services/payment/payLinks';
+import { buildCheckoutUrls, findInvoiceByPayToken } from '../../services/payment/payLinks';
 import type { HttpHandler } from '../httpHandler';
 import { renderInvoicePage, renderNotFoundPage } from './payPageHtml';
 import { PAY_PAGE_STYLE_HASH } from './payPageStyle';
@@ -21,21 +18,14 @@ const HEADERS = {
 };
 
 /** Serves `/<token>` in the browser's language, and `/<token>/<language>`. */
-export const handlePayPage: HttpHandler = async (
-  context,
-  request,
-  response,
-) => {
+export const handlePayPage: HttpHandler = async (context, request, response) => {
   if (request.method !== 'GET' && request.method !== 'HEAD') {
     response.set('Allow', 'GET, HEAD').sendStatus(405);
     return;
   }
   // The language is a path segment because "=" separates Payme's checkout parameters.
   const [, payToken = '', chosenLanguage = ''] = request.path.split('/');
-  const language = resolveLanguage([
-    chosenLanguage,
-    ...request.acceptsLanguages(),
-  ]);
+  const language = resolveLanguage([chosenLanguage, ...request.acceptsLanguages()]);
   const [invoice, center] = await Promise.all([
     findInvoiceByPayToken(context, payToken),
     readDocument(context.db.collection('centerInfo').doc(CENTER_INFO_ID)),
@@ -49,17 +39,7 @@ export const handlePayPage: HttpHandler = async (
 
   const state = getInvoiceState(invoice, context.getNow());
   const returnUrl = `${invoice.payLink}/${language}`;
-  const checkoutUrls = buildCheckoutUrls(
-    context.settings,
-    invoice,
-    returnUrl,
-    language,
-  );
+  const checkoutUrls = buildCheckoutUrls(context.settings, invoice, returnUrl, language);
   if (state === 'held') response.set('Refresh', String(HELD_REFRESH_SECONDS));
-  response.send(
-    renderInvoicePage(
-      { language, center },
-      { ...invoice, ...checkoutUrls, state },
-    ),
-  );
+  response.send(renderInvoicePage({ language, center }, { ...invoice, ...checkoutUrls, state }));
 };

@@ -1,11 +1,7 @@
 import { escape as escapeHtml } from 'es-toolkit';
 import { formatPhone } from '../../../../domain/auth/phone';
 import type { CenterInfo } from '../../../../domain/center/centerInfo';
-import {
-  LANGUAGE_NAMES,
-  LANGUAGES,
-  type Language,
-} from '../../../../domain/language';
+import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../../../domain/language';
 import { formatMoney } from '../../../../domain/money';
 import {
   isPayable,
@@ -15,11 +11,7 @@ import {
   type Invoice,
   type InvoiceState,
 } from '../../../../domain/payment/invoice';
-import {
-  formatCenterTime,
-  getCenterDay,
-  type Instant,
-} from '../../../../domain/time';
+import { formatCenterTime, getCenterDay, type Instant } from '../../../../domain/time';
 import { PAY_PAGE_STYLE } from './payPageStyle';
 import { PAY_PAGE_TEXTS } from './payPageTexts';
 
@@ -49,10 +41,7 @@ function formatDateTime(instant: Instant): string {
   return `${date} ${formatCenterTime(instant)}`;
 }
 
-function renderDocument(
-  { language, center }: PageOptions,
-  contentHtml: string,
-): string {
+function renderDocument({ language, center }: PageOptions, contentHtml: string): string {
   const centerName = escapeHtml(center?.name ?? APP_NAME);
   const phoneLink = center?.phone
     ? `<a class="phone" href="tel:${escapeHtml(center.phone)}">${escapeHtml(formatPhone(center.phone))}</a>`
@@ -69,41 +58,27 @@ function renderDocument(
 </html>`;
 }
 
-function renderCheckoutLinks(
-  language: Language,
-  invoice: PublicInvoice,
-): string {
+function renderCheckoutLinks(language: Language, invoice: PublicInvoice): string {
   const texts = PAY_PAGE_TEXTS[language];
   const links = PAYMENT_PROVIDERS.flatMap(provider => {
     const url = invoice[`${provider}Url`];
     const label = texts.formatPayAction(PROVIDER_NAMES[provider]);
-    return url
-      ? `<a class="button" href="${escapeHtml(url)}">${label}</a>`
-      : [];
+    return url ? `<a class="button" href="${escapeHtml(url)}">${label}</a>` : [];
   });
   const hint =
-    links.length > 0
-      ? texts.formatDeadline(formatDateTime(invoice.expiresAt))
-      : texts.noProviders;
+    links.length > 0 ? texts.formatDeadline(formatDateTime(invoice.expiresAt)) : texts.noProviders;
   return `${links.join('')}<p class="muted">${hint}</p>`;
 }
 
-function renderLanguageLinks(
-  currentLanguage: Language,
-  payLink: string,
-): string {
+function renderLanguageLinks(currentLanguage: Language, payLink: string): string {
   const links = LANGUAGES.map(language => {
-    const currentAttribute =
-      language === currentLanguage ? ' aria-current="page"' : '';
+    const currentAttribute = language === currentLanguage ? ' aria-current="page"' : '';
     return `<a lang="${language}" href="${escapeHtml(payLink)}/${language}"${currentAttribute}>${LANGUAGE_NAMES[language]}</a>`;
   });
   return `<nav>${links.join('')}</nav>`;
 }
 
-export function renderInvoicePage(
-  options: PageOptions,
-  invoice: PublicInvoice,
-): string {
+export function renderInvoicePage(options: PageOptions, invoice: PublicInvoice): string {
   const { language } = options;
   const { state } = invoice;
   const texts = PAY_PAGE_TEXTS[language];

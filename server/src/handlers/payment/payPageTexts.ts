@@ -25,11 +25,9 @@ export const PAY_PAGE_TEXTS: Record<Language, PayPageTexts> = {
       cancelled: 'This invoice was cancelled.',
       expired: 'This link has expired. Please ask for a new one.',
     },
-    formatTerms: (classes, validDays) =>
-      `Classes: ${classes} · Days: ${validDays}`,
+    formatTerms: (classes, validDays) => `Classes: ${classes} · Days: ${validDays}`,
     formatPayAction: providerName => `Pay with ${providerName}`,
-    formatDeadline: dateTime =>
-      `The link works until ${dateTime}, Tashkent time.`,
+    formatDeadline: dateTime => `The link works until ${dateTime}, Tashkent time.`,
   },
   ru: {
     title: 'Оплата занятий',
@@ -44,8 +42,7 @@ export const PAY_PAGE_TEXTS: Record<Language, PayPageTexts> = {
       cancelled: 'Этот счёт отменён.',
       expired: 'Срок ссылки истёк. Попросите новую.',
     },
-    formatTerms: (classes, validDays) =>
-      `Занятий: ${classes} · Дней: ${validDays}`,
+    formatTerms: (classes, validDays) => `Занятий: ${classes} · Дней: ${validDays}`,
     formatPayAction: providerName => `Оплатить через ${providerName}`,
     formatDeadline: dateTime => `Ссылка действует до ${dateTime} по Ташкенту.`,
   },
@@ -62,10 +59,8 @@ export const PAY_PAGE_TEXTS: Record<Language, PayPageTexts> = {
       cancelled: 'Bu hisob bekor qilingan.',
       expired: 'Havola muddati tugagan. Yangisini soʻrang.',
     },
-    formatTerms: (classes, validDays) =>
-      `${classes} ta dars · ${validDays} kun`,
+    formatTerms: (classes, validDays) => `${classes} ta dars · ${validDays} kun`,
     formatPayAction: providerName => `${providerName} orqali toʻlash`,
-    formatDeadline: dateTime =>
-      `Havola Toshkent vaqti bilan ${dateTime} gacha ishlaydi.`,
+    formatDeadline: dateTime => `Havola Toshkent vaqti bilan ${dateTime} gacha ishlaydi.`,
   },
 };

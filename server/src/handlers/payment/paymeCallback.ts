@@ -1,21 +1,14 @@
 import { attempt } from 'es-toolkit';
 import type { Request } from 'firebase-functions/https';
 import type { Context } from '../../context';
-import {
-  isPaymeAuthorized,
-  PAYME_SETTING_NAMES,
-} from '../../gateways/payme/paymeAccount';
+import { isPaymeAuthorized, PAYME_SETTING_NAMES } from '../../gateways/payme/paymeAccount';
 import { buildPaymeError, PaymeError } from '../../gateways/payme/paymeErrors';
 import {
   findRequestId,
   parsePaymeRequest,
   type PaymeRequest,
 } from '../../gateways/payme/paymeRequests';
-import {
-  checkTransaction,
-  getStatement,
-  setFiscalData,
-} from '../../services/payment/paymeRecords';
+import { checkTransaction, getStatement, setFiscalData } from '../../services/payment/paymeRecords';
 import {
   cancelTransaction,
   checkPerformTransaction,
@@ -25,10 +18,7 @@ import {
 import { hasSettings } from '../../settings';
 import { logCallbackFailure, logMissingSettings } from './callbackLogs';
 
-function callMethod(
-  context: Context,
-  { method, params }: PaymeRequest,
-): Promise<object> {
+function callMethod(context: Context, { method, params }: PaymeRequest): Promise<object> {
   switch (method) {
     case 'CheckPerformTransaction':
       return checkPerformTransaction(context, params);
@@ -53,8 +43,9 @@ function assertAuthorized(context: Context, request: Request): void {
     logMissingSettings(context, PAYME_SETTING_NAMES);
     throw new PaymeError('unauthorized');
   }
-  if (!isPaymeAuthorized(settings, request.headers.authorization))
+  if (!isPaymeAuthorized(settings, request.headers.authorization)) {
     throw new PaymeError('unauthorized');
+  }
 }
 
 /** Returns the JSON-RPC response to one Merchant API call. Never rejects. */
@@ -71,8 +62,9 @@ export async function answerPaymeCall(
     assertAuthorized(context, request);
     return { id, result: await callMethod(context, parsePaymeRequest(body)) };
   } catch (error) {
-    if (error instanceof PaymeError)
+    if (error instanceof PaymeError) {
       return { id, error: buildPaymeError(context.settings, error.kind) };
+    }
     logCallbackFailure(context, 'payme', error);
     return { id, error: buildPaymeError(context.settings, 'internal') };
   }

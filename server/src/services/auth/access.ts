@@ -32,13 +32,8 @@ export async function authorizeCaller(
 }
 
 /** A token outlives its deleted account by up to an hour; such a caller counts as signed out. */
-export async function readCallerUser(
-  context: Context,
-  caller: Caller,
-): Promise<User> {
-  const user = await readDocument(
-    context.db.collection('users').doc(caller.uid),
-  );
+export async function readCallerUser(context: Context, caller: Caller): Promise<User> {
+  const user = await readDocument(context.db.collection('users').doc(caller.uid));
   if (!user) throw new Refusal('signed_out');
   return user;
 }
@@ -55,10 +50,7 @@ export async function requireFamilyDocument<T extends { parentId: string }>(
 ): Promise<T> {
   if (!document) throw new Refusal(notFoundReason);
   if (document.parentId === caller.uid) return document;
-  const user = await readDocument(
-    context.db.collection('users').doc(caller.uid),
-  );
-  if (user?.familyId !== document.parentId || user.isCarer)
-    throw new Refusal(notFoundReason);
+  const user = await readDocument(context.db.collection('users').doc(caller.uid));
+  if (user?.familyId !== document.parentId || user.isCarer) throw new Refusal(notFoundReason);
   return document;
 }

@@ -39,16 +39,12 @@ async function closeChildren(context: Context, caller: Caller): Promise<void> {
     context.db.collection('children').where('parentId', '==', caller.uid),
   );
   await flushPendingQueues(context, caller.uid);
-  for (const { id } of children)
-    await runWithChildLock(context, id, lock =>
-      cancelChildPurchases(context, lock),
-    );
   for (const { id } of children) {
-    const { isConfirmed } = await cancelForParent(
-      context,
-      id,
-      ({ record, now }) =>
-        record.bookings.filter(booking => isUpcoming(booking, now)),
+    await runWithChildLock(context, id, lock => cancelChildPurchases(context, lock));
+  }
+  for (const { id } of children) {
+    const { isConfirmed } = await cancelForParent(context, id, ({ record, now }) =>
+      record.bookings.filter(booking => isUpcoming(booking, now)),
     );
     if (!isConfirmed) throw new Refusal('crm_unavailable');
   }
@@ -62,37 +58,34 @@ async function eraseUser(context: Context, user: User): Promise<void> {
   const { db, auth } = context;
   const reference = db.collection('users').doc(user.id);
   const unlinking = db.batch();
-  for (const adult of await readFamilyAdults(context, user.id))
+  for (const adult of await readFamilyAdults(context, user.id)) {
     revokeAccess(context, unlinking, adult, user.id);
-  if (user.crmId)
-    unlinking.delete(db.collection('familyLinks').doc(user.crmId));
+  }
+  if (user.crmId) unlinking.delete(db.collection('familyLinks').doc(user.crmId));
   unlinking.delete(db.collection('calendarLinks').doc(user.id));
   addSyncMark(context, unlinking, [reference]);
   await unlinking.commit();
 
-  for (const name of FAMILY_COLLECTIONS)
+  for (const name of FAMILY_COLLECTIONS) {
     await deleteDocuments(db.collection(name).where('parentId', '==', user.id));
-  await deleteDocuments(
-    db.collection('familyAdults').where('phone', '==', user.phone),
-  );
+  }
+  await deleteDocuments(db.collection('familyAdults').where('phone', '==', user.phone));
   await deleteUserMessages(context, user.id);
   await anonymizePayments(context, user.id);
 
   // While the CRM lists an employee, their classes and accruals refer to this uid, so a blank user stays.
   const { role, staffCrmId } = user;
   const removal = db.batch();
-  if (staffCrmId)
+  if (staffCrmId) {
     removal.set(reference, {
       ...buildUser(user.id, user.phone, context.getNow()),
       role,
       staffCrmId,
     });
-  else removal.delete(reference);
+  } else removal.delete(reference);
   addSyncMark(context, removal, [reference]);
   await removal.commit();
-  await (staffCrmId
-    ? auth.revokeRefreshTokens(user.id)
-    : auth.deleteUser(user.id));
+  await (staffCrmId ? auth.revokeRefreshTokens(user.id) : auth.deleteUser(user.id));
 }
 
 /** Cancels future bookings and removes the caller's personal data. The CRM keeps the center's own records. */

@@ -8,19 +8,12 @@ import { pullFamily } from '../sync/pullFamily';
 import { addSyncMark } from '../sync/syncMarks';
 import { applyEmployment, createUser, findUserByPhone } from './users';
 
-async function recordSignIn(
-  context: Context,
-  user: User,
-  language: Language,
-): Promise<void> {
+async function recordSignIn(context: Context, user: User, language: Language): Promise<void> {
   const reference = context.db.collection('users').doc(user.id);
   const batch = context.db.batch();
   batch.update(
     reference,
-    encodeFields({
-      language,
-      firstSignInAt: user.firstSignInAt ?? context.getNow(),
-    }),
+    encodeFields({ language, firstSignInAt: user.firstSignInAt ?? context.getNow() }),
   );
   addSyncMark(context, batch, [reference]);
   await batch.commit();
@@ -36,9 +29,7 @@ export async function prepareAccount(
     findUserByPhone(context, phone),
     readDatabaseTime(context),
   ]);
-  const lookup = await catchGatewayError(
-    context.crm.call('lookUpPhone', { phone }),
-  );
+  const lookup = await catchGatewayError(context.crm.call('lookUpPhone', { phone }));
 
   if (lookup instanceof GatewayError) {
     // Without the CRM's answer, a new number could be a teacher or an enrolled family.
@@ -51,14 +42,9 @@ export async function prepareAccount(
   await applyEmployment(context, user, lookup.employee);
   await recordSignIn(context, user, language);
   if (lookup.family) {
-    const result = await catchGatewayError(
-      pullFamily(context, lookup.family, user.id, pullTime),
-    );
+    const result = await catchGatewayError(pullFamily(context, lookup.family, user.id, pullTime));
     if (result instanceof GatewayError) {
-      context.logger.warn('signIn.familyPullDeferred', {
-        uid: user.id,
-        error: result.message,
-      });
+      context.logger.warn('signIn.familyPullDeferred', { uid: user.id, error: result.message });
     }
   }
   return user.id;

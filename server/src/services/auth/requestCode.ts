@@ -7,19 +7,12 @@ import {
 } from '../../../../domain/auth/signInCode';
 import type { FunctionInput } from '../../../../domain/contract';
 import { DEFAULT_LANGUAGE, type Language } from '../../../../domain/language';
-import {
-  appendEvent,
-  getRetryAfterSeconds,
-} from '../../../../domain/rateLimit';
+import { appendEvent, getRetryAfterSeconds } from '../../../../domain/rateLimit';
 import { Refusal } from '../../../../domain/refusal';
 import { DAY_MS, HOUR_MS } from '../../../../domain/time';
 import type { Context } from '../../context';
 import { encodeFields } from '../../database/converter';
-import {
-  commitOrConflict,
-  retryOnConflict,
-  setIfUnchanged,
-} from '../../database/optimisticWrites';
+import { commitOrConflict, retryOnConflict, setIfUnchanged } from '../../database/optimisticWrites';
 import { catchGatewayError, GatewayError } from '../../gateways/gatewayError';
 import { addRateLimitEvent } from '../rateLimit';
 import { SMS_TEXTS } from '../smsTexts';
@@ -33,10 +26,7 @@ import {
 
 function listHourlyBudgets({ settings }: Context, phone: string) {
   const overall = { key: 'sign-in-sms', maxCount: settings.SMS_HOURLY_BUDGET };
-  const foreign = {
-    key: 'sign-in-sms-foreign',
-    maxCount: settings.SMS_FOREIGN_HOURLY_BUDGET,
-  };
+  const foreign = { key: 'sign-in-sms-foreign', maxCount: settings.SMS_FOREIGN_HOURLY_BUDGET };
   return phone.startsWith(HOME_CALLING_CODE) ? [overall] : [overall, foreign];
 }
 
@@ -53,11 +43,7 @@ async function storeCode(
   assertUnlocked(previous, now);
 
   const previousSendTimes = previous?.sendTimes ?? [];
-  const retryAfterSeconds = getRetryAfterSeconds(
-    previousSendTimes,
-    CODE_SEND_LIMITS,
-    now,
-  );
+  const retryAfterSeconds = getRetryAfterSeconds(previousSendTimes, CODE_SEND_LIMITS, now);
   if (retryAfterSeconds > 0) {
     throw new Refusal(
       isCodeLive(previous, now) ? 'code_already_sent' : 'too_many_requests',
@@ -67,9 +53,7 @@ async function storeCode(
 
   const batch = context.db.batch();
   for (const { key, maxCount } of listHourlyBudgets(context, phone)) {
-    await addRateLimitEvent(context, batch, key, [
-      { maxCount, windowMs: HOUR_MS },
-    ]);
+    await addRateLimitEvent(context, batch, key, [{ maxCount, windowMs: HOUR_MS }]);
   }
   const sendTimes = appendEvent(previousSendTimes, CODE_SEND_LIMITS, now);
   setIfUnchanged(batch, snapshot, {
@@ -86,25 +70,18 @@ async function storeCode(
 }
 
 /** Sends a sign-in code. It never asks the CRM, so the reply is the same for any number. */
-export async function requestCode(
-  context: Context,
-  input: FunctionInput<'requestCode'>,
-) {
+export async function requestCode(context: Context, input: FunctionInput<'requestCode'>) {
   const phone = requirePhone(input.phone);
   const language = input.language ?? DEFAULT_LANGUAGE;
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const resendAfterSeconds = await retryOnConflict(() =>
-    storeCode(context, phone, code, language),
-  );
+  const resendAfterSeconds = await retryOnConflict(() => storeCode(context, phone, code, language));
 
   const result = await catchGatewayError(
     context.sms.sendSms(phone, SMS_TEXTS[language].formatSignInCode(code)),
   );
   if (result instanceof GatewayError) {
     context.logger.error('signIn.smsFailed', { error: result.message });
-    await getCodeReference(context, phone).update(
-      encodeFields({ codeHash: null }),
-    );
+    await getCodeReference(context, phone).update(encodeFields({ codeHash: null }));
     throw new Refusal('sms_unavailable', resendAfterSeconds);
   }
   return { resendAfterSeconds };

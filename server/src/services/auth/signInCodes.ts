@@ -12,16 +12,10 @@ export function requirePhone(typedPhone: string): string {
 }
 
 export function getCodeReference({ db, settings }: Context, phone: string) {
-  return db
-    .collection('signInCodes')
-    .doc(signMessage(settings, 'sign-in-phone', phone));
+  return db.collection('signInCodes').doc(signMessage(settings, 'sign-in-phone', phone));
 }
 
-export function hashCode(
-  { settings }: Context,
-  phone: string,
-  code: string,
-): string {
+export function hashCode({ settings }: Context, phone: string, code: string): string {
   return signMessage(settings, 'sign-in-code', `${phone}:${code}`);
 }
 
@@ -29,19 +23,11 @@ export function isCodeLive(
   state: SignInCode | undefined,
   now: Instant,
 ): state is SignInCode & { codeHash: string } {
-  return (
-    state !== undefined && state.codeHash !== null && now <= state.expiresAt
-  );
+  return state !== undefined && state.codeHash !== null && now <= state.expiresAt;
 }
 
-export function assertUnlocked(
-  state: SignInCode | undefined,
-  now: Instant,
-): void {
+export function assertUnlocked(state: SignInCode | undefined, now: Instant): void {
   if (state && now < state.unlocksAt) {
-    throw new Refusal(
-      'number_locked',
-      Math.ceil((state.unlocksAt - now) / SECOND_MS),
-    );
+    throw new Refusal('number_locked', Math.ceil((state.unlocksAt - now) / SECOND_MS));
   }
 }

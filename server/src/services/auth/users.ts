@@ -28,10 +28,7 @@ export function buildUser(uid: string, phone: string, now: Instant): User {
   };
 }
 
-export async function findUserByPhone(
-  context: Context,
-  phone: string,
-): Promise<User | undefined> {
+export async function findUserByPhone(context: Context, phone: string): Promise<User | undefined> {
   const [user] = await readQuery(
     context.db.collection('users').where('phone', '==', phone).limit(1),
   );
@@ -43,10 +40,7 @@ function isAuthError(error: unknown, code: string): boolean {
 }
 
 /** Firebase Auth keeps phone numbers unique, so concurrent callers get the same uid. */
-async function createAuthAccount(
-  { auth }: Context,
-  phone: string,
-): Promise<string> {
+async function createAuthAccount({ auth }: Context, phone: string): Promise<string> {
   try {
     return (await auth.createUser({ phoneNumber: phone })).uid;
   } catch (error) {
@@ -55,10 +49,7 @@ async function createAuthAccount(
   }
 }
 
-export async function createUser(
-  context: Context,
-  phone: string,
-): Promise<User> {
+export async function createUser(context: Context, phone: string): Promise<User> {
   const uid = await createAuthAccount(context, phone);
   const reference = context.db.collection('users').doc(uid);
   return context.db.runTransaction(async transaction => {
@@ -70,21 +61,12 @@ export async function createUser(
   });
 }
 
-export function getEmployment(
-  employee: CrmEmployee | null,
-): Pick<User, 'role' | 'staffCrmId'> {
-  return {
-    role: employee?.isActive ? employee.role : 'parent',
-    staffCrmId: employee?.id ?? null,
-  };
+export function getEmployment(employee: CrmEmployee | null): Pick<User, 'role' | 'staffCrmId'> {
+  return { role: employee?.isActive ? employee.role : 'parent', staffCrmId: employee?.id ?? null };
 }
 
 /** Restores an account that was deleted in the Firebase console, which would otherwise fail every sync. */
-async function setRoleClaim(
-  { auth }: Context,
-  { id, phone }: User,
-  role: Role,
-): Promise<void> {
+async function setRoleClaim({ auth }: Context, { id, phone }: User, role: Role): Promise<void> {
   try {
     await auth.setCustomUserClaims(id, { role });
   } catch (error) {

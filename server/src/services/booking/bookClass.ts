@@ -1,8 +1,5 @@
 import { getBookingId } from '../../../../domain/booking/booking';
-import {
-  checkEligibility,
-  createPendingBooking,
-} from '../../../../domain/booking/eligibility';
+import { checkEligibility, createPendingBooking } from '../../../../domain/booking/eligibility';
 import type { FunctionInput } from '../../../../domain/contract';
 import { Refusal } from '../../../../domain/refusal';
 import type { Context } from '../../context';
@@ -19,9 +16,7 @@ export async function bookClass(
   caller: Caller,
 ) {
   // Started here so that it runs in parallel with the lock's reads.
-  const sessionRead = readDocument(
-    context.db.collection('sessions').doc(sessionId),
-  );
+  const sessionRead = readDocument(context.db.collection('sessions').doc(sessionId));
 
   const recording = runWithChildLock(context, childId, async lock => {
     await requireFamilyChild(context, caller, lock.record.child);
@@ -29,8 +24,7 @@ export async function bookClass(
     if (!session) throw new Refusal('class_not_found');
 
     const eligibility = checkEligibility(lock.record, session, lock.now);
-    if (eligibility.outcome === 'refused')
-      throw new Refusal(eligibility.reason);
+    if (eligibility.outcome === 'refused') throw new Refusal(eligibility.reason);
     assertNoRefundCancellation(lock, [sessionId]);
     const newBookings =
       eligibility.outcome === 'eligible'
@@ -43,11 +37,7 @@ export async function bookClass(
   });
   const [{ result, queue }] = await Promise.all([recording, sessionRead]);
 
-  const { isConfirmed, refusals } = await flushQueue(
-    context,
-    queue,
-    result.references,
-  );
+  const { isConfirmed, refusals } = await flushQueue(context, queue, result.references);
   const refusalReason = refusals[sessionId];
   if (refusalReason) throw new Refusal(refusalReason);
   return {

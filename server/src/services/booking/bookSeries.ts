@@ -8,18 +8,10 @@ import {
   planSeries,
   type Series,
 } from '../../../../domain/booking/series';
-import type {
-  FunctionInput,
-  FunctionOutput,
-} from '../../../../domain/contract';
+import type { FunctionInput, FunctionOutput } from '../../../../domain/contract';
 import { Refusal } from '../../../../domain/refusal';
 import type { ClassSession } from '../../../../domain/schedule/session';
-import {
-  formatCenterTime,
-  getCenterDay,
-  getWeekday,
-  type Day,
-} from '../../../../domain/time';
+import { formatCenterTime, getCenterDay, getWeekday, type Day } from '../../../../domain/time';
 import type { Context } from '../../context';
 import { readDocument, readQuery } from '../../database/reads';
 import { requireFamilyDocument, type Caller } from '../auth/access';
@@ -59,13 +51,9 @@ function getWeeklyClass({
   };
 }
 
-function resolveEndDate(
-  { from, until }: SeriesRequest,
-  record: ChildRecord,
-): Day {
+function resolveEndDate({ from, until }: SeriesRequest, record: ChildRecord): Day {
   const endDate = until ?? getDefaultSeriesEnd(record.memberships, from);
-  if (endDate < from || endDate > getMaxSeriesEnd(from))
-    throw new Refusal('invalid_end_date');
+  if (endDate < from || endDate > getMaxSeriesEnd(from)) throw new Refusal('invalid_end_date');
   return endDate;
 }
 
@@ -76,10 +64,7 @@ function mergeSeries(requested: Series, existing: Series | undefined): Series {
     ...requested,
     from: existing.from < requested.from ? existing.from : requested.from,
     until: existing.until > requested.until ? existing.until : requested.until,
-    checkedSessionIds: union(
-      existing.checkedSessionIds,
-      requested.checkedSessionIds,
-    ),
+    checkedSessionIds: union(existing.checkedSessionIds, requested.checkedSessionIds),
   };
 }
 
@@ -91,62 +76,45 @@ async function bookWeeks(
   const { childId, weeklyClass, from } = request;
   const seriesId = getSeriesId(childId, weeklyClass.sessionSeriesId);
 
-  const { result, queue } = await runWithChildLock(
-    context,
-    childId,
-    async lock => {
-      const { parentId } = await requireFamilyChild(
-        context,
-        caller,
-        lock.record.child,
-      );
-      const until = resolveEndDate(request, lock.record);
-      const [existing, sessions] = await Promise.all([
-        readDocument(context.db.collection('series').doc(seriesId)),
-        readQuery(
-          context.db
-            .collection('sessions')
-            .where('seriesId', '==', weeklyClass.sessionSeriesId)
-            .where('day', '>=', from)
-            .where('day', '<=', until),
-        ),
-      ]);
+  const { result, queue } = await runWithChildLock(context, childId, async lock => {
+    const { parentId } = await requireFamilyChild(context, caller, lock.record.child);
+    const until = resolveEndDate(request, lock.record);
+    const [existing, sessions] = await Promise.all([
+      readDocument(context.db.collection('series').doc(seriesId)),
+      readQuery(
+        context.db
+          .collection('sessions')
+          .where('seriesId', '==', weeklyClass.sessionSeriesId)
+          .where('day', '>=', from)
+          .where('day', '<=', until),
+      ),
+    ]);
 
-      const plan = planSeries(lock.record, sessions, lock.now);
-      const [firstSkipped] = plan.skipped;
-      if (plan.booked.length === 0 && firstSkipped)
-        throw new Refusal(firstSkipped.reason);
-      assertNoRefundCancellation(
-        lock,
-        plan.booked.map(({ sessionId }) => sessionId),
-      );
+    const plan = planSeries(lock.record, sessions, lock.now);
+    const [firstSkipped] = plan.skipped;
+    if (plan.booked.length === 0 && firstSkipped) throw new Refusal(firstSkipped.reason);
+    assertNoRefundCancellation(
+      lock,
+      plan.booked.map(({ sessionId }) => sessionId),
+    );
 
-      const series = mergeSeries(
-        {
-          ...weeklyClass,
-          id: seriesId,
-          childId,
-          parentId,
-          from,
-          until,
-          status: 'active',
-          checkedSessionIds: [],
-        },
-        existing,
-      );
-      return {
-        lock,
-        sessions,
-        references: requestSeriesBookings(context, lock, series, plan),
-      };
-    },
-  );
+    const series = mergeSeries(
+      {
+        ...weeklyClass,
+        id: seriesId,
+        childId,
+        parentId,
+        from,
+        until,
+        status: 'active',
+        checkedSessionIds: [],
+      },
+      existing,
+    );
+    return { lock, sessions, references: requestSeriesBookings(context, lock, series, plan) };
+  });
 
-  const { isConfirmed, refusals } = await flushQueue(
-    context,
-    queue,
-    result.references,
-  );
+  const { isConfirmed, refusals } = await flushQueue(context, queue, result.references);
   const { booked, skipped } = planSeries(
     result.lock.record,
     result.sessions,
@@ -161,9 +129,7 @@ export async function bookSeries(
   { childId, sessionId, until }: FunctionInput<'bookSeries'>,
   caller: Caller,
 ) {
-  const session = await readDocument(
-    context.db.collection('sessions').doc(sessionId),
-  );
+  const session = await readDocument(context.db.collection('sessions').doc(sessionId));
   if (!session) throw new Refusal('class_not_found');
   return bookWeeks(
     context,
@@ -178,22 +144,8 @@ export async function continueSeries(
   { seriesId }: FunctionInput<'continueSeries'>,
   caller: Caller,
 ) {
-  const stored = await readDocument(
-    context.db.collection('series').doc(seriesId),
-  );
-  const series = await requireFamilyDocument(
-    context,
-    caller,
-    stored,
-    'series_not_found',
-  );
-  const from = getSeriesContinuationStart(
-    series,
-    getCenterDay(context.getNow()),
-  );
-  return bookWeeks(
-    context,
-    { childId: series.childId, weeklyClass: series, from },
-    caller,
-  );
+  const stored = await readDocument(context.db.collection('series').doc(seriesId));
+  const series = await requireFamilyDocument(context, caller, stored, 'series_not_found');
+  const from = getSeriesContinuationStart(series, getCenterDay(context.getNow()));
+  return bookWeeks(context, { childId: series.childId, weeklyClass: series, from }, caller);
 }

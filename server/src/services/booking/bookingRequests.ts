@@ -5,10 +5,7 @@ import { Refusal } from '../../../../domain/refusal';
 import { getCenterDay } from '../../../../domain/time';
 import type { Context } from '../../context';
 import { encodeFields } from '../../database/converter';
-import type {
-  BookingItem,
-  CancellationItem,
-} from '../../database/serverCollections';
+import type { BookingItem, CancellationItem } from '../../database/serverCollections';
 import type { ChildLock } from '../crmQueue/childLock';
 
 /** Stores `booking`, which must be pending, and returns its part of a CRM write. */
@@ -56,8 +53,7 @@ export function assertNoRefundCancellation(
   const bookingIds = sessionIds.map(id => getBookingId(record.child.id, id));
   const isCancelled = queuedWrites.some(
     write =>
-      write.kind === 'voidSale' &&
-      write.pendingBookingIds.some(id => bookingIds.includes(id)),
+      write.kind === 'voidSale' && write.pendingBookingIds.some(id => bookingIds.includes(id)),
   );
   if (isCancelled) throw new Refusal('confirmation_pending');
 }
@@ -67,8 +63,7 @@ export function findBookingReferences(
   { queuedWrites }: ChildLock,
   sessionIds: readonly string[],
 ): string[] {
-  const isRequested = (item: BookingItem) =>
-    sessionIds.includes(item.sessionId);
+  const isRequested = (item: BookingItem) => sessionIds.includes(item.sessionId);
   return queuedWrites
     .filter(
       write =>
@@ -90,9 +85,7 @@ export function requestBookings(
 ): string[] {
   const earlierReferences = findBookingReferences(lock, sessionIds);
   if (newBookings.length === 0) return earlierReferences;
-  const items = newBookings.map(booking =>
-    stageBooking(context, lock, booking),
-  );
+  const items = newBookings.map(booking => stageBooking(context, lock, booking));
   return [...earlierReferences, lock.enqueueWrite({ kind: 'book', items })];
 }
 
@@ -106,8 +99,6 @@ export function requestCancellations(
   if (bookings.length === 0) return;
   lock.enqueueWrite({
     kind: 'cancel',
-    items: bookings.map(booking =>
-      stageCancellation(context, lock, booking, isLate(booking)),
-    ),
+    items: bookings.map(booking => stageCancellation(context, lock, booking, isLate(booking))),
   });
 }

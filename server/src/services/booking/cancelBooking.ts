@@ -22,51 +22,41 @@ export async function cancelForParent(
   selectBookings: (lock: ChildLock) => Booking[],
   isFreeExpected?: boolean | null,
 ): Promise<{ isConfirmed: boolean }> {
-  const { result: cancelled, queue } = await runWithChildLock(
-    context,
-    childId,
-    async lock => {
-      const bookings = selectBookings(lock);
-      if (bookings.some(booking => booking.pendingAction === 'book'))
-        throw new Refusal('confirmation_pending');
-      // A queued move keeps its old booking if the new one is refused, so it is no promise of a cancellation.
-      if (
-        lock.queuedWrites.some(
-          write =>
-            write.kind === 'move' &&
-            bookings.some(
-              ({ sessionId }) => sessionId === write.from.sessionId,
-            ),
-        )
-      ) {
-        throw new Refusal('confirmation_pending');
-      }
+  const { result: cancelled, queue } = await runWithChildLock(context, childId, async lock => {
+    const bookings = selectBookings(lock);
+    if (bookings.some(booking => booking.pendingAction === 'book')) {
+      throw new Refusal('confirmation_pending');
+    }
+    // A queued move keeps its old booking if the new one is refused, so it is no promise of a cancellation.
+    if (
+      lock.queuedWrites.some(
+        write =>
+          write.kind === 'move' &&
+          bookings.some(({ sessionId }) => sessionId === write.from.sessionId),
+      )
+    ) {
+      throw new Refusal('confirmation_pending');
+    }
 
-      const isLate = (booking: Booking) =>
-        isLateCancellation(booking.start, lock.now);
-      const uncancelled = bookings.filter(
-        booking => booking.pendingAction === null,
-      );
-      if (isFreeExpected && uncancelled.some(isLate))
-        throw new Refusal('cancellation_became_late');
-      requestCancellations(context, lock, uncancelled, isLate);
-      // A booked child stays on the waitlist until it is next processed, and would get the place back.
-      await removeChildFromWaitlists(
-        context,
-        lock,
-        uncancelled.map(({ sessionId }) => sessionId),
-      );
-      return uncancelled;
-    },
-  );
+    const isLate = (booking: Booking) => isLateCancellation(booking.start, lock.now);
+    const uncancelled = bookings.filter(booking => booking.pendingAction === null);
+    if (isFreeExpected && uncancelled.some(isLate)) throw new Refusal('cancellation_became_late');
+    requestCancellations(context, lock, uncancelled, isLate);
+    // A booked child stays on the waitlist until it is next processed, and would get the place back.
+    await removeChildFromWaitlists(
+      context,
+      lock,
+      uncancelled.map(({ sessionId }) => sessionId),
+    );
+    return uncancelled;
+  });
 
   const { isConfirmed } = await flushQueue(context, queue);
-  if (isConfirmed)
+  if (isConfirmed) {
     await Promise.all(
-      cancelled.map(({ sessionId }) =>
-        processWaitlist(context, sessionId, { isPlaceFreed: true }),
-      ),
+      cancelled.map(({ sessionId }) => processWaitlist(context, sessionId, { isPlaceFreed: true })),
     );
+  }
   return { isConfirmed };
 }
 
@@ -75,9 +65,7 @@ export async function cancelBooking(
   { bookingId, isFreeExpected }: FunctionInput<'cancelBooking'>,
   caller: Caller,
 ) {
-  const stored = await readDocument(
-    context.db.collection('bookings').doc(bookingId),
-  );
+  const stored = await readDocument(context.db.collection('bookings').doc(bookingId));
   const { childId, sessionId } = await requireFamilyDocument(
     context,
     caller,
@@ -88,8 +76,7 @@ export async function cancelBooking(
   function selectBooking({ record, now }: ChildLock): Booking[] {
     const booking = findBooking(record, sessionId);
     if (booking?.status === 'cancelled') return [];
-    if (booking?.status !== 'booked' || booking.start <= now)
-      throw new Refusal('class_started');
+    if (booking?.status !== 'booked' || booking.start <= now) throw new Refusal('class_started');
     return [booking];
   }
   return cancelForParent(context, childId, selectBooking, isFreeExpected);

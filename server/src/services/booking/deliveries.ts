@@ -15,29 +15,18 @@ interface ClassResult {
 }
 
 /** Pairs each requested item with its result. A response that omits one counts as no answer. */
-function pairResults<
-  Item extends { sessionId: string },
-  Result extends ClassResult,
->(
+function pairResults<Item extends { sessionId: string }, Result extends ClassResult>(
   items: readonly Item[],
   results: readonly Result[],
 ): { item: Item; result: Result }[] {
   return items.map(item => {
     const result = results.find(({ classId }) => classId === item.sessionId);
-    if (!result)
-      throw new GatewayError(
-        'crm batch',
-        `no result for classId=${item.sessionId}`,
-      );
+    if (!result) throw new GatewayError('crm batch', `no result for classId=${item.sessionId}`);
     return { item, result };
   });
 }
 
-function getBookingReference(
-  { db }: Context,
-  childId: string,
-  sessionId: string,
-) {
+function getBookingReference({ db }: Context, childId: string, sessionId: string) {
   return db.collection('bookings').doc(getBookingId(childId, sessionId));
 }
 
@@ -77,25 +66,14 @@ export async function deliverBookings(
             booking,
             encodeFields({ ...toBookingStatus('booked'), pendingAction: null }),
           );
-          return [
-            session,
-            booking,
-            addToRoster(context, batch, item, delivery, item.attendee),
-          ];
+          return [session, booking, addToRoster(context, batch, item, delivery, item.attendee)];
         }
 
         if (item.previous) batch.set(booking, item.previous);
         else batch.delete(booking);
         if (isDeferred && !write.isFromWaitlist) {
-          const event = {
-            kind: 'booking_refused',
-            reason: result.refusal,
-          } as const;
-          addNotice(
-            context,
-            batch,
-            buildClassNotice({ ...item, childId, parentId }, event),
-          );
+          const event = { kind: 'booking_refused', reason: result.refusal } as const;
+          addNotice(context, batch, buildClassNotice({ ...item, childId, parentId }, event));
         }
         return [session, booking];
       }),
@@ -110,10 +88,7 @@ export async function deliverCancellations(
   const { results } = await context.crm.call('cancelBookings', {
     reference: write.reference,
     childId: crmChildId,
-    items: write.items.map(({ sessionId, isLate }) => ({
-      classId: sessionId,
-      isLate,
-    })),
+    items: write.items.map(({ sessionId, isLate }) => ({ classId: sessionId, isLate })),
   });
   const pairs = pairResults(write.items, results);
   // A family's pull can import a desk booking before any sync has stored its class.
@@ -127,10 +102,7 @@ export async function deliverCancellations(
       pairs.flatMap(({ item, result }) => {
         const bookingStatus = toBookingStatus(result.status);
         const booking = getBookingReference(context, childId, item.sessionId);
-        batch.update(
-          booking,
-          encodeFields({ ...bookingStatus, pendingAction: null }),
-        );
+        batch.update(booking, encodeFields({ ...bookingStatus, pendingAction: null }));
         const roster =
           bookingStatus.status === 'cancelled'
             ? [removeFromRoster(context, batch, item, delivery)]
@@ -155,11 +127,7 @@ export async function deliverMove(
   });
 
   function keepOldBooking(batch: WriteBatch) {
-    const oldBooking = getBookingReference(
-      context,
-      delivery.childId,
-      from.sessionId,
-    );
+    const oldBooking = getBookingReference(context, delivery.childId, from.sessionId);
     batch.update(oldBooking, encodeFields({ pendingAction: null }));
     return [oldBooking];
   }
@@ -168,17 +136,10 @@ export async function deliverMove(
     ? { addWrites: keepOldBooking }
     : await deliverCancellations(context, {
         ...delivery,
-        write: {
-          kind: 'cancel',
-          reference: `${reference}-cancel`,
-          items: [from],
-        },
+        write: { kind: 'cancel', reference: `${reference}-cancel`, items: [from] },
       });
   return {
     refusals: booking.refusals,
-    addWrites: batch => [
-      ...booking.addWrites(batch),
-      ...cancellation.addWrites(batch),
-    ],
+    addWrites: batch => [...booking.addWrites(batch), ...cancellation.addWrites(batch)],
   };
 }

@@ -11,15 +11,10 @@ import { flushQueue } from '../crmQueue/flushQueue';
 import { addNotice, buildClassNotice } from '../notice/notices';
 import { requestSeriesBookings } from './seriesRequests';
 
-function findUncheckedSessions(
-  series: Series,
-  sessions: readonly ClassSession[],
-): ClassSession[] {
+function findUncheckedSessions(series: Series, sessions: readonly ClassSession[]): ClassSession[] {
   return sessions.filter(
     ({ id, day }) =>
-      day >= series.from &&
-      day <= series.until &&
-      !series.checkedSessionIds.includes(id),
+      day >= series.from && day <= series.until && !series.checkedSessionIds.includes(id),
   );
 }
 
@@ -42,10 +37,7 @@ async function bookNewWeeks(
       addNotice(
         context,
         lock.batch,
-        buildClassNotice(
-          { ...series, ...occurrence },
-          { kind: 'week_skipped', reason },
-        ),
+        buildClassNotice({ ...series, ...occurrence }, { kind: 'week_skipped', reason }),
       );
     }
   });
@@ -58,15 +50,10 @@ export async function extendSeries(
   publishedSessions: readonly ClassSession[],
 ): Promise<void> {
   const now = context.getNow();
-  const futureSessions = publishedSessions.filter(
-    session => session.start > now,
-  );
+  const futureSessions = publishedSessions.filter(session => session.start > now);
   const sessionsBySeries = groupBy(futureSessions, session => session.seriesId);
 
-  for (const sessionSeriesIds of chunk(
-    Object.keys(sessionsBySeries),
-    MAX_IN_FILTER_VALUES,
-  )) {
+  for (const sessionSeriesIds of chunk(Object.keys(sessionsBySeries), MAX_IN_FILTER_VALUES)) {
     const seriesList = await readQuery(
       context.db
         .collection('series')

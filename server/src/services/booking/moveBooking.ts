@@ -1,12 +1,6 @@
 import { getBookingId } from '../../../../domain/booking/booking';
-import {
-  createPendingBooking,
-  findBooking,
-} from '../../../../domain/booking/eligibility';
-import {
-  checkMoveEligibility,
-  isMovable,
-} from '../../../../domain/booking/move';
+import { createPendingBooking, findBooking } from '../../../../domain/booking/eligibility';
+import { checkMoveEligibility, isMovable } from '../../../../domain/booking/move';
 import type { FunctionInput } from '../../../../domain/contract';
 import { Refusal } from '../../../../domain/refusal';
 import type { Context } from '../../context';
@@ -35,42 +29,29 @@ export async function moveBooking(
   );
   if (!session) throw new Refusal('class_not_found');
 
-  const { result, queue } = await runWithChildLock(
-    context,
-    childId,
-    async lock => {
-      const { record, now } = lock;
-      const booking = findBooking(record, oldSessionId);
-      if (booking?.status !== 'booked') throw new Refusal('booking_not_found');
-      if (booking.pendingAction) throw new Refusal('confirmation_pending');
-      if (!isMovable(booking, now)) throw new Refusal('too_late_to_move');
+  const { result, queue } = await runWithChildLock(context, childId, async lock => {
+    const { record, now } = lock;
+    const booking = findBooking(record, oldSessionId);
+    if (booking?.status !== 'booked') throw new Refusal('booking_not_found');
+    if (booking.pendingAction) throw new Refusal('confirmation_pending');
+    if (!isMovable(booking, now)) throw new Refusal('too_late_to_move');
 
-      const eligibility = checkMoveEligibility(record, booking, session, now);
-      if (eligibility.outcome === 'refused')
-        throw new Refusal(eligibility.reason);
-      if (eligibility.outcome === 'already_booked')
-        throw new Refusal('already_booked');
-      await removeChildFromWaitlists(context, lock, [oldSessionId]);
-      const reference = lock.enqueueWrite({
-        kind: 'move',
-        from: stageCancellation(context, lock, booking, false),
-        to: stageBooking(
-          context,
-          lock,
-          createPendingBooking(record, session, now),
-        ),
-      });
-      return { reference, needsRenewal: eligibility.needsRenewal };
-    },
-  );
+    const eligibility = checkMoveEligibility(record, booking, session, now);
+    if (eligibility.outcome === 'refused') throw new Refusal(eligibility.reason);
+    if (eligibility.outcome === 'already_booked') throw new Refusal('already_booked');
+    await removeChildFromWaitlists(context, lock, [oldSessionId]);
+    const reference = lock.enqueueWrite({
+      kind: 'move',
+      from: stageCancellation(context, lock, booking, false),
+      to: stageBooking(context, lock, createPendingBooking(record, session, now)),
+    });
+    return { reference, needsRenewal: eligibility.needsRenewal };
+  });
 
-  const { isConfirmed, refusals } = await flushQueue(context, queue, [
-    result.reference,
-  ]);
+  const { isConfirmed, refusals } = await flushQueue(context, queue, [result.reference]);
   const refusalReason = refusals[sessionId];
   if (refusalReason) throw new Refusal(refusalReason);
-  if (isConfirmed)
-    await processWaitlist(context, oldSessionId, { isPlaceFreed: true });
+  if (isConfirmed) await processWaitlist(context, oldSessionId, { isPlaceFreed: true });
   return {
     bookingId: getBookingId(childId, sessionId),
     isConfirmed,

@@ -17,10 +17,7 @@ export function requestSeriesBookings(
   const skippedIds = plan.skipped.map(({ sessionId }) => sessionId);
   lock.batch.set(context.db.collection('series').doc(series.id), {
     ...series,
-    checkedSessionIds: union(series.checkedSessionIds, [
-      ...bookedIds,
-      ...skippedIds,
-    ]),
+    checkedSessionIds: union(series.checkedSessionIds, [...bookedIds, ...skippedIds]),
   });
 
   // A week that was booked on its own joins the series, so cancelling the series includes it.
@@ -34,9 +31,6 @@ export function requestSeriesBookings(
     }
   }
 
-  const newBookings = plan.newBookings.map(booking => ({
-    ...booking,
-    seriesId: series.id,
-  }));
+  const newBookings = plan.newBookings.map(booking => ({ ...booking, seriesId: series.id }));
   return requestBookings(context, lock, newBookings, bookedIds);
 }

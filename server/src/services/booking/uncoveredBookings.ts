@@ -26,15 +26,10 @@ async function handleUncoveredBooking(
     if (booking?.source === 'desk') return true;
     // A queued cancellation or move may be about to free a class.
     if (lock.queuedWrites.length > 0) return false;
-    const { uncoveredIds } = computeCoverage(
-      lock.record.bookings,
-      lock.record.memberships,
-    );
-    if (booking?.status !== 'booked' || !uncoveredIds.has(booking.id))
-      return false;
+    const { uncoveredIds } = computeCoverage(lock.record.bookings, lock.record.memberships);
+    if (booking?.status !== 'booked' || !uncoveredIds.has(booking.id)) return false;
 
-    if (kind === 'booking_released')
-      requestCancellations(context, lock, [booking], () => false);
+    if (kind === 'booking_released') requestCancellations(context, lock, [booking], () => false);
     addNotice(context, lock.batch, buildClassNotice(booking, { kind }));
     return true;
   });
@@ -50,32 +45,21 @@ export function listUncoveredBookingTasks(
   changedBookingIds: ReadonlySet<string>,
 ): OneTimeTask[] {
   const now = context.getNow();
-  const membershipsByChild = groupBy(
-    memberships,
-    membership => membership.childId,
-  );
+  const membershipsByChild = groupBy(memberships, membership => membership.childId);
 
   return Object.entries(groupBy(bookings, booking => booking.childId)).flatMap(
     ([childId, childBookings]) => {
-      const { uncoveredIds } = computeCoverage(
-        childBookings,
-        membershipsByChild[childId] ?? [],
-      );
+      const { uncoveredIds } = computeCoverage(childBookings, membershipsByChild[childId] ?? []);
       return childBookings
-        .filter(
-          booking => uncoveredIds.has(booking.id) && isUpcoming(booking, now),
-        )
+        .filter(booking => uncoveredIds.has(booking.id) && isUpcoming(booking, now))
         .filter(booking => booking.start - now <= RELEASE_WARNING_LEAD_MS)
         .map(booking => {
           const kind =
-            booking.start - now <= RELEASE_LEAD_MS
-              ? 'booking_released'
-              : 'renewal_needed';
+            booking.start - now <= RELEASE_LEAD_MS ? 'booking_released' : 'renewal_needed';
           return {
             key: `${kind}_${booking.id}`,
             // Booking a class again reuses the id.
-            isInvalidated:
-              kind === 'booking_released' && changedBookingIds.has(booking.id),
+            isInvalidated: kind === 'booking_released' && changedBookingIds.has(booking.id),
             run: () => handleUncoveredBooking(context, booking, kind),
           };
         });

@@ -1,18 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import type { User } from '../../../../domain/auth/user';
-import type {
-  FunctionInput,
-  FunctionOutput,
-} from '../../../../domain/contract';
+import type { FunctionInput, FunctionOutput } from '../../../../domain/contract';
 import { Refusal } from '../../../../domain/refusal';
 import type { Context } from '../../context';
 import { readDocument, readQuery } from '../../database/reads';
 import { readCallerUser, type Caller } from '../auth/access';
 
 const TOKEN_BYTE_COUNT = 20;
-const FEED_PATH_PATTERN = new RegExp(
-  `^/([0-9a-f]{${TOKEN_BYTE_COUNT * 2}})\\.ics$`,
-);
+const FEED_PATH_PATTERN = new RegExp(`^/([0-9a-f]{${TOKEN_BYTE_COUNT * 2}})\\.ics$`);
 
 /** Returns the caller's existing link if there is one, so that subscribed calendars keep working. */
 export async function createCalendarLink(

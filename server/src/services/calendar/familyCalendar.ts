@@ -7,14 +7,8 @@ import {
   type ICalLocation,
 } from 'ical-generator';
 import type { User } from '../../../../domain/auth/user';
-import {
-  getBookingWindowStart,
-  type Booking,
-} from '../../../../domain/booking/booking';
-import {
-  CENTER_INFO_ID,
-  type CenterInfo,
-} from '../../../../domain/center/centerInfo';
+import { getBookingWindowStart, type Booking } from '../../../../domain/booking/booking';
+import { CENTER_INFO_ID, type CenterInfo } from '../../../../domain/center/centerInfo';
 import { pickText } from '../../../../domain/center/localizedText';
 import type { Child } from '../../../../domain/family/child';
 import type { Language } from '../../../../domain/language';
@@ -27,10 +21,7 @@ import { readByIds, readDocument, readQuery } from '../../database/reads';
 const MAX_BOOKING_COUNT = 500;
 const REFRESH_INTERVAL_MS = HOUR_MS;
 
-async function readVisibleBookings(
-  context: Context,
-  user: User,
-): Promise<Booking[]> {
+async function readVisibleBookings(context: Context, user: User): Promise<Booking[]> {
   if (user.isCarer) return [];
   const windowStart = getBookingWindowStart(context.getNow());
   const bookings = await readQuery(
@@ -64,10 +55,7 @@ function toLocation(center: CenterInfo, language: Language): ICalLocation {
  * Returns iCalendar text with one event per class, so that siblings share an alarm. An adult who
  * lost access gets a calendar without events, which also clears the copy on their phone.
  */
-export async function buildFamilyCalendar(
-  context: Context,
-  user: User,
-): Promise<string> {
+export async function buildFamilyCalendar(context: Context, user: User): Promise<string> {
   const bookings = await readVisibleBookings(context, user);
   const childIds = uniq(bookings.map(booking => booking.childId));
   const roomIds = uniq(bookings.map(booking => booking.roomId));
@@ -79,9 +67,7 @@ export async function buildFamilyCalendar(
 
   function toEvent(booking: Booking): ICalEventData {
     const { sessionId, title, roomId, teacherName, start, end } = booking;
-    const classBookings = bookings.filter(
-      candidate => candidate.sessionId === sessionId,
-    );
+    const classBookings = bookings.filter(candidate => candidate.sessionId === sessionId);
     const roomName = rooms.find(room => room.id === roomId)?.name;
     const isPending = classBookings.every(({ pendingAction }) => pendingAction);
     return {
@@ -93,9 +79,7 @@ export async function buildFamilyCalendar(
       description: compact([roomName, teacherName]).join('\n'),
       location: center && toLocation(center, user.language),
       status: isPending ? ICalEventStatus.TENTATIVE : ICalEventStatus.CONFIRMED,
-      alarms: [
-        { type: ICalAlarmType.display, trigger: REMINDER_LEAD_MS / SECOND_MS },
-      ],
+      alarms: [{ type: ICalAlarmType.display, trigger: REMINDER_LEAD_MS / SECOND_MS }],
     };
   }
 

@@ -7,10 +7,7 @@ import { Refusal } from '../../../../domain/refusal';
 import type { Context } from '../../context';
 import { readDocument } from '../../database/reads';
 
-export async function saveProgram(
-  { db }: Context,
-  program: FunctionInput<'saveProgram'>,
-) {
+export async function saveProgram({ db }: Context, program: FunctionInput<'saveProgram'>) {
   const id = program.kind;
   await db
     .collection('programs')
@@ -23,19 +20,14 @@ export async function saveContent(
   { ageLevelId, body }: FunctionInput<'saveContent'>,
 ) {
   if (ageLevelId) {
-    const level = await readDocument(
-      db.collection('ageLevels').doc(ageLevelId),
-    );
+    const level = await readDocument(db.collection('ageLevels').doc(ageLevelId));
     if (!level) throw new Refusal('age_level_not_found');
   }
   const id = getContentId(ageLevelId);
   await db.collection('content').doc(id).set({ id, body });
 }
 
-export async function saveCenterInfo(
-  { db }: Context,
-  input: FunctionInput<'saveCenterInfo'>,
-) {
+export async function saveCenterInfo({ db }: Context, input: FunctionInput<'saveCenterInfo'>) {
   const phone = parsePhone(input.phone);
   if (!phone) throw new Refusal('invalid_phone');
   const coordinates = parseCoordinates(input.coordinates);

@@ -8,15 +8,8 @@ import { Refusal } from '../../../../domain/refusal';
 import type { Instant } from '../../../../domain/time';
 import type { Context } from '../../context';
 import { toTimestamp } from '../../database/converter';
-import {
-  ConflictError,
-  retryOnConflict,
-} from '../../database/optimisticWrites';
-import type {
-  CrmQueue,
-  CrmRequest,
-  CrmWrite,
-} from '../../database/serverCollections';
+import { ConflictError, retryOnConflict } from '../../database/optimisticWrites';
+import type { CrmQueue, CrmRequest, CrmWrite } from '../../database/serverCollections';
 import { commitQueue, type QueueVersion } from './queueStore';
 
 /** One child's state, and the means to change it atomically. */
@@ -32,10 +25,7 @@ export interface ChildLock {
 
 async function readChildState({ db }: Context, childId: string, now: Instant) {
   const [snapshots, memberships, bookings] = await Promise.all([
-    db.getAll(
-      db.collection('children').doc(childId),
-      db.collection('crmQueues').doc(childId),
-    ),
+    db.getAll(db.collection('children').doc(childId), db.collection('crmQueues').doc(childId)),
     db
       .collection('memberships')
       .where('childId', '==', childId)
@@ -56,10 +46,7 @@ async function readChildState({ db }: Context, childId: string, now: Instant) {
 
   // The reads ran in parallel, so a query may predate the commit that the queue read saw.
   const { updateTime } = queueSnapshot;
-  if (
-    updateTime &&
-    (memberships.readTime < updateTime || bookings.readTime < updateTime)
-  ) {
+  if (updateTime && (memberships.readTime < updateTime || bookings.readTime < updateTime)) {
     throw new ConflictError(`Stale query for childId=${childId}`);
   }
 
@@ -71,15 +58,8 @@ async function readChildState({ db }: Context, childId: string, now: Instant) {
   return { record, queueSnapshot };
 }
 
-export async function readChildRecord(
-  context: Context,
-  childId: string,
-): Promise<ChildRecord> {
-  return (
-    await retryOnConflict(() =>
-      readChildState(context, childId, context.getNow()),
-    )
-  ).record;
+export async function readChildRecord(context: Context, childId: string): Promise<ChildRecord> {
+  return (await retryOnConflict(() => readChildState(context, childId, context.getNow()))).record;
 }
 
 /**
@@ -94,13 +74,8 @@ export function runWithChildLock<T>(
 ): Promise<{ result: T; queue: QueueVersion }> {
   return retryOnConflict(async () => {
     const now = context.getNow();
-    const { record, queueSnapshot } = await readChildState(
-      context,
-      childId,
-      now,
-    );
-    const { writes: queuedWrites = [], revision = 0 } =
-      queueSnapshot.data() ?? {};
+    const { record, queueSnapshot } = await readChildState(context, childId, now);
+    const { writes: queuedWrites = [], revision = 0 } = queueSnapshot.data() ?? {};
     const writes = [...queuedWrites];
     const batch = context.db.batch();
 

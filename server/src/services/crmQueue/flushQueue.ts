@@ -2,17 +2,10 @@ import { forEachAsync } from 'es-toolkit';
 import type { SessionRefusals } from '../../../../domain/booking/series';
 import { HOUR_MS } from '../../../../domain/time';
 import type { Context } from '../../context';
-import {
-  ConflictError,
-  retryOnConflict,
-} from '../../database/optimisticWrites';
+import { ConflictError, retryOnConflict } from '../../database/optimisticWrites';
 import type { CrmWrite } from '../../database/serverCollections';
 import { GatewayError } from '../../gateways/gatewayError';
-import {
-  deliverBookings,
-  deliverCancellations,
-  deliverMove,
-} from '../booking/deliveries';
+import { deliverBookings, deliverCancellations, deliverMove } from '../booking/deliveries';
 import { ensureChildInCrm } from '../family/pushFamily';
 import { deliverSale, deliverSaleVoid } from '../payment/deliveries';
 import { addSyncMark } from '../sync/syncMarks';
@@ -36,14 +29,8 @@ async function deliverWrite(
   write: CrmWrite,
   isDeferred: boolean,
 ): Promise<Settlement> {
-  const crmChildId =
-    queue.crmChildId ?? (await ensureChildInCrm(context, queue.id));
-  const delivery = {
-    childId: queue.id,
-    parentId: queue.parentId,
-    crmChildId,
-    isDeferred,
-  };
+  const crmChildId = queue.crmChildId ?? (await ensureChildInCrm(context, queue.id));
+  const delivery = { childId: queue.id, parentId: queue.parentId, crmChildId, isDeferred };
   switch (write.kind) {
     case 'book':
       return deliverBookings(context, { ...delivery, write });
@@ -75,16 +62,10 @@ function settleWrite(
     const batch = context.db.batch();
     addSyncMark(context, batch, await settlement.addWrites(batch));
     try {
-      return await commitQueue(context, batch, {
-        ...queue,
-        writes: remainingWrites,
-      });
+      return await commitQueue(context, batch, { ...queue, writes: remainingWrites });
     } catch (error) {
       if (error instanceof ConflictError) {
-        const snapshot = await context.db
-          .collection('crmQueues')
-          .doc(queue.id)
-          .get();
+        const snapshot = await context.db.collection('crmQueues').doc(queue.id).get();
         queue = toQueueVersion(snapshot) ?? { ...queue, writes: [] };
       }
       throw error;
@@ -101,9 +82,9 @@ function logUnconfirmedWrite(
 ): void {
   const ageMs = context.getNow() - queuedAt;
   const fields = { childId, kind, ageMs, error: String(error) };
-  if (error instanceof GatewayError && ageMs < OVERDUE_WRITE_AGE_MS)
+  if (error instanceof GatewayError && ageMs < OVERDUE_WRITE_AGE_MS) {
     context.logger.warn('crmWrite.unconfirmed', fields);
-  else context.logger.error('crmWrite.blocked', fields);
+  } else context.logger.error('crmWrite.blocked', fields);
 }
 
 /**
@@ -135,16 +116,9 @@ export async function flushQueue(
 }
 
 /** Flushes every queue that has writes, or only those of the family `parentId`. */
-export async function flushPendingQueues(
-  context: Context,
-  parentId?: string,
-): Promise<void> {
-  const pending = context.db
-    .collection('crmQueues')
-    .where('hasWrites', '==', true);
-  const { docs } = await (
-    parentId ? pending.where('parentId', '==', parentId) : pending
-  ).get();
+export async function flushPendingQueues(context: Context, parentId?: string): Promise<void> {
+  const pending = context.db.collection('crmQueues').where('hasWrites', '==', true);
+  const { docs } = await (parentId ? pending.where('parentId', '==', parentId) : pending).get();
   await forEachAsync(
     docs.flatMap(snapshot => toQueueVersion(snapshot) ?? []),
     async queue => {

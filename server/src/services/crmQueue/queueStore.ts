@@ -1,29 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import type {
-  DocumentSnapshot,
-  Timestamp,
-  WriteBatch,
-} from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Timestamp, WriteBatch } from 'firebase-admin/firestore';
 import type { Context } from '../../context';
-import {
-  commitOrConflict,
-  retryOnConflict,
-  setIfUnchanged,
-} from '../../database/optimisticWrites';
-import type {
-  CrmQueue,
-  CrmRequest,
-  CrmWrite,
-} from '../../database/serverCollections';
+import { commitOrConflict, retryOnConflict, setIfUnchanged } from '../../database/optimisticWrites';
+import type { CrmQueue, CrmRequest, CrmWrite } from '../../database/serverCollections';
 
 /** A queue together with the `updateTime` that its next write must still find. */
-export type QueueVersion = Omit<CrmQueue, 'hasWrites'> & {
-  updateTime: Timestamp | undefined;
-};
+export type QueueVersion = Omit<CrmQueue, 'hasWrites'> & { updateTime: Timestamp | undefined };
 
-export function toQueueVersion(
-  snapshot: DocumentSnapshot<CrmQueue>,
-): QueueVersion | undefined {
+export function toQueueVersion(snapshot: DocumentSnapshot<CrmQueue>): QueueVersion | undefined {
   const queue = snapshot.data();
   return queue && { ...queue, updateTime: snapshot.updateTime };
 }
@@ -59,10 +43,7 @@ export function appendToQueue(
 ): Promise<{ queue: QueueVersion; reference: string }> {
   const reference = randomUUID();
   return retryOnConflict(async () => {
-    const snapshot = await context.db
-      .collection('crmQueues')
-      .doc(owner.id)
-      .get();
+    const snapshot = await context.db.collection('crmQueues').doc(owner.id).get();
     const { writes = [], revision = 0, parentId } = snapshot.data() ?? {};
     const batch = context.db.batch();
     addWrites(batch, writes);
@@ -70,10 +51,7 @@ export function appendToQueue(
       ...owner,
       // `owner` can come from a roster that predates the family's first sign-in.
       parentId: parentId || owner.parentId,
-      writes: [
-        ...writes,
-        { ...request, reference, queuedAt: context.getNow() },
-      ],
+      writes: [...writes, { ...request, reference, queuedAt: context.getNow() }],
       revision,
       updateTime: snapshot.updateTime,
     });

@@ -17,13 +17,9 @@ export async function handleChildEdit(
   if (areNotesEdited) await publishSharedNotes(context, childId);
 
   const isEdited =
-    areNotesEdited ||
-    before.name !== after.name ||
-    before.birthDate !== after.birthDate;
+    areNotesEdited || before.name !== after.name || before.birthDate !== after.birthDate;
   if (isEdited && after.parentId) {
-    await saveSyncMark(context, [
-      context.db.collection('users').doc(after.parentId),
-    ]);
+    await saveSyncMark(context, [context.db.collection('users').doc(after.parentId)]);
   }
 }
 

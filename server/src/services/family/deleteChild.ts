@@ -16,10 +16,10 @@ export async function deleteChild(
 ) {
   await runWithChildLock(context, childId, async lock => {
     const { record, now, batch } = lock;
-    if (record.child.parentId !== caller.uid)
-      throw new Refusal('child_not_found');
-    if (record.bookings.some(booking => isUpcoming(booking, now)))
+    if (record.child.parentId !== caller.uid) throw new Refusal('child_not_found');
+    if (record.bookings.some(booking => isUpcoming(booking, now))) {
       throw new Refusal('child_has_bookings');
+    }
     // An archived child is never saved to the CRM, so a queued sale could not be delivered afterwards.
     if (lock.queuedWrites.length > 0) throw new Refusal('confirmation_pending');
 

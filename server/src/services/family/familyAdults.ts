@@ -29,10 +29,7 @@ export function buildFamilyAdult(
 }
 
 /** A user sees one family, so joining another must not hide children of their own. */
-export async function canJoinFamily(
-  context: Context,
-  user: User,
-): Promise<boolean> {
+export async function canJoinFamily(context: Context, user: User): Promise<boolean> {
   if (!isFamilyOwner(user)) return false;
   const children = await readQuery(
     context.db.collection('children').where('parentId', '==', user.id),
@@ -59,9 +56,7 @@ export function revokeAccess(
   user: User,
   parentId: string,
 ): void {
-  batch.delete(
-    db.collection('familyAdults').doc(getFamilyAdultId(parentId, user.phone)),
-  );
+  batch.delete(db.collection('familyAdults').doc(getFamilyAdultId(parentId, user.phone)));
   if (user.familyId !== parentId) return;
   batch.update(
     db.collection('users').doc(user.id),

@@ -10,11 +10,7 @@ import type { RateLimit } from '../../../../domain/rateLimit';
 import { Refusal } from '../../../../domain/refusal';
 import { DAY_MS } from '../../../../domain/time';
 import type { Context } from '../../context';
-import {
-  commitOrConflict,
-  retryOnConflict,
-  setIfUnchanged,
-} from '../../database/optimisticWrites';
+import { commitOrConflict, retryOnConflict, setIfUnchanged } from '../../database/optimisticWrites';
 import { readQuery } from '../../database/reads';
 import { readCallerUser, type Caller } from '../auth/access';
 import { requirePhone } from '../auth/signInCodes';
@@ -23,16 +19,9 @@ import { sendNoticeSms } from '../notice/familySms';
 import { savePass } from '../pass/issuePass';
 import { addRateLimitEvent } from '../rateLimit';
 import { SMS_TEXTS } from '../smsTexts';
-import {
-  buildFamilyAdult,
-  canJoinFamily,
-  grantAccess,
-  revokeAccess,
-} from './familyAdults';
+import { buildFamilyAdult, canJoinFamily, grantAccess, revokeAccess } from './familyAdults';
 
-const INVITATION_LIMITS: readonly RateLimit[] = [
-  { maxCount: 10, windowMs: DAY_MS },
-];
+const INVITATION_LIMITS: readonly RateLimit[] = [{ maxCount: 10, windowMs: DAY_MS }];
 
 export async function inviteAdult(
   context: Context,
@@ -55,18 +44,13 @@ export async function inviteAdult(
       .where('parentId', '==', owner.id)
       .get();
     const existing = docs.find(({ id }) => id === invitation.id);
-    if (phone === owner.phone || existing?.data().expiresAt === null)
+    if (phone === owner.phone || existing?.data().expiresAt === null) {
       throw new Refusal('already_in_family');
-    if (!existing && docs.length >= MAX_FAMILY_ADULTS)
-      throw new Refusal('too_many_adults');
+    }
+    if (!existing && docs.length >= MAX_FAMILY_ADULTS) throw new Refusal('too_many_adults');
 
     const batch = context.db.batch();
-    await addRateLimitEvent(
-      context,
-      batch,
-      `invitation_${owner.id}`,
-      INVITATION_LIMITS,
-    );
+    await addRateLimitEvent(context, batch, `invitation_${owner.id}`, INVITATION_LIMITS);
     setIfUnchanged(
       batch,
       {
@@ -79,12 +63,9 @@ export async function inviteAdult(
   });
 
   // An SMS abroad is costly, and the invitation shows in the app without one.
-  if (phone.startsWith(HOME_CALLING_CODE))
-    await sendNoticeSms(
-      context,
-      phone,
-      SMS_TEXTS[owner.language].formatInvitation(owner.phone),
-    );
+  if (phone.startsWith(HOME_CALLING_CODE)) {
+    await sendNoticeSms(context, phone, SMS_TEXTS[owner.language].formatInvitation(owner.phone));
+  }
   return { adultId: invitation.id };
 }
 
@@ -99,15 +80,13 @@ export async function acceptInvitation(
       readCallerUser(context, caller),
     ]);
     const invitation = snapshot.data();
-    if (invitation?.phone !== user.phone)
-      throw new Refusal('invitation_not_found');
-    if (getAdultStatus(invitation, context.getNow()) === 'expired')
+    if (invitation?.phone !== user.phone) throw new Refusal('invitation_not_found');
+    if (getAdultStatus(invitation, context.getNow()) === 'expired') {
       throw new Refusal('invitation_expired');
-    if (
-      user.familyId !== invitation.parentId &&
-      !(await canJoinFamily(context, user))
-    )
+    }
+    if (user.familyId !== invitation.parentId && !(await canJoinFamily(context, user))) {
       throw new Refusal('has_own_family');
+    }
 
     const batch = context.db.batch();
     setIfUnchanged(batch, snapshot, { ...invitation, expiresAt: null });
@@ -121,9 +100,7 @@ export async function acceptInvitation(
     context.db.collection('children').where('parentId', '==', parentId),
   );
   await Promise.all(
-    children
-      .filter(child => !child.isArchived)
-      .map(child => savePass(context, child)),
+    children.filter(child => !child.isArchived).map(child => savePass(context, child)),
   );
 }
 
@@ -138,8 +115,9 @@ export function removeAdult(
       readCallerUser(context, caller),
     ]);
     const adult = snapshot.data();
-    if (!adult || (adult.parentId !== user.id && adult.phone !== user.phone))
+    if (!adult || (adult.parentId !== user.id && adult.phone !== user.phone)) {
       throw new Refusal('invitation_not_found');
+    }
 
     const batch = context.db.batch();
     // The precondition catches an acceptance between the read of the user below and this commit.

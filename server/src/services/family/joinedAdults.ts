@@ -5,12 +5,7 @@ import { getFamilyAdultId } from '../../../../domain/family/familyAdult';
 import type { Context } from '../../context';
 import { readByIds, readDocument } from '../../database/reads';
 import type { FamilyLink } from '../../database/serverCollections';
-import {
-  buildFamilyAdult,
-  canJoinFamily,
-  grantAccess,
-  revokeAccess,
-} from './familyAdults';
+import { buildFamilyAdult, canJoinFamily, grantAccess, revokeAccess } from './familyAdults';
 
 /**
  * Makes the CRM family's other numbers co-parents, and removes those that it no longer lists.
@@ -23,15 +18,10 @@ export async function updateJoinedAdults(
   link: FamilyLink,
   userIds: readonly string[],
 ): Promise<string[]> {
-  const adultIds = union(link.joinedUserIds, userIds).filter(
-    id => id !== owner.id,
-  );
+  const adultIds = union(link.joinedUserIds, userIds).filter(id => id !== owner.id);
   const joinedUserIds: string[] = [];
 
-  for (const user of await readByIds(
-    context.db.collection('users'),
-    adultIds,
-  )) {
+  for (const user of await readByIds(context.db.collection('users'), adultIds)) {
     const hasJoined = link.joinedUserIds.includes(user.id);
     if (!link.base.phones.includes(user.phone)) {
       if (hasJoined) revokeAccess(context, batch, user, owner.id);

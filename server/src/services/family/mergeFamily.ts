@@ -8,10 +8,7 @@ export interface Family {
   children: Child[];
 }
 
-export type FamilyEdits = Pick<
-  CrmInput<'saveFamily'>,
-  'name' | 'email' | 'children'
->;
+export type FamilyEdits = Pick<CrmInput<'saveFamily'>, 'name' | 'email' | 'children'>;
 
 export function getImportedChildId(crmChildId: string): string {
   return `crm-${crmChildId}`;
@@ -47,11 +44,8 @@ function matchChildren(
   for (const isMatch of criteria) {
     for (const child of children) {
       const isCandidate =
-        !matches.has(child.id) &&
-        (child.crmId !== undefined || !child.isArchived);
-      const match =
-        isCandidate &&
-        [...unmatched].find(crmChild => isMatch(child, crmChild));
+        !matches.has(child.id) && (child.crmId !== undefined || !child.isArchived);
+      const match = isCandidate && [...unmatched].find(crmChild => isMatch(child, crmChild));
       if (!match) continue;
       matches.set(child.id, match);
       unmatched.delete(match);
@@ -69,17 +63,12 @@ function mergeChildren(
   const merged = children.map(child => {
     const remoteChild = matches.get(child.id);
     if (!remoteChild) return child;
-    const baseChild =
-      base?.children.find(({ id }) => id === remoteChild.id) ?? remoteChild;
+    const baseChild = base?.children.find(({ id }) => id === remoteChild.id) ?? remoteChild;
     return {
       ...child,
       crmId: remoteChild.id,
       name: mergeValue(child.name, baseChild.name, remoteChild.name),
-      birthDate: mergeValue(
-        child.birthDate,
-        baseChild.birthDate,
-        remoteChild.birthDate,
-      ),
+      birthDate: mergeValue(child.birthDate, baseChild.birthDate, remoteChild.birthDate),
     };
   });
 
@@ -99,11 +88,7 @@ function mergeChildren(
 }
 
 /** Merges the CRM's `remote` family into `local`. `base` is the CRM's previous version, if any. */
-export function mergeFamily(
-  local: Family,
-  base: CrmFamily | undefined,
-  remote: CrmFamily,
-): Family {
+export function mergeFamily(local: Family, base: CrmFamily | undefined, remote: CrmFamily): Family {
   const { owner } = local;
   return {
     owner: {
@@ -116,12 +101,7 @@ export function mergeFamily(
   };
 }
 
-export function toCrmChild({
-  id,
-  crmId,
-  name,
-  birthDate,
-}: Child): FamilyEdits['children'][number] {
+export function toCrmChild({ id, crmId, name, birthDate }: Child): FamilyEdits['children'][number] {
   return { id: crmId ?? null, reference: id, name, birthDate };
 }
 
@@ -135,9 +115,7 @@ export function findUnsentEdits(
     if (!child.crmId) return true;
     const remoteChild = remote.children.find(({ id }) => id === child.crmId);
     return (
-      remoteChild &&
-      (remoteChild.name !== child.name ||
-        remoteChild.birthDate !== child.birthDate)
+      remoteChild && (remoteChild.name !== child.name || remoteChild.birthDate !== child.birthDate)
     );
   });
   const edits = {
@@ -145,9 +123,7 @@ export function findUnsentEdits(
     email: owner.email === remote.email ? undefined : owner.email,
     children: editedChildren.map(toCrmChild),
   };
-  return edits.name === undefined &&
-    edits.email === undefined &&
-    editedChildren.length === 0
+  return edits.name === undefined && edits.email === undefined && editedChildren.length === 0
     ? undefined
     : edits;
 }

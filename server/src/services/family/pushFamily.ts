@@ -8,16 +8,9 @@ import { findUnsentEdits, toCrmChild, type FamilyEdits } from './mergeFamily';
 import { reconcileFamily, type LinkedFamily } from './reconcileFamily';
 
 /** Returns the CRM family that `user` owns or, if there is none, the one that lists their number. */
-export async function fetchCrmFamily(
-  context: Context,
-  user: User,
-): Promise<CrmFamily | null> {
-  if (!user.crmId)
-    return (await context.crm.call('lookUpPhone', { phone: user.phone }))
-      .family;
-  const families = await context.crm.listAll('listFamilies', {
-    familyId: user.crmId,
-  });
+export async function fetchCrmFamily(context: Context, user: User): Promise<CrmFamily | null> {
+  if (!user.crmId) return (await context.crm.call('lookUpPhone', { phone: user.phone })).family;
+  const families = await context.crm.listAll('listFamilies', { familyId: user.crmId });
   return families.find(({ id }) => id === user.crmId) ?? null;
 }
 
@@ -55,9 +48,7 @@ async function createMissingRecords(
     readDatabaseTime(context),
   ]);
   const crmFamily = await fetchCrmFamily(context, owner);
-  const linked =
-    crmFamily &&
-    (await reconcileFamily(context, crmFamily, [ownerId], pullTime));
+  const linked = crmFamily && (await reconcileFamily(context, crmFamily, [ownerId], pullTime));
   if (linked?.owner.id === ownerId) return pushFamilyEdits(context, linked);
 
   const children = await readQuery(
@@ -72,21 +63,12 @@ async function createMissingRecords(
 }
 
 /** Returns the child's CRM id, saving the family to the CRM first if it has none. */
-export async function ensureChildInCrm(
-  context: Context,
-  childId: string,
-): Promise<string> {
-  const child = await readRequiredDocument(
-    context.db.collection('children').doc(childId),
-  );
+export async function ensureChildInCrm(context: Context, childId: string): Promise<string> {
+  const child = await readRequiredDocument(context.db.collection('children').doc(childId));
   if (child.crmId) return child.crmId;
 
   const family = await createMissingRecords(context, child.parentId);
   const crmId = family?.children.find(({ id }) => id === childId)?.crmId;
-  if (!crmId)
-    throw new GatewayError(
-      'crm.saveFamily',
-      `no CRM id for childId=${childId}`,
-    );
+  if (!crmId) throw new GatewayError('crm.saveFamily', `no CRM id for childId=${childId}`);
   return crmId;
 }

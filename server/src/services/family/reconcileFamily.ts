@@ -2,11 +2,7 @@ import { isEqual } from 'es-toolkit';
 import type { Timestamp } from 'firebase-admin/firestore';
 import { isFamilyOwner } from '../../../../domain/auth/user';
 import type { Context } from '../../context';
-import {
-  commitOrConflict,
-  retryOnConflict,
-  setIfUnchanged,
-} from '../../database/optimisticWrites';
+import { commitOrConflict, retryOnConflict, setIfUnchanged } from '../../database/optimisticWrites';
 import { readByIds } from '../../database/reads';
 import type { FamilyLink } from '../../database/serverCollections';
 import type { CrmFamily } from '../../gateways/crm/schemas';
@@ -24,12 +20,8 @@ async function chooseOwnerId(
   userIds: readonly string[],
 ): Promise<string | undefined> {
   const users = await readByIds(context.db.collection('users'), userIds);
-  const candidates = users.filter(
-    user => isFamilyOwner(user) && user.crmId === null,
-  );
-  return candidates.sort(
-    (a, b) => (a.firstSignInAt ?? 0) - (b.firstSignInAt ?? 0),
-  )[0]?.id;
+  const candidates = users.filter(user => isFamilyOwner(user) && user.crmId === null);
+  return candidates.sort((a, b) => (a.firstSignInAt ?? 0) - (b.firstSignInAt ?? 0))[0]?.id;
 }
 
 async function attemptReconciliation(
@@ -39,13 +31,9 @@ async function attemptReconciliation(
   pullTime: Timestamp,
 ): Promise<LinkedFamily | undefined> {
   const { db } = context;
-  const linkSnapshot = await db
-    .collection('familyLinks')
-    .doc(pulledFamily.id)
-    .get();
+  const linkSnapshot = await db.collection('familyLinks').doc(pulledFamily.id).get();
   const previousLink = linkSnapshot.data();
-  const ownerId =
-    previousLink?.ownerId ?? (await chooseOwnerId(context, userIds));
+  const ownerId = previousLink?.ownerId ?? (await chooseOwnerId(context, userIds));
   if (!ownerId) return undefined;
 
   const [ownerSnapshot, childSnapshots] = await Promise.all([
@@ -56,8 +44,7 @@ async function attemptReconciliation(
   if (!storedOwner) return undefined;
 
   // A link that was written after this pull began holds a newer family than the pull does.
-  const isPullStale =
-    linkSnapshot.updateTime !== undefined && linkSnapshot.updateTime > pullTime;
+  const isPullStale = linkSnapshot.updateTime !== undefined && linkSnapshot.updateTime > pullTime;
   const remote = isPullStale && previousLink ? previousLink.base : pulledFamily;
   const storedChildren = childSnapshots.docs.map(snapshot => snapshot.data());
   const family = mergeFamily(
@@ -75,32 +62,17 @@ async function attemptReconciliation(
     ...previousLink,
     base: remote,
   };
-  link.joinedUserIds = await updateJoinedAdults(
-    context,
-    batch,
-    family.owner,
-    link,
-    userIds,
-  );
+  link.joinedUserIds = await updateJoinedAdults(context, batch, family.owner, link, userIds);
 
   const changedChildren = family.children.filter(
     (child, index) => !isEqual(child, storedChildren[index]),
   );
   const isOwnerChanged = !isEqual(family.owner, storedOwner);
-  const isChanged =
-    isOwnerChanged ||
-    changedChildren.length > 0 ||
-    !isEqual(link, previousLink);
+  const isChanged = isOwnerChanged || changedChildren.length > 0 || !isEqual(link, previousLink);
   if (isOwnerChanged) setIfUnchanged(batch, ownerSnapshot, family.owner);
   for (const child of changedChildren) {
-    const updateTime = childSnapshots.docs.find(
-      ({ id }) => id === child.id,
-    )?.updateTime;
-    setIfUnchanged(
-      batch,
-      { ref: db.collection('children').doc(child.id), updateTime },
-      child,
-    );
+    const updateTime = childSnapshots.docs.find(({ id }) => id === child.id)?.updateTime;
+    setIfUnchanged(batch, { ref: db.collection('children').doc(child.id), updateTime }, child);
   }
   if (isChanged) setIfUnchanged(batch, linkSnapshot, link);
   if (isChanged || isPullStale) {
@@ -121,7 +93,5 @@ export function reconcileFamily(
   userIds: readonly string[],
   pullTime: Timestamp,
 ): Promise<LinkedFamily | undefined> {
-  return retryOnConflict(() =>
-    attemptReconciliation(context, pulledFamily, userIds, pullTime),
-  );
+  return retryOnConflict(() => attemptReconciliation(context, pulledFamily, userIds, pullTime));
 }

@@ -1,7 +1,4 @@
-import {
-  MAX_MATERIALS_PER_CLASS,
-  type MaterialDraft,
-} from '../../../../domain/material/material';
+import { MAX_MATERIALS_PER_CLASS, type MaterialDraft } from '../../../../domain/material/material';
 import { validateFileSize } from '../../../../domain/material/validation';
 import { Refusal } from '../../../../domain/refusal';
 import { HOUR_MS } from '../../../../domain/time';
@@ -18,10 +15,7 @@ export interface FileUpload extends MaterialDraft {
   content: Buffer;
 }
 
-async function countMaterials(
-  context: Context,
-  sessionId: string,
-): Promise<number> {
+async function countMaterials(context: Context, sessionId: string): Promise<number> {
   const snapshot = await context.db
     .collection('materials')
     .where('sessionId', '==', sessionId)
@@ -41,8 +35,7 @@ export async function addMaterialFile(
   if (sizeError) throw new Refusal(sizeError);
   await requireOwnClass(context, caller, draft.sessionId);
   const materialCount = await countMaterials(context, draft.sessionId);
-  if (materialCount >= MAX_MATERIALS_PER_CLASS)
-    throw new Refusal('too_many_materials');
+  if (materialCount >= MAX_MATERIALS_PER_CLASS) throw new Refusal('too_many_materials');
   await consumeRateLimit(context, `upload-${caller.uid}`, UPLOAD_LIMITS);
 
   // The material is written last, so it never refers to a partly saved file.

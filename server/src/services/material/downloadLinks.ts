@@ -12,22 +12,11 @@ const querySchema = z.object({
   signature: z.string(),
 });
 
-function signDownload(
-  context: Context,
-  materialId: string,
-  expiresAt: Instant,
-): string {
-  return signMessage(
-    context.settings,
-    'materialFile',
-    `${materialId}/${expiresAt}`,
-  );
+function signDownload(context: Context, materialId: string, expiresAt: Instant): string {
+  return signMessage(context.settings, 'materialFile', `${materialId}/${expiresAt}`);
 }
 
-export function createDownloadUrl(
-  context: Context,
-  materialId: string,
-): string {
+export function createDownloadUrl(context: Context, materialId: string): string {
   const expiresAt = context.getNow() + LINK_LIFETIME_MS;
   const query = new URLSearchParams({
     materialId,
@@ -38,16 +27,10 @@ export function createDownloadUrl(
 }
 
 /** Returns the material id in a download URL's `query`, or undefined if the URL is altered or expired. */
-export function verifyDownloadQuery(
-  context: Context,
-  query: unknown,
-): string | undefined {
+export function verifyDownloadQuery(context: Context, query: unknown): string | undefined {
   const result = querySchema.safeParse(query);
   if (!result.success) return undefined;
   const { materialId, expiresAt, signature } = result.data;
-  const isAuthentic = areSecretsEqual(
-    signature,
-    signDownload(context, materialId, expiresAt),
-  );
+  const isAuthentic = areSecretsEqual(signature, signDownload(context, materialId, expiresAt));
   return isAuthentic && context.getNow() <= expiresAt ? materialId : undefined;
 }

@@ -1,7 +1,4 @@
-import type {
-  FunctionInput,
-  FunctionOutput,
-} from '../../../../domain/contract';
+import type { FunctionInput, FunctionOutput } from '../../../../domain/contract';
 import { Refusal } from '../../../../domain/refusal';
 import type { Context } from '../../context';
 import type { Caller } from '../auth/access';
@@ -15,12 +12,8 @@ export async function getMaterialLink(
   caller: Caller,
 ): Promise<FunctionOutput<'getMaterialLink'>> {
   const material = await readUndeletedMaterial(context, materialId);
-  if (
-    !material ||
-    !(await canReadMaterials(context, caller, material.sessionId))
-  )
+  if (!material || !(await canReadMaterials(context, caller, material.sessionId))) {
     throw new Refusal('material_not_found');
-  return {
-    url: material.file ? createDownloadUrl(context, materialId) : material.url,
-  };
+  }
+  return { url: material.file ? createDownloadUrl(context, materialId) : material.url };
 }

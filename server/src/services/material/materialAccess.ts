@@ -7,9 +7,7 @@ export async function readUndeletedMaterial(
   context: Context,
   materialId: string,
 ): Promise<Material | undefined> {
-  const material = await readDocument(
-    context.db.collection('materials').doc(materialId),
-  );
+  const material = await readDocument(context.db.collection('materials').doc(materialId));
   return material?.deletedAt === null ? material : undefined;
 }
 
@@ -26,8 +24,7 @@ export async function canReadMaterials(
   ]);
   const confirmedRole = user.role === caller.role ? user.role : undefined;
   if (confirmedRole === 'staff') return true;
-  if (confirmedRole === 'teacher' && session?.teacherId === user.id)
-    return true;
+  if (confirmedRole === 'teacher' && session?.teacherId === user.id) return true;
   const bookedFamilyIds = Object.values(roster?.parentIds ?? {});
   return !user.isCarer && bookedFamilyIds.includes(user.familyId);
 }

@@ -2,10 +2,7 @@ import type { Context } from '../../context';
 import { deleteDocuments, updateDocuments } from '../../database/bulkWrites';
 
 /** Deletes the threads of the family that `uid` owns, and erases the user's name and text elsewhere. Idempotent. */
-export async function deleteUserMessages(
-  context: Context,
-  uid: string,
-): Promise<void> {
+export async function deleteUserMessages(context: Context, uid: string): Promise<void> {
   const threads = context.db.collection('threads');
   const messages = context.db.collection('messages');
   const reports = context.db.collection('messageReports');
@@ -25,9 +22,7 @@ export async function deleteUserMessages(
   await updateDocuments(threads.where('lastMessage.authorId', '==', uid), {
     lastMessage: { authorId: null, text: '' },
   });
-  await updateDocuments(threads.where('teacherId', '==', uid), {
-    teacherName: '',
-  });
+  await updateDocuments(threads.where('teacherId', '==', uid), { teacherName: '' });
   await updateDocuments(reports.where('reporterId', '==', uid), {
     reporterId: null,
     reporterName: '',

@@ -1,10 +1,6 @@
 import type { FunctionInput } from '../../../../domain/contract';
 import type { Context } from '../../context';
-import {
-  commitOrConflict,
-  retryOnConflict,
-  setIfUnchanged,
-} from '../../database/optimisticWrites';
+import { commitOrConflict, retryOnConflict, setIfUnchanged } from '../../database/optimisticWrites';
 import { readCallerUser, type Caller } from '../auth/access';
 import { requireThreadSide } from './threadAccess';
 import { readThreadSnapshot } from './threadWrites';
@@ -20,8 +16,7 @@ export async function markThreadRead(
   await retryOnConflict(async () => {
     const snapshot = await readThreadSnapshot(context, key);
     const thread = snapshot.data();
-    if (!thread?.unreadCounts[side] || thread.lastMessageAt > lastMessageAt)
-      return;
+    if (!thread?.unreadCounts[side] || thread.lastMessageAt > lastMessageAt) return;
 
     const batch = context.db.batch();
     setIfUnchanged(batch, snapshot, {

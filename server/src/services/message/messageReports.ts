@@ -5,11 +5,7 @@ import { Refusal } from '../../../../domain/refusal';
 import { DAY_MS } from '../../../../domain/time';
 import type { Context } from '../../context';
 import { encodeFields } from '../../database/converter';
-import {
-  commitOrConflict,
-  retryOnConflict,
-  setIfUnchanged,
-} from '../../database/optimisticWrites';
+import { commitOrConflict, retryOnConflict, setIfUnchanged } from '../../database/optimisticWrites';
 import { readDocument } from '../../database/reads';
 import { readCallerUser, type Caller } from '../auth/access';
 import { addRateLimitEvent } from '../rateLimit';
@@ -28,27 +24,17 @@ export async function reportMessage(
     readDocument(context.db.collection('messages').doc(messageId)),
     readCallerUser(context, caller),
   ]);
-  if (
-    !message?.authorId ||
-    findThreadSide(reporter, message) !== getOppositeSide(message.side)
-  )
+  if (!message?.authorId || findThreadSide(reporter, message) !== getOppositeSide(message.side)) {
     throw new Refusal('message_not_found');
+  }
   const thread = (await readThreadSnapshot(context, message)).data();
 
   await retryOnConflict(async () => {
-    const snapshot = await context.db
-      .collection('messageReports')
-      .doc(messageId)
-      .get();
+    const snapshot = await context.db.collection('messageReports').doc(messageId).get();
     if (snapshot.data()?.status === 'open') return;
 
     const batch = context.db.batch();
-    await addRateLimitEvent(
-      context,
-      batch,
-      `messageReports_${caller.uid}`,
-      REPORT_LIMITS,
-    );
+    await addRateLimitEvent(context, batch, `messageReports_${caller.uid}`, REPORT_LIMITS);
     setIfUnchanged(batch, snapshot, {
       id: messageId,
       parentId: message.parentId,

@@ -4,10 +4,7 @@ import type { RateLimit } from '../../../../domain/rateLimit';
 import { Refusal } from '../../../../domain/refusal';
 import { HOUR_MS } from '../../../../domain/time';
 import type { Context } from '../../context';
-import {
-  commitOrConflict,
-  retryOnConflict,
-} from '../../database/optimisticWrites';
+import { commitOrConflict, retryOnConflict } from '../../database/optimisticWrites';
 import { readByIds, readDocument } from '../../database/reads';
 import { readCallerUser, type Caller } from '../auth/access';
 import { addRateLimitEvent } from '../rateLimit';
@@ -25,12 +22,7 @@ interface AnnouncementDraft {
 
 async function createRateLimitedBatch(context: Context, caller: Caller) {
   const batch = context.db.batch();
-  await addRateLimitEvent(
-    context,
-    batch,
-    `announcements_${caller.uid}`,
-    ANNOUNCEMENT_LIMITS,
-  );
+  await addRateLimitEvent(context, batch, `announcements_${caller.uid}`, ANNOUNCEMENT_LIMITS);
   return batch;
 }
 
@@ -45,11 +37,7 @@ async function announceToEveryone(
   if (await readDocument(reference)) return;
 
   const batch = await createRateLimitedBatch(context, caller);
-  batch.create(reference, {
-    ...draft,
-    authorId: caller.uid,
-    createdAt: context.getNow(),
-  });
+  batch.create(reference, { ...draft, authorId: caller.uid, createdAt: context.getNow() });
   await commitOrConflict(batch);
 }
 

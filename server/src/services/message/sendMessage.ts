@@ -3,19 +3,13 @@ import type { RateLimit } from '../../../../domain/rateLimit';
 import { Refusal } from '../../../../domain/refusal';
 import { HOUR_MS, MINUTE_MS } from '../../../../domain/time';
 import type { Context } from '../../context';
-import {
-  commitOrConflict,
-  retryOnConflict,
-} from '../../database/optimisticWrites';
+import { commitOrConflict, retryOnConflict } from '../../database/optimisticWrites';
 import { readDocument } from '../../database/reads';
 import { readCallerUser, type Caller } from '../auth/access';
 import { addRateLimitEvent } from '../rateLimit';
 import { deriveDocumentId, requireValidText } from './sendRequests';
 import { requireThreadSide } from './threadAccess';
-import {
-  readThreadParticipants,
-  type ThreadParticipants,
-} from './threadParticipants';
+import { readThreadParticipants, type ThreadParticipants } from './threadParticipants';
 import { appendMessage, readThreadSnapshot } from './threadWrites';
 
 const MESSAGE_LIMITS: RateLimit[] = [
@@ -28,10 +22,8 @@ function requireBookedTeacher(
   { teacher, children }: ThreadParticipants,
   isNewThread: boolean,
 ): void {
-  if (isNewThread && children.length === 0)
-    throw new Refusal('teacher_not_booked');
-  if (!teacher || teacher.role === 'parent')
-    throw new Refusal('teacher_unavailable');
+  if (isNewThread && children.length === 0) throw new Refusal('teacher_not_booked');
+  if (!teacher || teacher.role === 'parent') throw new Refusal('teacher_unavailable');
 }
 
 export async function sendMessage(
@@ -53,16 +45,10 @@ export async function sendMessage(
     ]);
     if (existingMessage) return;
     if (!participants) throw new Refusal('thread_not_found');
-    if (key.teacherId !== null)
-      requireBookedTeacher(participants, !threadSnapshot.exists);
+    if (key.teacherId !== null) requireBookedTeacher(participants, !threadSnapshot.exists);
 
     const batch = context.db.batch();
-    await addRateLimitEvent(
-      context,
-      batch,
-      `messages_${caller.uid}`,
-      MESSAGE_LIMITS,
-    );
+    await addRateLimitEvent(context, batch, `messages_${caller.uid}`, MESSAGE_LIMITS);
     appendMessage(context, batch, threadSnapshot, participants, {
       ...key,
       id: messageId,

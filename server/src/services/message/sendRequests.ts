@@ -16,10 +16,7 @@ export function requireValidText(text: string): string {
  * Returns the same id for a repeated call. It covers all of `input`, so text that was
  * edited after a lost response is delivered even though `requestId` is unchanged.
  */
-export function deriveDocumentId(
-  caller: Caller,
-  input: { requestId: string },
-): string {
+export function deriveDocumentId(caller: Caller, input: { requestId: string }): string {
   return createHash('sha256')
     .update(JSON.stringify([caller.uid, input]))
     .digest('hex')

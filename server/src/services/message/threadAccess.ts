@@ -12,9 +12,7 @@ export function findThreadSide(
 ): ThreadSide | undefined {
   if (user.familyId === parentId && !user.isCarer) return 'family';
   const isCenterSide =
-    teacherId === null
-      ? user.role === 'staff'
-      : user.id === teacherId && user.role !== 'parent';
+    teacherId === null ? user.role === 'staff' : user.id === teacherId && user.role !== 'parent';
   return isCenterSide ? 'center' : undefined;
 }
 

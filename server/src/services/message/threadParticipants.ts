@@ -37,17 +37,12 @@ async function readThreadChildren(
   { parentId, teacherId }: ThreadKey,
 ): Promise<Child[]> {
   const allChildren = await readQuery(
-    context.db
-      .collection('children')
-      .where('parentId', '==', parentId)
-      .limit(MAX_CHILD_COUNT),
+    context.db.collection('children').where('parentId', '==', parentId).limit(MAX_CHILD_COUNT),
   );
   const children = allChildren.filter(child => !child.isArchived);
   return teacherId === null
     ? children
-    : filterAsync(children, child =>
-        hasBookedTeacher(context, child.id, teacherId),
-      );
+    : filterAsync(children, child => hasBookedTeacher(context, child.id, teacherId));
 }
 
 /** Returns undefined if `key.parentId` does not own a family. */
@@ -61,7 +56,5 @@ export async function readThreadParticipants(
     key.teacherId === null ? undefined : readDocument(users.doc(key.teacherId)),
     readThreadChildren(context, key),
   ]);
-  return owner && isFamilyOwner(owner)
-    ? { owner, teacher, children }
-    : undefined;
+  return owner && isFamilyOwner(owner) ? { owner, teacher, children } : undefined;
 }

@@ -28,17 +28,11 @@ export function appendMessage(
 ): void {
   const thread = threadSnapshot.data();
   // Clocks differ between function instances, and the order of messages must not.
-  const createdAt = Math.max(
-    context.getNow(),
-    (thread?.lastMessageAt ?? 0) + 1,
-  );
+  const createdAt = Math.max(context.getNow(), (thread?.lastMessageAt ?? 0) + 1);
   const unreadCounts = { family: 0, center: 0, ...thread?.unreadCounts };
   unreadCounts[getOppositeSide(message.side)]++;
 
-  batch.create(context.db.collection('messages').doc(message.id), {
-    ...message,
-    createdAt,
-  });
+  batch.create(context.db.collection('messages').doc(message.id), { ...message, createdAt });
   setIfUnchanged(batch, threadSnapshot, {
     id: threadSnapshot.id,
     parentId: message.parentId,
@@ -46,10 +40,7 @@ export function appendMessage(
     parentName: owner.name,
     childNames: children.map(child => child.name),
     teacherName: teacher?.name ?? '',
-    lastMessage: {
-      authorId: message.authorId,
-      text: getMessagePreview(message.text),
-    },
+    lastMessage: { authorId: message.authorId, text: getMessagePreview(message.text) },
     lastMessageAt: createdAt,
     unreadCounts,
   });

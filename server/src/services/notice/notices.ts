@@ -1,8 +1,4 @@
-import type {
-  ClassNoticeEvent,
-  Notice,
-  NoticeClass,
-} from '../../../../domain/notice/notice';
+import type { ClassNoticeEvent, Notice, NoticeClass } from '../../../../domain/notice/notice';
 import type { Context } from '../../context';
 import type { Writer } from '../../database/database';
 
@@ -33,11 +29,7 @@ export function buildClassNotice(
   };
 }
 
-export function addNotice(
-  context: Context,
-  writer: Writer,
-  notice: NoticeDraft,
-): void {
+export function addNotice(context: Context, writer: Writer, notice: NoticeDraft): void {
   writer.set(context.db.collection('notices').doc(notice.id), {
     ...notice,
     createdAt: context.getNow(),

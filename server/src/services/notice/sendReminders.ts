@@ -12,46 +12,25 @@ import { addNotice, buildClassNotice } from './notices';
 const FAMILY_CONCURRENCY = 10;
 
 function isReminderDue(booking: Booking | undefined): booking is Booking {
-  return (
-    booking?.status === 'booked' &&
-    booking.pendingAction === null &&
-    !booking.isReminded
-  );
+  return booking?.status === 'booked' && booking.pendingAction === null && !booking.isReminded;
 }
 
 /** Marks the bookings as reminded and writes their notices. Returns those that this run claimed. */
-function claimReminders(
-  context: Context,
-  candidates: readonly Booking[],
-): Promise<Booking[]> {
+function claimReminders(context: Context, candidates: readonly Booking[]): Promise<Booking[]> {
   const bookings = context.db.collection('bookings');
   return context.db.runTransaction(async transaction => {
-    const snapshots = await transaction.getAll(
-      ...candidates.map(({ id }) => bookings.doc(id)),
-    );
-    const claimed = snapshots
-      .map(snapshot => snapshot.data())
-      .filter(isReminderDue);
+    const snapshots = await transaction.getAll(...candidates.map(({ id }) => bookings.doc(id)));
+    const claimed = snapshots.map(snapshot => snapshot.data()).filter(isReminderDue);
     for (const booking of claimed) {
-      transaction.update(
-        bookings.doc(booking.id),
-        encodeFields({ isReminded: true }),
-      );
-      addNotice(
-        context,
-        transaction,
-        buildClassNotice(booking, { kind: 'reminder' }),
-      );
+      transaction.update(bookings.doc(booking.id), encodeFields({ isReminded: true }));
+      addNotice(context, transaction, buildClassNotice(booking, { kind: 'reminder' }));
     }
     return claimed;
   });
 }
 
 /** `siblingBookings` are one family's bookings of one class. They share one SMS. */
-async function remindFamily(
-  context: Context,
-  siblingBookings: readonly Booking[],
-): Promise<void> {
+async function remindFamily(context: Context, siblingBookings: readonly Booking[]): Promise<void> {
   const claimed = await claimReminders(context, siblingBookings);
   const [booking] = claimed;
   if (!booking) return;
@@ -86,13 +65,8 @@ export async function sendReminders(context: Context): Promise<void> {
       .where('start', '>', toTimestamp(now))
       .where('start', '<=', toTimestamp(now + REMINDER_LEAD_MS)),
   );
-  const groups = groupBy(
-    dueBookings,
-    booking => `${booking.parentId}_${booking.sessionId}`,
-  );
-  await forEachAsync(
-    Object.values(groups),
-    group => remindFamily(context, group),
-    { concurrency: FAMILY_CONCURRENCY },
-  );
+  const groups = groupBy(dueBookings, booking => `${booking.parentId}_${booking.sessionId}`);
+  await forEachAsync(Object.values(groups), group => remindFamily(context, group), {
+    concurrency: FAMILY_CONCURRENCY,
+  });
 }

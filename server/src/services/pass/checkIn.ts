@@ -6,17 +6,12 @@ import { readDocument } from '../../database/reads';
 import { ensureChildInCrm } from '../family/pushFamily';
 import { recordAttendance } from '../teacher/markAttendance';
 
-export async function checkIn(
-  context: Context,
-  { bookingId }: FunctionInput<'checkIn'>,
-) {
-  const booking = await readDocument(
-    context.db.collection('bookings').doc(bookingId),
-  );
-  if (!booking || booking.status === 'cancelled')
-    throw new Refusal('booking_not_found');
-  if (getCenterDay(booking.start) !== getCenterDay(context.getNow()))
+export async function checkIn(context: Context, { bookingId }: FunctionInput<'checkIn'>) {
+  const booking = await readDocument(context.db.collection('bookings').doc(bookingId));
+  if (!booking || booking.status === 'cancelled') throw new Refusal('booking_not_found');
+  if (getCenterDay(booking.start) !== getCenterDay(context.getNow())) {
     throw new Refusal('class_not_today');
+  }
 
   const crmChildId = await ensureChildInCrm(context, booking.childId);
   return recordAttendance(

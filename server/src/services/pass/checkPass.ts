@@ -18,8 +18,7 @@ function describeChildToday(
   const { uncoveredIds } = computeCoverage(bookings, memberships);
   const visits = bookings
     .filter(
-      ({ status, start }) =>
-        status !== 'cancelled' && getCenterDay(start) === getCenterDay(now),
+      ({ status, start }) => status !== 'cancelled' && getCenterDay(start) === getCenterDay(now),
     )
     .map((booking): TodayVisit => ({
       ...getClassSummary(booking),
@@ -32,9 +31,7 @@ function describeChildToday(
   const details = { child: { name, avatar, color }, memberships, visits };
   if (visits.length === 0) return { verdict: 'nothing_booked', ...details };
   return {
-    verdict: visits.every(visit => visit.isCheckedIn)
-      ? 'already_checked_in'
-      : 'ready',
+    verdict: visits.every(visit => visit.isCheckedIn) ? 'already_checked_in' : 'ready',
     ...details,
   };
 }
@@ -56,8 +53,5 @@ export async function checkPass(
   // The desk may have booked the child in the CRM a moment ago, and check-in refuses a pending
   // booking. If the CRM is down, the stored answer stands.
   await catchGatewayError(refreshFamily(context, record.child.parentId));
-  return describeChildToday(
-    await readChildRecord(context, claims.childId),
-    now,
-  );
+  return describeChildToday(await readChildRecord(context, claims.childId), now);
 }

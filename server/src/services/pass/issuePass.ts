@@ -8,13 +8,7 @@ import { readCallerUser, type Caller } from '../auth/access';
 import { createPassToken } from './passToken';
 
 export async function savePass(context: Context, child: Child): Promise<Pass> {
-  const {
-    id: childId,
-    parentId,
-    name,
-    avatar,
-    color,
-  } = { ...pickAppearance([]), ...child };
+  const { id: childId, parentId, name, avatar, color } = { ...pickAppearance([]), ...child };
   const issuedAt = context.getNow();
   const expiresAt = issuedAt + PASS_LIFETIME_MS;
   const token = createPassToken(context.settings, { childId, expiresAt });
@@ -37,9 +31,7 @@ export async function issuePass(
   { childId }: FunctionInput<'issuePass'>,
   caller: Caller,
 ) {
-  const child = await readDocument(
-    context.db.collection('children').doc(childId),
-  );
+  const child = await readDocument(context.db.collection('children').doc(childId));
   if (!child || child.isArchived) throw new Refusal('child_not_found');
   const isInFamily =
     child.parentId === caller.uid ||

@@ -1,8 +1,5 @@
 import { randomInt } from 'node:crypto';
-import type {
-  FunctionInput,
-  FunctionOutput,
-} from '../../../../domain/contract';
+import type { FunctionInput, FunctionOutput } from '../../../../domain/contract';
 import type { Package } from '../../../../domain/membership/membership';
 import {
   getInvoiceAppLink,
@@ -36,12 +33,7 @@ function buildInvoice(
     id,
     ...buyer,
     ...createPayLink(settings, id),
-    ...buildCheckoutUrls(
-      settings,
-      { id, amount },
-      getInvoiceAppLink(id),
-      language,
-    ),
+    ...buildCheckoutUrls(settings, { id, amount }, getInvoiceAppLink(id), language),
     membershipPackageId: membershipPackage.id,
     packageTitle: title,
     classes,
@@ -65,15 +57,8 @@ function buildInvoice(
   };
 }
 
-function hasSameTerms(
-  invoice: Invoice,
-  { price, classes, validDays }: Package,
-): boolean {
-  return (
-    invoice.amount === price &&
-    invoice.classes === classes &&
-    invoice.validDays === validDays
-  );
+function hasSameTerms(invoice: Invoice, { price, classes, validDays }: Package): boolean {
+  return invoice.amount === price && invoice.classes === classes && invoice.validDays === validDays;
 }
 
 /** Keeps at most one payable invoice per child and package, so that two payers cannot buy it twice. */
@@ -85,9 +70,7 @@ async function findOrAddInvoice(
   const { membershipPackage, buyer } = purchase;
   const unpaidInvoices = await readUnpaidInvoices(context, buyer.childId);
   const existing = unpaidInvoices.find(
-    unpaid =>
-      unpaid.membershipPackageId === membershipPackage.id &&
-      isAwaitingPayment(unpaid, now),
+    unpaid => unpaid.membershipPackageId === membershipPackage.id && isAwaitingPayment(unpaid, now),
   );
   if (existing) {
     const isHeld = getInvoiceState(existing, now) === 'held';

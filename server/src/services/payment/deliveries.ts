@@ -1,11 +1,7 @@
 import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
 import type { Context } from '../../context';
 import { encodeFields } from '../../database/converter';
-import {
-  readByIds,
-  readDocument,
-  readRequiredDocument,
-} from '../../database/reads';
+import { readByIds, readDocument, readRequiredDocument } from '../../database/reads';
 import { deliverCancellations } from '../booking/deliveries';
 import type { Delivery, Settlement } from '../crmQueue/delivery';
 import {
@@ -14,11 +10,7 @@ import {
   getMembershipReference,
 } from './paidMembership';
 
-function decrementPendingWrites(
-  { db }: Context,
-  batch: WriteBatch,
-  invoiceId: string,
-): void {
+function decrementPendingWrites({ db }: Context, batch: WriteBatch, invoiceId: string): void {
   batch.update(
     db.collection('invoices').doc(invoiceId),
     encodeFields({ pendingCrmWriteCount: FieldValue.increment(-1) }),
@@ -30,15 +22,11 @@ export async function deliverSale(
   { write, crmChildId }: Delivery<'sale'>,
 ): Promise<Settlement> {
   const { reference, invoiceId } = write;
-  const invoice = await readRequiredDocument(
-    context.db.collection('invoices').doc(invoiceId),
-  );
+  const invoice = await readRequiredDocument(context.db.collection('invoices').doc(invoiceId));
   const { provider, classes, amount } = invoice;
-  if (!provider)
-    throw new Error(`Invoice has no provider: invoiceId=${invoiceId}`);
+  if (!provider) throw new Error(`Invoice has no provider: invoiceId=${invoiceId}`);
 
-  const { packageId, packageTitle, validFrom, validTo } =
-    buildMembership(invoice);
+  const { packageId, packageTitle, validFrom, validTo } = buildMembership(invoice);
   const { membershipId } = await context.crm.call('recordSale', {
     reference,
     invoiceId,
@@ -58,11 +46,9 @@ export async function deliverSale(
     addWrites(batch) {
       decrementPendingWrites(context, batch, invoiceId);
       // A tombstone has no child, and keeps `crmId: null` until the void is delivered.
-      if (membership?.childId)
-        batch.update(
-          membershipReference,
-          encodeFields({ crmId: membershipId }),
-        );
+      if (membership?.childId) {
+        batch.update(membershipReference, encodeFields({ crmId: membershipId }));
+      }
       return [membershipReference];
     },
   };
@@ -74,10 +60,7 @@ async function deliverDeferredCancellations(
   delivery: Delivery<'voidSale'>,
 ): Promise<Settlement[]> {
   const { reference, pendingBookingIds } = delivery.write;
-  const bookings = await readByIds(
-    context.db.collection('bookings'),
-    pendingBookingIds,
-  );
+  const bookings = await readByIds(context.db.collection('bookings'), pendingBookingIds);
   const settlements: Settlement[] = [];
   for (const { sessionId, start, status, source, pendingAction } of bookings) {
     if (status !== 'booked' || source !== 'app' || pendingAction) continue;
@@ -87,9 +70,7 @@ async function deliverDeferredCancellations(
       reference: `${reference}-${sessionId}`,
       items: [{ sessionId, start, isLate: false }],
     };
-    settlements.push(
-      await deliverCancellations(context, { ...delivery, write }),
-    );
+    settlements.push(await deliverCancellations(context, { ...delivery, write }));
   }
   return settlements;
 }
@@ -99,9 +80,7 @@ export async function deliverSaleVoid(
   delivery: Delivery<'voidSale'>,
 ): Promise<Settlement> {
   const { reference, invoiceId } = delivery.write;
-  const invoice = await readRequiredDocument(
-    context.db.collection('invoices').doc(invoiceId),
-  );
+  const invoice = await readRequiredDocument(context.db.collection('invoices').doc(invoiceId));
   const cancellations = await deliverDeferredCancellations(context, delivery);
   await context.crm.call('voidSale', { reference, invoiceId });
 
@@ -109,10 +88,7 @@ export async function deliverSaleVoid(
   return {
     addWrites(batch) {
       decrementPendingWrites(context, batch, invoiceId);
-      batch.set(
-        membershipReference,
-        buildMembershipTombstone(invoice, reference),
-      );
+      batch.set(membershipReference, buildMembershipTombstone(invoice, reference));
       return [
         membershipReference,
         ...cancellations.flatMap(cancellation => cancellation.addWrites(batch)),

@@ -11,8 +11,10 @@ export async function handleInvoiceChange(
   after: DocumentData | undefined,
 ): Promise<void> {
   if (!before || !after) return;
-  if (after.pendingCrmWriteCount > before.pendingCrmWriteCount)
+  if (after.pendingCrmWriteCount > before.pendingCrmWriteCount) {
     await flushPendingQueues(context, after.parentId);
-  if (after.surplusPaymentCount > before.surplusPaymentCount)
+  }
+  if (after.surplusPaymentCount > before.surplusPaymentCount) {
     await retryReversals(context, invoiceId);
+  }
 }

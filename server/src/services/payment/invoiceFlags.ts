@@ -41,14 +41,11 @@ export async function resolveInvoiceFlag(
   if (!invoice) throw new Refusal('invoice_not_found');
 
   for (const flag of invoice.flags) {
-    await runWithAttemptLock(
-      context,
-      { ...flag, invoiceId },
-      (lock, attempt) => {
-        removeFlag(lock, attempt, flag.reason);
-        if (attempt.provider === 'click' && flag.reason === 'reversal_failed')
-          lock.saveAttempt({ ...attempt, isReversalDue: false });
-      },
-    );
+    await runWithAttemptLock(context, { ...flag, invoiceId }, (lock, attempt) => {
+      removeFlag(lock, attempt, flag.reason);
+      if (attempt.provider === 'click' && flag.reason === 'reversal_failed') {
+        lock.saveAttempt({ ...attempt, isReversalDue: false });
+      }
+    });
   }
 }

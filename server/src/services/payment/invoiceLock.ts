@@ -1,17 +1,10 @@
 import type { DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
-import type {
-  Invoice,
-  PaymentProvider,
-} from '../../../../domain/payment/invoice';
+import type { Invoice, PaymentProvider } from '../../../../domain/payment/invoice';
 import { Refusal } from '../../../../domain/refusal';
 import type { Instant } from '../../../../domain/time';
 import type { Context } from '../../context';
 import { encodeFields } from '../../database/converter';
-import {
-  commitOrConflict,
-  retryOnConflict,
-  setIfUnchanged,
-} from '../../database/optimisticWrites';
+import { commitOrConflict, retryOnConflict, setIfUnchanged } from '../../database/optimisticWrites';
 import type { PaymentAttempt } from '../../database/paymentCollections';
 import { readRequiredDocument } from '../../database/reads';
 import { runWithChildLock, type ChildLock } from '../crmQueue/childLock';
@@ -69,8 +62,7 @@ export async function runWithInvoiceLock<Provider extends PaymentProvider, T>(
       attempt: attemptSnapshot.data() as AttemptOf<Provider> | undefined,
       childLock: invoice.parentId ? childLock : null,
       now: context.getNow(),
-      updateInvoice: fields =>
-        addInvoiceUpdate(context, batch, invoiceId, fields),
+      updateInvoice: fields => addInvoiceUpdate(context, batch, invoiceId, fields),
       saveAttempt: attempt => setIfUnchanged(batch, attemptSnapshot, attempt),
     });
   }
@@ -82,8 +74,7 @@ export async function runWithInvoiceLock<Provider extends PaymentProvider, T>(
     );
     return result;
   } catch (error) {
-    const isChildMissing =
-      error instanceof Refusal && error.reason === 'child_not_found';
+    const isChildMissing = error instanceof Refusal && error.reason === 'child_not_found';
     if (!isChildMissing) throw error;
   }
 
@@ -103,8 +94,7 @@ export function runWithAttemptLock<Provider extends PaymentProvider, T>(
   plan: (lock: InvoiceLock, attempt: AttemptOf<Provider>) => T | Promise<T>,
 ): Promise<T> {
   return runWithInvoiceLock(context, key, lock => {
-    if (!lock.attempt)
-      throw new Error(`Attempt not found: transactionId=${key.transactionId}`);
+    if (!lock.attempt) throw new Error(`Attempt not found: transactionId=${key.transactionId}`);
     return plan(lock, lock.attempt);
   });
 }

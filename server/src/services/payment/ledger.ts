@@ -11,31 +11,18 @@ import type { InvoiceLock } from './invoiceLock';
 import { grantMembership, withdrawMembership } from './membershipChanges';
 import { getAttemptId } from './paymentReads';
 
-type AttemptDraft = (PaymeDetails | ClickDetails) & {
-  transactionId: string;
-  expiresAt: Instant;
-};
+type AttemptDraft = (PaymeDetails | ClickDetails) & { transactionId: string; expiresAt: Instant };
 
 function toInvoiceFields({ id, provider, transactionId }: PaymentAttempt) {
   return { attemptId: id, provider, transactionId };
 }
 
-export function isHeldByAttempt({
-  invoice,
-  attempt,
-  now,
-}: InvoiceLock): boolean {
-  return (
-    getInvoiceState(invoice, now) === 'held' &&
-    invoice.attemptId === attempt?.id
-  );
+export function isHeldByAttempt({ invoice, attempt, now }: InvoiceLock): boolean {
+  return getInvoiceState(invoice, now) === 'held' && invoice.attemptId === attempt?.id;
 }
 
 /** Stores an open attempt and gives it the hold on the invoice, which must be payable. */
-export function beginAttempt(
-  lock: InvoiceLock,
-  draft: AttemptDraft,
-): PaymentAttempt {
+export function beginAttempt(lock: InvoiceLock, draft: AttemptDraft): PaymentAttempt {
   const attempt: PaymentAttempt = {
     ...draft,
     id: getAttemptId(draft.provider, draft.transactionId),
@@ -66,16 +53,10 @@ export function completeAttempt(
   attempt: PaymentAttempt,
 ): PaymentAttempt | undefined {
   const { invoice, childLock, now } = lock;
-  const isFree = ['pending', 'failed', 'expired'].includes(
-    getInvoiceState(invoice, now),
-  );
+  const isFree = ['pending', 'failed', 'expired'].includes(getInvoiceState(invoice, now));
   if (!childLock || !(isFree || isHeldByAttempt(lock))) return undefined;
 
-  const paidAttempt: PaymentAttempt = {
-    ...attempt,
-    state: 'paid',
-    paidAt: now,
-  };
+  const paidAttempt: PaymentAttempt = { ...attempt, state: 'paid', paidAt: now };
   lock.saveAttempt(paidAttempt);
   lock.updateInvoice({
     ...toInvoiceFields(attempt),
@@ -102,8 +83,9 @@ export function abortAttempt(
     cancelReason,
   };
   lock.saveAttempt(abortedAttempt);
-  if (invoice.status === 'pending' && invoice.attemptId === attempt.id)
+  if (invoice.status === 'pending' && invoice.attemptId === attempt.id) {
     lock.updateInvoice({ status: 'failed', holdExpiresAt: null });
+  }
   return abortedAttempt;
 }
 
@@ -114,34 +96,18 @@ export function refundAttempt(
   attempt: PaymentAttempt,
 ): PaymentAttempt {
   const { invoice, childLock, now } = lock;
-  const refundedAttempt: PaymentAttempt = {
-    ...attempt,
-    state: 'refunded',
-    cancelledAt: now,
-  };
+  const refundedAttempt: PaymentAttempt = { ...attempt, state: 'refunded', cancelledAt: now };
   lock.saveAttempt(refundedAttempt);
   lock.updateInvoice({ refundedAt: now });
   if (childLock) {
-    lock.updateInvoice({
-      pendingCrmWriteCount: invoice.pendingCrmWriteCount + 1,
-    });
+    lock.updateInvoice({ pendingCrmWriteCount: invoice.pendingCrmWriteCount + 1 });
     withdrawMembership(context, childLock, invoice);
   }
   return refundedAttempt;
 }
 
 /** Records a debit that `completeAttempt` could not use, and queues its reversal. */
-export function recordSurplusPayment(
-  lock: InvoiceLock,
-  attempt: ClickAttempt,
-): void {
-  lock.saveAttempt({
-    ...attempt,
-    state: 'surplus',
-    paidAt: lock.now,
-    isReversalDue: true,
-  });
-  lock.updateInvoice({
-    surplusPaymentCount: lock.invoice.surplusPaymentCount + 1,
-  });
+export function recordSurplusPayment(lock: InvoiceLock, attempt: ClickAttempt): void {
+  lock.saveAttempt({ ...attempt, state: 'surplus', paidAt: lock.now, isReversalDue: true });
+  lock.updateInvoice({ surplusPaymentCount: lock.invoice.surplusPaymentCount + 1 });
 }

@@ -16,40 +16,20 @@ function buildPaymentNotice(
   { id, parentId, childId, packageTitle, amount }: Invoice,
   kind: 'payment_received' | 'payment_refunded',
 ): NoticeDraft {
-  return {
-    id: `${kind}_${id}`,
-    kind,
-    invoiceId: id,
-    parentId,
-    childId,
-    packageTitle,
-    amount,
-  };
+  return { id: `${kind}_${id}`, kind, invoiceId: id, parentId, childId, packageTitle, amount };
 }
 
 /** Stores the membership of a paid `invoice`, and queues its sale for the CRM. */
-export function grantMembership(
-  context: Context,
-  lock: ChildLock,
-  invoice: Invoice,
-): void {
+export function grantMembership(context: Context, lock: ChildLock, invoice: Invoice): void {
   const reference = getMembershipReference(context, invoice.id);
   lock.batch.set(reference, buildMembership(invoice));
   addSyncMark(context, lock.batch, [reference]);
   lock.enqueueWrite({ kind: 'sale', invoiceId: invoice.id });
-  addNotice(
-    context,
-    lock.batch,
-    buildPaymentNotice(invoice, 'payment_received'),
-  );
+  addNotice(context, lock.batch, buildPaymentNotice(invoice, 'payment_received'));
 }
 
 /** Removes the membership of `invoice` and the bookings that only it covered, and queues both for the CRM. */
-export function withdrawMembership(
-  context: Context,
-  lock: ChildLock,
-  invoice: Invoice,
-): void {
+export function withdrawMembership(context: Context, lock: ChildLock, invoice: Invoice): void {
   const reference = getMembershipReference(context, invoice.id);
   lock.batch.set(reference, buildMembershipTombstone(invoice, null));
   addSyncMark(context, lock.batch, [reference]);
@@ -64,9 +44,5 @@ export function withdrawMembership(
     invoiceId: invoice.id,
     pendingBookingIds: pendingBookings.map(booking => booking.id),
   });
-  addNotice(
-    context,
-    lock.batch,
-    buildPaymentNotice(invoice, 'payment_refunded'),
-  );
+  addNotice(context, lock.batch, buildPaymentNotice(invoice, 'payment_refunded'));
 }

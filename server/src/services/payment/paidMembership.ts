@@ -1,11 +1,5 @@
-import {
-  getPaidMembershipId,
-  type Membership,
-} from '../../../../domain/membership/membership';
-import {
-  getMembershipDates,
-  type Invoice,
-} from '../../../../domain/payment/invoice';
+import { getPaidMembershipId, type Membership } from '../../../../domain/membership/membership';
+import { getMembershipDates, type Invoice } from '../../../../domain/payment/invoice';
 import type { Context } from '../../context';
 
 export function getMembershipReference({ db }: Context, invoiceId: string) {
@@ -13,8 +7,7 @@ export function getMembershipReference({ db }: Context, invoiceId: string) {
 }
 
 export function buildMembership(invoice: Invoice): Membership {
-  if (invoice.paidAt === null)
-    throw new Error(`Invoice is not paid: invoiceId=${invoice.id}`);
+  if (invoice.paidAt === null) throw new Error(`Invoice is not paid: invoiceId=${invoice.id}`);
   return {
     id: getPaidMembershipId(invoice.id),
     childId: invoice.childId,
@@ -34,15 +27,6 @@ export function buildMembership(invoice: Invoice): Membership {
  * Returns what replaces a refunded membership; a pull in flight would recreate a deleted one.
  * It has no owner, so no query finds it. Sync skips it while `crmId` is null, and deletes it afterwards.
  */
-export function buildMembershipTombstone(
-  invoice: Invoice,
-  crmId: string | null,
-): Membership {
-  return {
-    ...buildMembership(invoice),
-    childId: '',
-    parentId: '',
-    remaining: 0,
-    crmId,
-  };
+export function buildMembershipTombstone(invoice: Invoice, crmId: string | null): Membership {
+  return { ...buildMembership(invoice), childId: '', parentId: '', remaining: 0, crmId };
 }

@@ -25,9 +25,7 @@ export async function findInvoiceByPayToken(
 ): Promise<Invoice | undefined> {
   const [invoiceId = ''] = payToken.split('-');
   const invoice = await findInvoice(context, invoiceId);
-  return invoice && areSecretsEqual(payToken, invoice.payToken)
-    ? invoice
-    : undefined;
+  return invoice && areSecretsEqual(payToken, invoice.payToken) ? invoice : undefined;
 }
 
 export function buildCheckoutUrls(

@@ -1,10 +1,7 @@
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { encodeFields } from '../../database/converter';
-import type {
-  PaymeAttempt,
-  PaymentAttempt,
-} from '../../database/paymentCollections';
+import type { PaymeAttempt, PaymentAttempt } from '../../database/paymentCollections';
 import { readQuery } from '../../database/reads';
 import { toTiyin } from '../../gateways/payme/paymeAccount';
 import { PaymeError } from '../../gateways/payme/paymeErrors';
@@ -41,10 +38,7 @@ export async function requirePaymeAttempt(
   return attempt;
 }
 
-export async function checkTransaction(
-  context: Context,
-  { id }: PaymeParams<'CheckTransaction'>,
-) {
+export async function checkTransaction(context: Context, { id }: PaymeParams<'CheckTransaction'>) {
   return toPaymeTransaction(await requirePaymeAttempt(context, id));
 }
 
@@ -61,8 +55,7 @@ export async function getStatement(
       .limit(MAX_STATEMENT_ROWS + 1),
   );
   // A truncated statement would look like missing payments.
-  if (attempts.length > MAX_STATEMENT_ROWS)
-    throw new PaymeError('invalid_request');
+  if (attempts.length > MAX_STATEMENT_ROWS) throw new PaymeError('invalid_request');
 
   const transactions = attempts
     .filter(attempt => attempt.provider === 'payme')
@@ -86,12 +79,8 @@ export async function setFiscalData(
 
   const url = receiptUrlSchema.safeParse(fiscal_data.qr_code_url).data;
   if (url && attempt.paidAt !== null) {
-    const fields =
-      type === 'PERFORM' ? { receiptUrl: url } : { refundReceiptUrl: url };
-    await context.db
-      .collection('invoices')
-      .doc(attempt.invoiceId)
-      .update(encodeFields(fields));
+    const fields = type === 'PERFORM' ? { receiptUrl: url } : { refundReceiptUrl: url };
+    await context.db.collection('invoices').doc(attempt.invoiceId).update(encodeFields(fields));
   }
   return { success: true };
 }

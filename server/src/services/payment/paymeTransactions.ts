@@ -1,9 +1,5 @@
 import { pick } from 'es-toolkit';
-import {
-  getInvoiceState,
-  isPayable,
-  type Invoice,
-} from '../../../../domain/payment/invoice';
+import { getInvoiceState, isPayable, type Invoice } from '../../../../domain/payment/invoice';
 import { HOUR_MS, type Instant } from '../../../../domain/time';
 import type { Context } from '../../context';
 import type { PaymentAttempt } from '../../database/paymentCollections';
@@ -11,17 +7,8 @@ import { buildFiscalDetail, toTiyin } from '../../gateways/payme/paymeAccount';
 import { PaymeError } from '../../gateways/payme/paymeErrors';
 import type { PaymeParams } from '../../gateways/payme/paymeRequests';
 import { addFlag, removeFlag } from './invoiceFlags';
-import {
-  runWithAttemptLock,
-  runWithInvoiceLock,
-  type InvoiceLock,
-} from './invoiceLock';
-import {
-  abortAttempt,
-  beginAttempt,
-  completeAttempt,
-  refundAttempt,
-} from './ledger';
+import { runWithAttemptLock, runWithInvoiceLock, type InvoiceLock } from './invoiceLock';
+import { abortAttempt, beginAttempt, completeAttempt, refundAttempt } from './ledger';
 import { findAttempt, findInvoice } from './paymentReads';
 import { requirePaymeAttempt, toPaymeTransaction } from './paymeRecords';
 import { findRefundRefusal } from './refundEligibility';
@@ -53,10 +40,7 @@ function assertPayable(invoice: Invoice, now: Instant): void {
   if (!isPayable(state)) throw new PaymeError(UNPAYABLE_ERRORS[state]);
 }
 
-function abortIfTimedOut(
-  lock: InvoiceLock,
-  attempt: PaymentAttempt,
-): PaymentAttempt {
+function abortIfTimedOut(lock: InvoiceLock, attempt: PaymentAttempt): PaymentAttempt {
   const isTimedOut = attempt.state === 'open' && lock.now >= attempt.expiresAt;
   return isTimedOut ? abortAttempt(lock, attempt, TIMEOUT_REASON) : attempt;
 }
@@ -75,18 +59,12 @@ export async function createTransaction(
   params: PaymeParams<'CreateTransaction'>,
 ) {
   const stored = await findAttempt(context, 'payme', params.id);
-  const invoiceId =
-    stored?.invoiceId ?? (await requireInvoice(context, params)).id;
-  const key = {
-    invoiceId,
-    provider: 'payme',
-    transactionId: params.id,
-  } as const;
+  const invoiceId = stored?.invoiceId ?? (await requireInvoice(context, params)).id;
+  const key = { invoiceId, provider: 'payme', transactionId: params.id } as const;
 
   const attempt = await runWithInvoiceLock(context, key, lock => {
     // A concurrent call used the same transaction id for another invoice.
-    if (lock.attempt && lock.attempt.invoiceId !== invoiceId)
-      throw new PaymeError('wrong_state');
+    if (lock.attempt && lock.attempt.invoiceId !== invoiceId) throw new PaymeError('wrong_state');
     if (lock.attempt) return abortIfTimedOut(lock, lock.attempt);
 
     assertPayable(lock.invoice, lock.now);
@@ -96,11 +74,7 @@ export async function createTransaction(
   });
 
   if (attempt.state !== 'open') throw new PaymeError('wrong_state');
-  return pick(toPaymeTransaction(attempt), [
-    'create_time',
-    'transaction',
-    'state',
-  ]);
+  return pick(toPaymeTransaction(attempt), ['create_time', 'transaction', 'state']);
 }
 
 export async function performTransaction(
@@ -110,17 +84,11 @@ export async function performTransaction(
   const stored = await requirePaymeAttempt(context, id);
   const result = await runWithAttemptLock(context, stored, (lock, current) => {
     const attempt = abortIfTimedOut(lock, current);
-    return attempt.state === 'open'
-      ? completeAttempt(context, lock, attempt)
-      : attempt;
+    return attempt.state === 'open' ? completeAttempt(context, lock, attempt) : attempt;
   });
 
   if (result?.state !== 'paid') throw new PaymeError('wrong_state');
-  return pick(toPaymeTransaction(result), [
-    'transaction',
-    'perform_time',
-    'state',
-  ]);
+  return pick(toPaymeTransaction(result), ['transaction', 'perform_time', 'state']);
 }
 
 export async function cancelTransaction(
@@ -128,25 +96,17 @@ export async function cancelTransaction(
   { id, reason }: PaymeParams<'CancelTransaction'>,
 ) {
   const stored = await requirePaymeAttempt(context, id);
-  const result = await runWithAttemptLock(
-    context,
-    stored,
-    async (lock, attempt) => {
-      if (attempt.state === 'open') return abortAttempt(lock, attempt, reason);
-      if (attempt.state !== 'paid') return attempt;
-      if (await findRefundRefusal(context, lock)) {
-        addFlag(lock, attempt, 'refund_refused');
-        return attempt;
-      }
-      removeFlag(lock, attempt, 'refund_refused');
-      return refundAttempt(context, lock, { ...attempt, cancelReason: reason });
-    },
-  );
+  const result = await runWithAttemptLock(context, stored, async (lock, attempt) => {
+    if (attempt.state === 'open') return abortAttempt(lock, attempt, reason);
+    if (attempt.state !== 'paid') return attempt;
+    if (await findRefundRefusal(context, lock)) {
+      addFlag(lock, attempt, 'refund_refused');
+      return attempt;
+    }
+    removeFlag(lock, attempt, 'refund_refused');
+    return refundAttempt(context, lock, { ...attempt, cancelReason: reason });
+  });
 
   if (result.state === 'paid') throw new PaymeError('not_refundable');
-  return pick(toPaymeTransaction(result), [
-    'transaction',
-    'cancel_time',
-    'state',
-  ]);
+  return pick(toPaymeTransaction(result), ['transaction', 'cancel_time', 'state']);
 }

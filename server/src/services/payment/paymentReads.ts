@@ -1,8 +1,5 @@
 import { idSchema } from '../../../../domain/contractSchemas';
-import type {
-  Invoice,
-  PaymentProvider,
-} from '../../../../domain/payment/invoice';
+import type { Invoice, PaymentProvider } from '../../../../domain/payment/invoice';
 import type { PurchaseRequest } from '../../../../domain/payment/purchaseRequest';
 import type { Context } from '../../context';
 import type { PaymentAttempt } from '../../database/paymentCollections';
@@ -13,10 +10,7 @@ export type AttemptOf<Provider extends PaymentProvider> = Extract<
   { provider: Provider }
 >;
 
-export function getAttemptId(
-  provider: PaymentProvider,
-  transactionId: string,
-): string {
+export function getAttemptId(provider: PaymentProvider, transactionId: string): string {
   return `${provider}-${transactionId}`;
 }
 
@@ -41,10 +35,7 @@ export async function findInvoice(
 }
 
 /** Includes expired invoices, which a late Click payment can still pay. */
-export function readUnpaidInvoices(
-  { db }: Context,
-  childId: string,
-): Promise<Invoice[]> {
+export function readUnpaidInvoices({ db }: Context, childId: string): Promise<Invoice[]> {
   return readQuery(
     db
       .collection('invoices')
@@ -53,14 +44,8 @@ export function readUnpaidInvoices(
   );
 }
 
-export function readOpenRequests(
-  { db }: Context,
-  childId: string,
-): Promise<PurchaseRequest[]> {
+export function readOpenRequests({ db }: Context, childId: string): Promise<PurchaseRequest[]> {
   return readQuery(
-    db
-      .collection('purchaseRequests')
-      .where('childId', '==', childId)
-      .where('status', '==', 'open'),
+    db.collection('purchaseRequests').where('childId', '==', childId).where('status', '==', 'open'),
   );
 }

@@ -12,9 +12,7 @@ import { runWithChildLock, type ChildLock } from '../crmQueue/childLock';
 import { requireFamilyChild } from '../family/childAccess';
 import { addRateLimitEvent } from '../rateLimit';
 
-const PURCHASE_LIMITS: readonly RateLimit[] = [
-  { maxCount: 60, windowMs: HOUR_MS },
-];
+const PURCHASE_LIMITS: readonly RateLimit[] = [{ maxCount: 60, windowMs: HOUR_MS }];
 
 export interface Purchase {
   membershipPackage: Package;
@@ -37,12 +35,7 @@ export async function runPurchase<T>(
 
   const { result } = await runWithChildLock(context, childId, async lock => {
     const child = await requireFamilyChild(context, caller, lock.record.child);
-    await addRateLimitEvent(
-      context,
-      lock.batch,
-      `purchase_${user.id}`,
-      PURCHASE_LIMITS,
-    );
+    await addRateLimitEvent(context, lock.batch, `purchase_${user.id}`, PURCHASE_LIMITS);
     return plan(lock, {
       membershipPackage,
       buyer: {

@@ -1,14 +1,7 @@
-import type {
-  FunctionInput,
-  FunctionOutput,
-} from '../../../../domain/contract';
+import type { FunctionInput, FunctionOutput } from '../../../../domain/contract';
 import { Refusal } from '../../../../domain/refusal';
 import type { Context } from '../../context';
-import {
-  commitOrConflict,
-  retryOnConflict,
-  setIfUnchanged,
-} from '../../database/optimisticWrites';
+import { commitOrConflict, retryOnConflict, setIfUnchanged } from '../../database/optimisticWrites';
 import { catchGatewayError, GatewayError } from '../../gateways/gatewayError';
 import type { Caller } from '../auth/access';
 import { addNotice } from '../notice/notices';
@@ -25,9 +18,7 @@ export function requestPurchase(
   return runPurchase(context, input, caller, async (lock, purchase) => {
     const { id: packageId, title, price } = purchase.membershipPackage;
     const openRequests = await readOpenRequests(context, input.childId);
-    const existing = openRequests.find(
-      request => request.packageId === packageId,
-    );
+    const existing = openRequests.find(request => request.packageId === packageId);
     if (existing) return { requestId: existing.id };
 
     const reference = context.db.collection('purchaseRequests').doc();
@@ -51,13 +42,9 @@ async function closeRequest(
   requestId: string,
   staffNote: string,
 ): Promise<string> {
-  const snapshot = await context.db
-    .collection('purchaseRequests')
-    .doc(requestId)
-    .get();
+  const snapshot = await context.db.collection('purchaseRequests').doc(requestId).get();
   const request = snapshot.data();
-  const isRepeat =
-    request?.status === 'done' && request.staffNote === staffNote;
+  const isRepeat = request?.status === 'done' && request.staffNote === staffNote;
   if (isRepeat) return request.parentId;
   if (request?.status !== 'open') throw new Refusal('request_closed');
 
@@ -81,14 +68,9 @@ export async function completePurchaseRequest(
   context: Context,
   { requestId, note }: FunctionInput<'completePurchaseRequest'>,
 ): Promise<void> {
-  const parentId = await retryOnConflict(() =>
-    closeRequest(context, requestId, note),
-  );
+  const parentId = await retryOnConflict(() => closeRequest(context, requestId, note));
   const result = await catchGatewayError(refreshFamily(context, parentId));
   if (result instanceof GatewayError) {
-    context.logger.warn('purchaseRequest.familyPullDeferred', {
-      requestId,
-      error: result.message,
-    });
+    context.logger.warn('purchaseRequest.familyPullDeferred', { requestId, error: result.message });
   }
 }

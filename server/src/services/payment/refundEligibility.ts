@@ -1,7 +1,4 @@
-import {
-  hasAttributedVisit,
-  hasUnsettledCharge,
-} from '../../../../domain/payment/refund';
+import { hasAttributedVisit, hasUnsettledCharge } from '../../../../domain/payment/refund';
 import type { Context } from '../../context';
 import { readDocument } from '../../database/reads';
 import type { CrmWrite } from '../../database/serverCollections';
@@ -10,10 +7,10 @@ import { getMembershipReference } from './paidMembership';
 
 /** Returns the classes that the CRM will charge once it gets `write`. */
 function listChargeableSessionIds(write: CrmWrite): string[] {
-  if (write.kind === 'attendance' && write.status !== 'booked')
-    return [write.sessionId];
-  if (write.kind === 'cancel')
+  if (write.kind === 'attendance' && write.status !== 'booked') return [write.sessionId];
+  if (write.kind === 'cancel') {
     return write.items.filter(item => item.isLate).map(item => item.sessionId);
+  }
   return [];
 }
 
@@ -26,9 +23,7 @@ export async function findRefundRefusal(
   if (!childLock || invoice.paidAt === null) return 'not_refundable';
 
   // The lock's record omits memberships that ended long ago.
-  const membership = await readDocument(
-    getMembershipReference(context, invoice.id),
-  );
+  const membership = await readDocument(getMembershipReference(context, invoice.id));
   // Staff deleted it in the CRM, so only the money is left to return.
   if (!membership) return undefined;
 
@@ -36,11 +31,6 @@ export async function findRefundRefusal(
   const isUsed =
     membership.remaining < membership.total ||
     hasAttributedVisit(record, membership, invoice.paidAt) ||
-    hasUnsettledCharge(
-      record,
-      membership,
-      queuedWrites.flatMap(listChargeableSessionIds),
-      now,
-    );
+    hasUnsettledCharge(record, membership, queuedWrites.flatMap(listChargeableSessionIds), now);
   return isUsed ? 'class_used' : undefined;
 }

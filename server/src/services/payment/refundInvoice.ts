@@ -15,8 +15,9 @@ export async function refundInvoice(
   const invoice = await findInvoice(context, invoiceId);
   if (!invoice) throw new Refusal('invoice_not_found');
   const { status, provider, transactionId, parentId } = invoice;
-  if (status !== 'paid' || provider !== 'click' || !transactionId || !parentId)
+  if (status !== 'paid' || provider !== 'click' || !transactionId || !parentId) {
     throw new Refusal('not_refundable');
+  }
 
   // The desk may have marked a visit since the last sync.
   await refreshFamily(context, parentId);

@@ -42,8 +42,7 @@ export async function sendReversal(
 
     if (outcome === 'reversed') {
       removeFlag(lock, attempt, 'reversal_failed');
-      if (attempt.state === 'paid')
-        refundAttempt(context, lock, answeredAttempt);
+      if (attempt.state === 'paid') refundAttempt(context, lock, answeredAttempt);
       else lock.saveAttempt({ ...answeredAttempt, cancelledAt: lock.now });
     } else {
       addFlag(lock, attempt, 'reversal_failed');
@@ -54,14 +53,10 @@ export async function sendReversal(
 }
 
 /** The family keeps its membership while Click is down. If it has used a class since, the refund is left to staff. */
-function confirmReversalIsDue(
-  context: Context,
-  dueAttempt: ClickAttempt,
-): Promise<boolean> {
+function confirmReversalIsDue(context: Context, dueAttempt: ClickAttempt): Promise<boolean> {
   return runWithAttemptLock(context, dueAttempt, async (lock, attempt) => {
     const isRefused =
-      attempt.state === 'paid' &&
-      (await findRefundRefusal(context, lock)) === 'class_used';
+      attempt.state === 'paid' && (await findRefundRefusal(context, lock)) === 'class_used';
     if (!isRefused) return attempt.isReversalDue;
     lock.saveAttempt({ ...attempt, isReversalDue: false });
     addFlag(lock, attempt, 'reversal_failed');
@@ -70,10 +65,7 @@ function confirmReversalIsDue(
 }
 
 /** Sends every reversal that Click has not answered, or only those of `invoiceId`. */
-export async function retryReversals(
-  context: Context,
-  invoiceId?: string,
-): Promise<void> {
+export async function retryReversals(context: Context, invoiceId?: string): Promise<void> {
   const dueAttempts = context.db
     .collection('paymentAttempts')
     .where('isReversalDue', '==', true)
@@ -84,8 +76,7 @@ export async function retryReversals(
   await forEachAsync(
     attempts.filter(attempt => attempt.provider === 'click'),
     async attempt => {
-      if (await confirmReversalIsDue(context, attempt))
-        await sendReversal(context, attempt);
+      if (await confirmReversalIsDue(context, attempt)) await sendReversal(context, attempt);
     },
     { concurrency: REVERSAL_CONCURRENCY },
   );

@@ -1,18 +1,8 @@
 import { keyBy } from 'es-toolkit';
 import { getBookingId, type Booking } from '../../../../domain/booking/booking';
-import {
-  getPaidMembershipId,
-  type Membership,
-} from '../../../../domain/membership/membership';
-import type {
-  ClassSession,
-  ClassSummary,
-} from '../../../../domain/schedule/session';
-import {
-  getCenterDay,
-  getMinuteOfDay,
-  getWeekday,
-} from '../../../../domain/time';
+import { getPaidMembershipId, type Membership } from '../../../../domain/membership/membership';
+import type { ClassSession, ClassSummary } from '../../../../domain/schedule/session';
+import { getCenterDay, getMinuteOfDay, getWeekday } from '../../../../domain/time';
 import type {
   CrmBooking,
   CrmBookingStatus,
@@ -31,10 +21,7 @@ export type LinkedChildren = ReadonlyMap<string, LinkedChild>;
 
 /** The booking fields that the CRM owns. */
 export type BookingRow = ClassSummary &
-  Pick<
-    Booking,
-    'id' | 'childId' | 'parentId' | 'sessionId' | 'status' | 'isCancelledLate'
-  > & {
+  Pick<Booking, 'id' | 'childId' | 'parentId' | 'sessionId' | 'status' | 'isCancelledLate'> & {
     isClassCancelled: boolean;
   };
 
@@ -71,17 +58,8 @@ export function toSessions(
   const roomIds = new Set(catalog.rooms.map(room => room.id));
 
   return classes.map(crmClass => {
-    const {
-      id,
-      description,
-      capacity,
-      booked,
-      ageLevelId,
-      isCancelled,
-      roomId,
-      program,
-      start,
-    } = crmClass;
+    const { id, description, capacity, booked, ageLevelId, isCancelled, roomId, program, start } =
+      crmClass;
     const ageLevel = ageLevels.get(ageLevelId);
     if (!ageLevel || !roomIds.has(roomId)) {
       throw new GatewayError(
@@ -101,17 +79,14 @@ export function toSessions(
       minMonths: ageLevel.minMonths,
       maxMonths: ageLevel.maxMonths,
       seriesId:
-        crmClass.seriesId ??
-        [getWeekday(day), getMinuteOfDay(start), roomId, program].join('-'),
+        crmClass.seriesId ?? [getWeekday(day), getMinuteOfDay(start), roomId, program].join('-'),
       isCancelled,
     };
   });
 }
 
 /** Keeps one row per child and class. A CRM may list a cancelled booking beside its replacement. */
-export function deduplicateBookings(
-  bookings: readonly CrmBooking[],
-): CrmBooking[] {
+export function deduplicateBookings(bookings: readonly CrmBooking[]): CrmBooking[] {
   const precedence: CrmBookingStatus[] = [
     'cancelled',
     'late_cancelled',
@@ -122,9 +97,7 @@ export function deduplicateBookings(
   const sorted = bookings.toSorted(
     (a, b) => precedence.indexOf(a.status) - precedence.indexOf(b.status),
   );
-  return Object.values(
-    keyBy(sorted, booking => getBookingId(booking.childId, booking.classId)),
-  );
+  return Object.values(keyBy(sorted, booking => getBookingId(booking.childId, booking.classId)));
 }
 
 export function toBookingRows(
@@ -140,8 +113,7 @@ export function toBookingRows(
     const crmClass = classesById.get(booking.classId);
     if (!child || !crmClass) return [];
     const isWaived =
-      crmClass.isCancelled &&
-      (booking.status === 'booked' || booking.status === 'late_cancelled');
+      crmClass.isCancelled && (booking.status === 'booked' || booking.status === 'late_cancelled');
     return {
       ...toClassSummary(crmClass, uids),
       ...toBookingStatus(isWaived ? 'cancelled' : booking.status),

@@ -7,6 +7,5 @@ import type { Context } from '../../context';
  * `updateTime` is newer than the CRM's answer and must not be overwritten by it.
  */
 export async function readDatabaseTime(context: Context): Promise<Timestamp> {
-  return (await context.db.collection('syncStatus').doc(SYNC_STATUS_ID).get())
-    .readTime;
+  return (await context.db.collection('syncStatus').doc(SYNC_STATUS_ID).get()).readTime;
 }

@@ -12,8 +12,5 @@ export const MISSING_FINGERPRINT = 'missing';
 const FINGERPRINT_LENGTH = 10;
 
 export function computeFingerprint(row: unknown): string {
-  return hash('sha1', JSON.stringify(row), 'base64url').slice(
-    0,
-    FINGERPRINT_LENGTH,
-  );
+  return hash('sha1', JSON.stringify(row), 'base64url').slice(0, FINGERPRINT_LENGTH);
 }

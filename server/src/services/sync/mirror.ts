@@ -34,18 +34,11 @@ export interface Mirror<Row extends Identified, Document extends Identified> {
   window?: { query: Query<Document>; includes(stored: Document): boolean };
   /** Whether the document holds a write that the CRM has not confirmed, and must be left alone. */
   isAwaitingCrm?(stored: Document, row: Row | undefined): boolean;
-  buildNotices?(
-    stored: Document,
-    next: Document,
-    row: Row | undefined,
-  ): NoticeDraft[];
+  buildNotices?(stored: Document, next: Document, row: Row | undefined): NoticeDraft[];
 }
 
 /** A pull of the whole center, made under the sync lease. */
-export interface CenterPull extends Pick<
-  OpenSyncIndex,
-  'index' | 'absorbedMarks'
-> {
+export interface CenterPull extends Pick<OpenSyncIndex, 'index' | 'absorbedMarks'> {
   /** The database time before the CRM was asked. */
   time: Timestamp;
   /** Compare every row and document, whatever the fingerprints say. */
@@ -70,27 +63,21 @@ function resolveDocument<Row extends Identified, Document extends Identified>(
   previousFingerprint: string | undefined,
 ): Resolution<Document> {
   const stored = snapshot.data();
-  const isNewerThanPull =
-    snapshot.updateTime !== undefined && snapshot.updateTime > pull.time;
+  const isNewerThanPull = snapshot.updateTime !== undefined && snapshot.updateTime > pull.time;
   if (stored && (isNewerThanPull || mirror.isAwaitingCrm?.(stored, row))) {
     return { next: stored, fingerprint: STALE_FINGERPRINT };
   }
-  if (row)
-    return {
-      next: mirror.mergeRow(row, stored),
-      fingerprint: computeFingerprint(row),
-    };
-  if (!stored || mirror.window?.includes(stored) === false)
+  if (row) return { next: mirror.mergeRow(row, stored), fingerprint: computeFingerprint(row) };
+  if (!stored || mirror.window?.includes(stored) === false) {
     return { next: stored, fingerprint: undefined };
-  if (previousFingerprint !== MISSING_FINGERPRINT)
+  }
+  if (previousFingerprint !== MISSING_FINGERPRINT) {
     return { next: stored, fingerprint: MISSING_FINGERPRINT };
+  }
   return { next: mirror.retireDocument?.(stored), fingerprint: undefined };
 }
 
-async function findIdsToCompare<
-  Row extends Identified,
-  Document extends Identified,
->(
+async function findIdsToCompare<Row extends Identified, Document extends Identified>(
   mirror: Mirror<Row, Document>,
   pull: Pull,
   rows: ReadonlyMap<string, Row>,
@@ -103,15 +90,11 @@ async function findIdsToCompare<
   if (!pull.isAudit) return [...ids];
 
   const { docs } = await (mirror.window?.query ?? mirror.collection).get();
-  const storedDocuments = new Map(
-    docs.map(snapshot => [snapshot.id, snapshot.data()]),
-  );
+  const storedDocuments = new Map(docs.map(snapshot => [snapshot.id, snapshot.data()]));
   for (const id of new Set([...rows.keys(), ...storedDocuments.keys()])) {
     const row = rows.get(id);
     const stored = storedDocuments.get(id);
-    const expected = row
-      ? mirror.mergeRow(row, stored)
-      : stored && mirror.retireDocument?.(stored);
+    const expected = row ? mirror.mergeRow(row, stored) : stored && mirror.retireDocument?.(stored);
     if (!isEqual(stored, expected)) ids.add(id);
   }
   return [...ids];
@@ -121,26 +104,19 @@ async function findIdsToCompare<
  * Brings a collection in line with `pulledRows`, reading only the documents whose rows changed
  * and writing only those that differ. Returns the ids that it compared.
  */
-export async function applyMirror<
-  Row extends Identified,
-  Document extends Identified,
->(
+export async function applyMirror<Row extends Identified, Document extends Identified>(
   context: Context,
   mirror: Mirror<Row, Document>,
   pulledRows: readonly Row[],
   pull: Pull,
 ): Promise<Set<string>> {
   const rows = new Map(pulledRows.map(row => [row.id, row]));
-  const fingerprints = pull.index
-    ? (pull.index.fingerprints[mirror.collection.id] ??= {})
-    : {};
+  const fingerprints = pull.index ? (pull.index.fingerprints[mirror.collection.id] ??= {}) : {};
   const ids = await findIdsToCompare(mirror, pull, rows, fingerprints);
 
   async function applyChunk(chunkIds: string[]): Promise<void> {
     const committed = await context.db.runTransaction(async transaction => {
-      const snapshots = await transaction.getAll(
-        ...chunkIds.map(id => mirror.collection.doc(id)),
-      );
+      const snapshots = await transaction.getAll(...chunkIds.map(id => mirror.collection.doc(id)));
       const resolutions = snapshots.map(snapshot => ({
         reference: snapshot.ref,
         stored: snapshot.data(),
@@ -153,24 +129,19 @@ export async function applyMirror<
         ),
       }));
 
-      const changes = resolutions.filter(
-        ({ stored, next }) => !isEqual(stored, next),
-      );
+      const changes = resolutions.filter(({ stored, next }) => !isEqual(stored, next));
       for (const { reference, stored, next } of changes) {
         if (next) transaction.set(reference, next);
         else transaction.delete(reference);
         const notices =
-          stored &&
-          next &&
-          mirror.buildNotices?.(stored, next, rows.get(reference.id));
+          stored && next && mirror.buildNotices?.(stored, next, rows.get(reference.id));
         notices?.forEach(notice => addNotice(context, transaction, notice));
       }
       // The index is saved only at the end of a sync, so an interrupted one must leave a trace.
       const references = changes.map(({ reference }) => reference);
       return {
         resolutions,
-        mark:
-          changes.length > 0 && addSyncMark(context, transaction, references),
+        mark: changes.length > 0 && addSyncMark(context, transaction, references),
       };
     });
 

@@ -48,10 +48,7 @@ export function createSessionMirror(
   };
 }
 
-function createMembershipMirror(
-  { db }: Context,
-  now: Instant,
-): Mirror<Membership, Membership> {
+function createMembershipMirror({ db }: Context, now: Instant): Mirror<Membership, Membership> {
   const windowStart = getMembershipWindowStart(now);
   return {
     collection: db.collection('memberships'),
@@ -71,8 +68,7 @@ function mergeBooking(
   stored: Booking | undefined,
   now: Instant,
 ): Booking {
-  const isMadeAtDesk =
-    !stored || (stored.status === 'cancelled' && row.status === 'booked');
+  const isMadeAtDesk = !stored || (stored.status === 'cancelled' && row.status === 'booked');
   if (isMadeAtDesk) {
     return {
       ...row,
@@ -83,11 +79,7 @@ function mergeBooking(
       createdAt: now,
     };
   }
-  return {
-    ...stored,
-    ...row,
-    isReminded: stored.isReminded && stored.start === row.start,
-  };
+  return { ...stored, ...row, isReminded: stored.isReminded && stored.start === row.start };
 }
 
 function findBookingEvent(
@@ -95,31 +87,22 @@ function findBookingEvent(
   next: Booking,
   row: BookingRow | undefined,
 ): ClassNoticeEvent | undefined {
-  if (next.status === 'cancelled')
-    return {
-      kind: row?.isClassCancelled ? 'class_cancelled' : 'booking_cancelled',
-    };
+  if (next.status === 'cancelled') {
+    return { kind: row?.isClassCancelled ? 'class_cancelled' : 'booking_cancelled' };
+  }
   if (next.status !== 'booked') return undefined;
-  if (next.start !== stored.start || next.roomId !== stored.roomId)
-    return { kind: 'class_moved' };
+  if (next.start !== stored.start || next.roomId !== stored.roomId) return { kind: 'class_moved' };
   return next.teacherId === stored.teacherId
     ? undefined
     : { kind: 'teacher_changed', teacherName: next.teacherName };
 }
 
-function createBookingMirror(
-  { db }: Context,
-  now: Instant,
-): Mirror<BookingRow, Booking> {
+function createBookingMirror({ db }: Context, now: Instant): Mirror<BookingRow, Booking> {
   return {
     collection: db.collection('bookings'),
     window: createStartWindow(db.collection('bookings'), now),
     mergeRow: (row, stored) => mergeBooking(row, stored, now),
-    retireDocument: stored => ({
-      ...stored,
-      status: 'cancelled',
-      isCancelledLate: false,
-    }),
+    retireDocument: stored => ({ ...stored, status: 'cancelled', isCancelledLate: false }),
     isAwaitingCrm: stored => stored.pendingAction !== null,
     buildNotices(stored, next, row) {
       const isRelevant = isUpcoming(
@@ -142,16 +125,6 @@ export async function applyMembershipsAndBookings(
   pull: Pull,
   now: Instant,
 ): Promise<Set<string>> {
-  await applyMirror(
-    context,
-    createMembershipMirror(context, now),
-    rows.memberships,
-    pull,
-  );
-  return applyMirror(
-    context,
-    createBookingMirror(context, now),
-    rows.bookings,
-    pull,
-  );
+  await applyMirror(context, createMembershipMirror(context, now), rows.memberships, pull);
+  return applyMirror(context, createBookingMirror(context, now), rows.bookings, pull);
 }

@@ -8,12 +8,7 @@ import type { CrmFamily } from '../../gateways/crm/schemas';
 import { pushFamilyEdits } from '../family/pushFamily';
 import { reconcileFamily, type LinkedFamily } from '../family/reconcileFamily';
 import { getSharedNotes } from '../teacher/rosterWrites';
-import {
-  deduplicateBookings,
-  toBookingRows,
-  toMemberships,
-  type LinkedChildren,
-} from './crmRows';
+import { deduplicateBookings, toBookingRows, toMemberships, type LinkedChildren } from './crmRows';
 import { readDatabaseTime } from './databaseTime';
 import { applyMembershipsAndBookings } from './mirrors';
 import { readEmployeeUids } from './syncEmployees';
@@ -25,11 +20,7 @@ export function getLinkedChildren({ children }: LinkedFamily): LinkedChildren {
         ? [
             [
               child.crmId,
-              {
-                childId: child.id,
-                parentId: child.parentId,
-                sharedNotes: getSharedNotes(child),
-              },
+              { childId: child.id, parentId: child.parentId, sharedNotes: getSharedNotes(child) },
             ],
           ]
         : [],
@@ -38,17 +29,12 @@ export function getLinkedChildren({ children }: LinkedFamily): LinkedChildren {
 }
 
 /** Copies one family's bookings and memberships; the first time, its whole history. */
-export async function pullFamilyActivity(
-  context: Context,
-  family: LinkedFamily,
-): Promise<void> {
+export async function pullFamilyActivity(context: Context, family: LinkedFamily): Promise<void> {
   const { crm, db } = context;
   const { id: familyId, hasHistory } = family.link;
   const now = context.getNow();
   const pull = { time: await readDatabaseTime(context) };
-  const from = hasHistory
-    ? getCenterDay(getBookingWindowStart(now))
-    : undefined;
+  const from = hasHistory ? getCenterDay(getBookingWindowStart(now)) : undefined;
 
   const [memberships, bookings, classes] = await Promise.all([
     crm.listAll('listMemberships', {
@@ -66,19 +52,15 @@ export async function pullFamilyActivity(
   const children = getLinkedChildren(family);
   const rows = {
     memberships: toMemberships(memberships, children),
-    bookings: toBookingRows(
-      deduplicateBookings(bookings),
-      classes,
-      children,
-      employeeUids,
-    ),
+    bookings: toBookingRows(deduplicateBookings(bookings), classes, children, employeeUids),
   };
   await applyMembershipsAndBookings(context, rows, pull, now);
-  if (!hasHistory)
+  if (!hasHistory) {
     await db
       .collection('familyLinks')
       .doc(familyId)
       .update(encodeFields({ hasHistory: true }));
+  }
 }
 
 /** Brings one family up to date in both directions, for its signed-in member `userId`. */

@@ -11,26 +11,17 @@ import { readDatabaseTime } from './databaseTime';
 import { pullFamily } from './pullFamily';
 import { runSyncIfIdle } from './runSync';
 
-const REFRESH_LIMITS: readonly RateLimit[] = [
-  { maxCount: 12, windowMs: MINUTE_MS },
-];
+const REFRESH_LIMITS: readonly RateLimit[] = [{ maxCount: 12, windowMs: MINUTE_MS }];
 
 async function refreshSchedule(context: Context): Promise<void> {
-  const status = await readDocument(
-    context.db.collection('syncStatus').doc(SYNC_STATUS_ID),
-  );
+  const status = await readDocument(context.db.collection('syncStatus').doc(SYNC_STATUS_ID));
   const isRecent =
-    status &&
-    context.getNow() - status.scheduleSyncedAt <
-      context.settings.SCHEDULE_PULL_REUSE_MS;
+    status && context.getNow() - status.scheduleSyncedAt < context.settings.SCHEDULE_PULL_REUSE_MS;
   if (!isRecent) await runSyncIfIdle(context, 'schedule');
 }
 
 /** Settles one family's pending writes and pulls its records from the CRM. */
-export async function refreshFamily(
-  context: Context,
-  ownerId: string,
-): Promise<void> {
+export async function refreshFamily(context: Context, ownerId: string): Promise<void> {
   await flushPendingQueues(context, ownerId);
   const [owner, pullTime] = await Promise.all([
     readRequiredDocument(context.db.collection('users').doc(ownerId)),

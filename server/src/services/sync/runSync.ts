@@ -9,11 +9,7 @@ import type { CenterPull } from './mirror';
 import { applyActivity, fetchActivity } from './syncActivity';
 import { openSyncIndex, reindexAllUsers } from './syncIndex';
 import { runWithSyncLease } from './syncLease';
-import {
-  applySchedule,
-  fetchSchedule,
-  fillChangedClasses,
-} from './syncSchedule';
+import { applySchedule, fetchSchedule, fillChangedClasses } from './syncSchedule';
 
 /**
  * `schedule`: the catalog, employees and classes.
@@ -23,11 +19,10 @@ import {
 export type SyncScope = 'schedule' | 'full' | 'audit';
 
 /** The timeout of the function that runs each scope, and so the length of its lease. */
-export const SYNC_TIMEOUT_SECONDS = {
-  schedule: 60,
-  full: 540,
-  audit: 540,
-} satisfies Record<SyncScope, number>;
+export const SYNC_TIMEOUT_SECONDS = { schedule: 60, full: 540, audit: 540 } satisfies Record<
+  SyncScope,
+  number
+>;
 
 const LEASE_RETRY_SECONDS = 3;
 
@@ -38,12 +33,7 @@ async function pullCenter(context: Context, scope: SyncScope): Promise<void> {
   const { index, absorbedMarks, saveIndex } = await openSyncIndex(context);
   const isAudit = scope === 'audit' || (includesActivity && !index.isComplete);
   if (isAudit) await reindexAllUsers(context, index);
-  const pull: CenterPull = {
-    index,
-    absorbedMarks,
-    isAudit,
-    time: await readDatabaseTime(context),
-  };
+  const pull: CenterPull = { index, absorbedMarks, isAudit, time: await readDatabaseTime(context) };
   const now = context.getNow();
 
   // Everything is fetched before anything is stored, so a failed pull changes nothing.
@@ -52,8 +42,7 @@ async function pullCenter(context: Context, scope: SyncScope): Promise<void> {
     includesActivity ? fetchActivity(context, pull, now) : undefined,
   ]);
   const syncedSchedule = await applySchedule(context, schedule, pull, now);
-  if (activity)
-    await applyActivity(context, activity, syncedSchedule, pull, now);
+  if (activity) await applyActivity(context, activity, syncedSchedule, pull, now);
 
   // After the activity, so that the booking rules see current memberships and desk bookings.
   await fillChangedClasses(context, syncedSchedule, pull);
@@ -66,30 +55,19 @@ async function pullCenter(context: Context, scope: SyncScope): Promise<void> {
     scheduleSyncedAt: now,
     ...(includesActivity && { syncedAt: now }),
   };
-  await context.db
-    .collection('syncStatus')
-    .doc(SYNC_STATUS_ID)
-    .set(status, { merge: true });
+  await context.db.collection('syncStatus').doc(SYNC_STATUS_ID).set(status, { merge: true });
 }
 
 /** Pulls the center from the CRM. Returns false, having done nothing, while another sync runs. */
-export async function runSyncIfIdle(
-  context: Context,
-  scope: SyncScope,
-): Promise<boolean> {
+export async function runSyncIfIdle(context: Context, scope: SyncScope): Promise<boolean> {
   const leaseMs = SYNC_TIMEOUT_SECONDS[scope] * SECOND_MS;
-  const hasRun = await runWithSyncLease(context, leaseMs, () =>
-    pullCenter(context, scope),
-  );
+  const hasRun = await runWithSyncLease(context, leaseMs, () => pullCenter(context, scope));
   context.logger.info(hasRun ? 'sync.finished' : 'sync.skipped', { scope });
   return hasRun;
 }
 
 /** Like `runSyncIfIdle`, but waits as long as a pull-to-refresh can hold the lease, so that none displaces a scheduled run. */
-export async function runSync(
-  context: Context,
-  scope: SyncScope,
-): Promise<void> {
+export async function runSync(context: Context, scope: SyncScope): Promise<void> {
   const retryCount = SYNC_TIMEOUT_SECONDS.schedule / LEASE_RETRY_SECONDS;
   for (let attempt = 0; attempt <= retryCount; attempt++) {
     if (await runSyncIfIdle(context, scope)) return;

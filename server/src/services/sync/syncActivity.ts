@@ -2,12 +2,7 @@ import { getBookingWindowStart } from '../../../../domain/booking/booking';
 import { getMembershipWindowStart } from '../../../../domain/membership/membership';
 import { getCenterDay, type Instant } from '../../../../domain/time';
 import type { Context } from '../../context';
-import type {
-  CrmAccrual,
-  CrmBooking,
-  CrmFamily,
-  CrmMembership,
-} from '../../gateways/crm/schemas';
+import type { CrmAccrual, CrmBooking, CrmFamily, CrmMembership } from '../../gateways/crm/schemas';
 import { listUncoveredBookingTasks } from '../booking/uncoveredBookings';
 import { listMembershipNoticeTasks } from '../notice/membershipNotices';
 import { deduplicateBookings, toBookingRows, toMemberships } from './crmRows';
@@ -33,9 +28,7 @@ export async function fetchActivity(
 ): Promise<CrmActivity> {
   // Memberships come before bookings. In the other order, a visit marked in between
   // would count twice, and a booking that is paid for could be released as uncovered.
-  const memberships = await crm.listAll('listMemberships', {
-    from: getMembershipWindowStart(now),
-  });
+  const memberships = await crm.listAll('listMemberships', { from: getMembershipWindowStart(now) });
   const bookings = await crm.listAll('listBookings', {
     from: getCenterDay(getBookingWindowStart(now)),
   });
@@ -43,12 +36,7 @@ export async function fetchActivity(
   const accruals = await crm.listAll('listAccruals', {
     from: index.isComplete ? `${getEarningsWindowStart(now)}-01` : undefined,
   });
-  return {
-    families,
-    memberships,
-    bookings: deduplicateBookings(bookings),
-    accruals,
-  };
+  return { families, memberships, bookings: deduplicateBookings(bookings), accruals };
 }
 
 export async function applyActivity(
@@ -73,12 +61,7 @@ export async function applyActivity(
     pull,
     now,
   );
-  await syncRosters(
-    context,
-    { ...activity, classes: schedule.classes, children },
-    pull,
-    now,
-  );
+  await syncRosters(context, { ...activity, classes: schedule.classes, children }, pull, now);
   const earningsTasks = await syncEarnings(
     context,
     activity.accruals,
@@ -88,12 +71,7 @@ export async function applyActivity(
   );
   await runOneTimeTasks(pull.index, [
     ...earningsTasks,
-    ...listUncoveredBookingTasks(
-      context,
-      bookings,
-      memberships,
-      changedBookingIds,
-    ),
+    ...listUncoveredBookingTasks(context, bookings, memberships, changedBookingIds),
     ...listMembershipNoticeTasks(context, memberships),
   ]);
 }

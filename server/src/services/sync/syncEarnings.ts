@@ -21,10 +21,7 @@ export function getEarningsWindowStart(now: Instant): Month {
   return addMonths(getMonth(getCenterDay(now)), -1);
 }
 
-function toAccruals(
-  crmAccruals: readonly CrmAccrual[],
-  uids: EmployeeUids,
-): Accrual[] {
+function toAccruals(crmAccruals: readonly CrmAccrual[], uids: EmployeeUids): Accrual[] {
   return crmAccruals.flatMap(({ classId, ...accrual }) => {
     const teacherId = uids.get(accrual.teacherId);
     return teacherId
@@ -47,17 +44,11 @@ async function recomputeMonthTotal(
     .collection('accruals')
     .where('teacherId', '==', teacherId)
     .where('month', '==', month)
-    .aggregate({
-      count: AggregateField.count(),
-      amount: AggregateField.sum('amount'),
-    })
+    .aggregate({ count: AggregateField.count(), amount: AggregateField.sum('amount') })
     .get();
   const { count, amount } = totals.data();
   const earningsByMonth = { [month]: count > 0 ? amount : FieldValue.delete() };
-  await db
-    .collection('teacherSummaries')
-    .doc(teacherId)
-    .set({ earningsByMonth }, { merge: true });
+  await db.collection('teacherSummaries').doc(teacherId).set({ earningsByMonth }, { merge: true });
   return true;
 }
 
@@ -93,17 +84,12 @@ export async function syncEarnings(
   );
   const accrualsByTeacher = groupBy(accruals, accrual => accrual.teacherId);
   return [...uids.values()].flatMap(teacherId => {
-    const accrualsByMonth = groupBy(
-      accrualsByTeacher[teacherId] ?? [],
-      accrual => accrual.month,
+    const accrualsByMonth = groupBy(accrualsByTeacher[teacherId] ?? [], accrual => accrual.month);
+    return uniq([...Object.keys(accrualsByMonth), windowStart, addMonths(windowStart, 1)]).map(
+      month => ({
+        key: `earnings_${computeFingerprint([teacherId, month, accrualsByMonth[month], missingRows])}`,
+        run: () => recomputeMonthTotal(context, teacherId, month),
+      }),
     );
-    return uniq([
-      ...Object.keys(accrualsByMonth),
-      windowStart,
-      addMonths(windowStart, 1),
-    ]).map(month => ({
-      key: `earnings_${computeFingerprint([teacherId, month, accrualsByMonth[month], missingRows])}`,
-      run: () => recomputeMonthTotal(context, teacherId, month),
-    }));
   });
 }

@@ -4,33 +4,21 @@ import type { Context } from '../../context';
 import { MAX_IN_FILTER_VALUES } from '../../database/database';
 import { readQuery } from '../../database/reads';
 import type { CrmEmployee } from '../../gateways/crm/schemas';
-import {
-  applyEmployment,
-  createUser,
-  findUserByPhone,
-  getEmployment,
-} from '../auth/users';
+import { applyEmployment, createUser, findUserByPhone, getEmployment } from '../auth/users';
 import type { EmployeeUids } from './crmRows';
 
 function readEmployeeUsers(context: Context): Promise<User[]> {
-  return readQuery(
-    context.db.collection('users').where('staffCrmId', '!=', null),
-  );
+  return readQuery(context.db.collection('users').where('staffCrmId', '!=', null));
 }
 
 export async function readEmployeeUids(
   { db }: Context,
   crmIds: readonly string[],
 ): Promise<EmployeeUids> {
-  const users = await flatMapAsync(
-    chunk(uniq(crmIds), MAX_IN_FILTER_VALUES),
-    ids => readQuery(db.collection('users').where('staffCrmId', 'in', ids)),
+  const users = await flatMapAsync(chunk(uniq(crmIds), MAX_IN_FILTER_VALUES), ids =>
+    readQuery(db.collection('users').where('staffCrmId', 'in', ids)),
   );
-  return new Map(
-    users.flatMap(({ id, staffCrmId }) =>
-      staffCrmId ? [[staffCrmId, id]] : [],
-    ),
-  );
+  return new Map(users.flatMap(({ id, staffCrmId }) => (staffCrmId ? [[staffCrmId, id]] : [])));
 }
 
 /** Gives each employee a user with the right role, and takes the role from everyone else. */
@@ -40,16 +28,11 @@ export async function syncEmployees(
 ): Promise<EmployeeUids> {
   const employeeUsers = await readEmployeeUsers(context);
   // A number that passed from a former employee to a current one belongs to the current one.
-  const activeLast = employees.toSorted(
-    (a, b) => Number(a.isActive) - Number(b.isActive),
-  );
-  const employeesByPhone = new Map(
-    activeLast.map(employee => [employee.phone, employee]),
-  );
+  const activeLast = employees.toSorted((a, b) => Number(a.isActive) - Number(b.isActive));
+  const employeesByPhone = new Map(activeLast.map(employee => [employee.phone, employee]));
 
   for (const user of employeeUsers) {
-    if (!employeesByPhone.has(user.phone))
-      await applyEmployment(context, user, null);
+    if (!employeesByPhone.has(user.phone)) await applyEmployment(context, user, null);
   }
 
   const uids = new Map<string, string>();

@@ -11,13 +11,9 @@ import { getLinkedChildren, pullFamilyActivity } from './pullFamily';
 
 const FAMILY_CONCURRENCY = 5;
 
-async function exchangeWithCrm(
-  context: Context,
-  family: LinkedFamily,
-): Promise<void> {
+async function exchangeWithCrm(context: Context, family: LinkedFamily): Promise<void> {
   const pushedFamily = await pushFamilyEdits(context, family);
-  if (!pushedFamily.link.hasHistory)
-    await pullFamilyActivity(context, pushedFamily);
+  if (!pushedFamily.link.hasHistory) await pullFamilyActivity(context, pushedFamily);
 }
 
 /** Reconciles the signed-in families that changed on either side. Returns every linked child. */
@@ -43,11 +39,9 @@ export async function syncFamilies(
     // One family that the CRM rejects must not stop the others.
     const result = await catchGatewayError(exchangeWithCrm(context, family));
     const hasFailed = result instanceof GatewayError;
-    if (hasFailed)
-      context.logger.warn('sync.familyDeferred', {
-        uid: family.owner.id,
-        error: result.message,
-      });
+    if (hasFailed) {
+      context.logger.warn('sync.familyDeferred', { uid: family.owner.id, error: result.message });
+    }
     index.families[crmFamily.id] = {
       fingerprint: hasFailed ? STALE_FINGERPRINT : fingerprint,
       ownerId: family.owner.id,
@@ -55,12 +49,6 @@ export async function syncFamilies(
     };
   }
 
-  await forEachAsync(crmFamilies, syncFamily, {
-    concurrency: FAMILY_CONCURRENCY,
-  });
-  return new Map(
-    Object.values(index.families).flatMap(family =>
-      Object.entries(family.children),
-    ),
-  );
+  await forEachAsync(crmFamilies, syncFamily, { concurrency: FAMILY_CONCURRENCY });
+  return new Map(Object.values(index.families).flatMap(family => Object.entries(family.children)));
 }

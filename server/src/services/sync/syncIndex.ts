@@ -53,10 +53,7 @@ function indexUsers(index: SyncIndex, users: readonly User[]): void {
   }
 }
 
-export async function reindexAllUsers(
-  context: Context,
-  index: SyncIndex,
-): Promise<void> {
+export async function reindexAllUsers(context: Context, index: SyncIndex): Promise<void> {
   index.phones = {};
   indexUsers(index, await readQuery(context.db.collection('users')));
 }
@@ -67,21 +64,15 @@ async function absorbMarks(
   paths: readonly string[],
 ): Promise<void> {
   const markedUserIds = new Set<string>();
-  for (const [collectionName = '', id = ''] of uniq(paths).map(path =>
-    path.split('/'),
-  )) {
+  for (const [collectionName = '', id = ''] of uniq(paths).map(path => path.split('/'))) {
     if (collectionName === 'users') markedUserIds.add(id);
     else (index.fingerprints[collectionName] ??= {})[id] = STALE_FINGERPRINT;
   }
 
   for (const userId of markedUserIds) delete index.phones[userId];
-  indexUsers(
-    index,
-    await readByIds(context.db.collection('users'), [...markedUserIds]),
-  );
+  indexUsers(index, await readByIds(context.db.collection('users'), [...markedUserIds]));
   for (const family of Object.values(index.families)) {
-    if (markedUserIds.has(family.ownerId))
-      family.fingerprint = STALE_FINGERPRINT;
+    if (markedUserIds.has(family.ownerId)) family.fingerprint = STALE_FINGERPRINT;
   }
 }
 
@@ -94,42 +85,26 @@ export async function openSyncIndex(context: Context): Promise<OpenSyncIndex> {
   ]);
   const storedJson = chunks.empty
     ? undefined
-    : gunzipSync(
-        Buffer.concat(chunks.docs.map(snapshot => snapshot.data().bytes)),
-      ).toString();
+    : gunzipSync(Buffer.concat(chunks.docs.map(snapshot => snapshot.data().bytes))).toString();
   const index: SyncIndex = storedJson
     ? (JSON.parse(storedJson) as SyncIndex)
-    : {
-        isComplete: false,
-        phones: {},
-        families: {},
-        fingerprints: {},
-        finishedTaskKeys: [],
-      };
+    : { isComplete: false, phones: {}, families: {}, fingerprints: {}, finishedTaskKeys: [] };
   await absorbMarks(
     context,
     index,
     marks.docs.flatMap(snapshot => snapshot.data().paths),
   );
 
-  const absorbedMarks: DocumentReference<unknown>[] = marks.docs.map(
-    snapshot => snapshot.ref,
-  );
+  const absorbedMarks: DocumentReference<unknown>[] = marks.docs.map(snapshot => snapshot.ref);
 
   async function writeChunks(bytes: Buffer): Promise<void> {
     const offsets = range(0, bytes.length, CHUNK_BYTES);
     const batch = db.batch();
     offsets.forEach((offset, chunkIndex) => {
-      const reference = db
-        .collection('syncIndexChunks')
-        .doc(String(chunkIndex).padStart(3, '0'));
-      batch.set(reference, {
-        bytes: bytes.subarray(offset, offset + CHUNK_BYTES),
-      });
+      const reference = db.collection('syncIndexChunks').doc(String(chunkIndex).padStart(3, '0'));
+      batch.set(reference, { bytes: bytes.subarray(offset, offset + CHUNK_BYTES) });
     });
-    chunks.docs
-      .slice(offsets.length)
-      .forEach(snapshot => batch.delete(snapshot.ref));
+    chunks.docs.slice(offsets.length).forEach(snapshot => batch.delete(snapshot.ref));
     await batch.commit();
   }
 

@@ -3,12 +3,7 @@ import { getAgeInMonths } from '../../../../domain/family/age';
 import type { Roster } from '../../../../domain/teacher/roster';
 import { getCenterDay, type Instant } from '../../../../domain/time';
 import type { Context } from '../../context';
-import type {
-  CrmBooking,
-  CrmChild,
-  CrmClass,
-  CrmFamily,
-} from '../../gateways/crm/schemas';
+import type { CrmBooking, CrmChild, CrmClass, CrmFamily } from '../../gateways/crm/schemas';
 import { toBookingStatus, type LinkedChildren } from './crmRows';
 import { applyMirror, type CenterPull, type Mirror } from './mirror';
 import { createStartWindow } from './mirrors';
@@ -30,14 +25,7 @@ function buildRoster(
   children: LinkedChildren,
   now: Instant,
 ): RosterRow {
-  const roster: RosterRow = {
-    id,
-    start,
-    attendees: {},
-    statuses: {},
-    parentIds: {},
-    notes: {},
-  };
+  const roster: RosterRow = { id, start, attendees: {}, statuses: {}, parentIds: {}, notes: {} };
   const day = getCenterDay(start);
   const showsNotes = day >= getCenterDay(now);
 
@@ -56,8 +44,7 @@ function buildRoster(
     };
     roster.statuses[attendeeId] = status;
     if (child) roster.parentIds[child.childId] = child.parentId;
-    if (child?.sharedNotes && showsNotes)
-      roster.notes[child.childId] = child.sharedNotes;
+    if (child?.sharedNotes && showsNotes) roster.notes[child.childId] = child.sharedNotes;
   }
   return roster;
 }
@@ -69,16 +56,12 @@ export async function syncRosters(
   now: Instant,
 ): Promise<void> {
   const crmChildren = new Map(
-    sources.families.flatMap(family =>
-      family.children.map(child => [child.id, child]),
-    ),
+    sources.families.flatMap(family => family.children.map(child => [child.id, child])),
   );
   const bookingsByClass = groupBy(sources.bookings, booking => booking.classId);
   const rows = sources.classes.flatMap(crmClass => {
     const bookings = bookingsByClass[crmClass.id];
-    return bookings
-      ? buildRoster(crmClass, bookings, crmChildren, sources.children, now)
-      : [];
+    return bookings ? buildRoster(crmClass, bookings, crmChildren, sources.children, now) : [];
   });
 
   const collection = context.db.collection('rosters');

@@ -3,11 +3,7 @@ import { getBookingWindowStart } from '../../../../domain/booking/booking';
 import type { ClassSession } from '../../../../domain/schedule/session';
 import { getCenterDay, type Instant } from '../../../../domain/time';
 import type { Context } from '../../context';
-import type {
-  CrmCatalog,
-  CrmClass,
-  CrmEmployee,
-} from '../../gateways/crm/schemas';
+import type { CrmCatalog, CrmClass, CrmEmployee } from '../../gateways/crm/schemas';
 import { extendSeries } from '../booking/extendSeries';
 import { processWaitlists } from '../waitlist/processWaitlist';
 import { toSessions, type EmployeeUids } from './crmRows';
@@ -27,16 +23,11 @@ export interface SyncedSchedule extends CrmSchedule {
   changedSessionIds: string[];
 }
 
-export function fetchSchedule(
-  { crm }: Context,
-  now: Instant,
-): Promise<CrmSchedule> {
+export function fetchSchedule({ crm }: Context, now: Instant): Promise<CrmSchedule> {
   return allKeyed({
     catalog: crm.call('getCatalog', {}),
     employees: crm.listAll('listEmployees', {}),
-    classes: crm.listAll('listClasses', {
-      from: getCenterDay(getBookingWindowStart(now)),
-    }),
+    classes: crm.listAll('listClasses', { from: getCenterDay(getBookingWindowStart(now)) }),
   });
 }
 
@@ -50,42 +41,14 @@ export async function applySchedule(
   const { catalog } = schedule;
   const employeeUids = await syncEmployees(context, schedule.employees);
   const sessions = toSessions(schedule.classes, catalog, employeeUids);
-  const rooms = catalog.rooms.map((room, sortIndex) => ({
-    ...room,
-    sortIndex,
-  }));
+  const rooms = catalog.rooms.map((room, sortIndex) => ({ ...room, sortIndex }));
 
-  await applyMirror(
-    context,
-    createCopyMirror(db.collection('rooms')),
-    rooms,
-    pull,
-  );
-  await applyMirror(
-    context,
-    createCopyMirror(db.collection('ageLevels')),
-    catalog.ageLevels,
-    pull,
-  );
-  await applyMirror(
-    context,
-    createCopyMirror(db.collection('packages')),
-    catalog.packages,
-    pull,
-  );
-  const comparedIds = await applyMirror(
-    context,
-    createSessionMirror(context, now),
-    sessions,
-    pull,
-  );
+  await applyMirror(context, createCopyMirror(db.collection('rooms')), rooms, pull);
+  await applyMirror(context, createCopyMirror(db.collection('ageLevels')), catalog.ageLevels, pull);
+  await applyMirror(context, createCopyMirror(db.collection('packages')), catalog.packages, pull);
+  const comparedIds = await applyMirror(context, createSessionMirror(context, now), sessions, pull);
 
-  return {
-    ...schedule,
-    employeeUids,
-    changedSessionIds: [...comparedIds],
-    sessions,
-  };
+  return { ...schedule, employeeUids, changedSessionIds: [...comparedIds], sessions };
 }
 
 /** Books waiting children and running series into the classes that changed. */
@@ -96,8 +59,5 @@ export async function fillChangedClasses(
 ): Promise<void> {
   const changedIds = new Set(changedSessionIds);
   await processWaitlists(context, isAudit ? undefined : changedSessionIds);
-  await extendSeries(
-    context,
-    isAudit ? sessions : sessions.filter(({ id }) => changedIds.has(id)),
-  );
+  await extendSeries(context, isAudit ? sessions : sessions.filter(({ id }) => changedIds.has(id)));
 }

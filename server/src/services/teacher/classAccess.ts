@@ -10,11 +10,8 @@ export async function requireOwnClass(
   caller: Caller,
   sessionId: string,
 ): Promise<ClassSession> {
-  const session = await readDocument(
-    context.db.collection('sessions').doc(sessionId),
-  );
+  const session = await readDocument(context.db.collection('sessions').doc(sessionId));
   if (!session) throw new Refusal('class_not_found');
-  if (caller.role !== 'staff' && session.teacherId !== caller.uid)
-    throw new Refusal('forbidden');
+  if (caller.role !== 'staff' && session.teacherId !== caller.uid) throw new Refusal('forbidden');
   return session;
 }

@@ -13,9 +13,7 @@ async function settleMembership(
   { childId, isDeferred }: Delivery<'attendance'>,
   membership: CrmMembership,
 ): Promise<Settlement | undefined> {
-  const reference = db
-    .collection('memberships')
-    .doc(getMembershipId(membership));
+  const reference = db.collection('memberships').doc(getMembershipId(membership));
   const stored = await readDocument(reference);
   if (stored?.childId !== childId) return undefined;
 
@@ -45,22 +43,17 @@ export async function deliverAttendance(
   });
   const bookingStatus = toBookingStatus(result.status);
   const { status } = bookingStatus;
-  const booking = context.db
-    .collection('bookings')
-    .doc(getBookingId(childId, sessionId));
+  const booking = context.db.collection('bookings').doc(getBookingId(childId, sessionId));
   // A child whose family does not use the app has no booking or membership document.
   const isInApp = (await readDocument(booking)) !== undefined;
   const membership =
-    result.membership &&
-    (await settleMembership(context, delivery, result.membership));
+    result.membership && (await settleMembership(context, delivery, result.membership));
 
   return {
     refusals: status === 'cancelled' ? { [sessionId]: 'crm_refused' } : {},
     addWrites(batch) {
       const roster = mergeIntoRoster(context, batch, write, {
-        statuses: {
-          [crmChildId]: status === 'cancelled' ? FieldValue.delete() : status,
-        },
+        statuses: { [crmChildId]: status === 'cancelled' ? FieldValue.delete() : status },
         pendingStatuses: { [crmChildId]: FieldValue.delete() },
       });
       if (!isInApp) return [roster];

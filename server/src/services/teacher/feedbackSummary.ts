@@ -29,12 +29,8 @@ export async function recomputeFeedback(
         ]),
       ),
     );
-    const teacherStars = counts.map(
-      ([teacherCount]) => teacherCount.data().count,
-    );
-    const lessonStars = counts.map(
-      ([, lessonCount]) => lessonCount.data().count,
-    );
+    const teacherStars = counts.map(([teacherCount]) => teacherCount.data().count);
+    const lessonStars = counts.map(([, lessonCount]) => lessonCount.data().count);
     transaction.set(summary, { teacherStars, lessonStars }, { merge: true });
   });
 }

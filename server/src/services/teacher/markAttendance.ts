@@ -1,10 +1,7 @@
 import { getBookingId } from '../../../../domain/booking/booking';
 import type { FunctionInput } from '../../../../domain/contract';
 import { Refusal } from '../../../../domain/refusal';
-import {
-  isRegisterOpen,
-  type AttendanceStatus,
-} from '../../../../domain/teacher/roster';
+import { isRegisterOpen, type AttendanceStatus } from '../../../../domain/teacher/roster';
 import type { Context } from '../../context';
 import { readDocument } from '../../database/reads';
 import type { CrmWrite } from '../../database/serverCollections';
@@ -15,11 +12,7 @@ import { getImportedChildId } from '../family/mergeFamily';
 import { requireOwnClass } from './classAccess';
 import { mergeIntoRoster, type RosterKey } from './rosterWrites';
 
-function changesBooking(
-  write: CrmWrite,
-  childId: string,
-  sessionId: string,
-): boolean {
+function changesBooking(write: CrmWrite, childId: string, sessionId: string): boolean {
   switch (write.kind) {
     case 'book':
     case 'cancel':
@@ -46,10 +39,9 @@ export async function recordAttendance(
     { kind: 'attendance', sessionId, start, status },
     (batch, queuedWrites) => {
       // The CRM drops a mark whose booking it has refused or cancelled, so the visit would be free.
-      if (
-        queuedWrites.some(write => changesBooking(write, owner.id, sessionId))
-      )
+      if (queuedWrites.some(write => changesBooking(write, owner.id, sessionId))) {
         throw new Refusal('confirmation_pending');
+      }
       mergeIntoRoster(
         context,
         batch,
@@ -58,9 +50,7 @@ export async function recordAttendance(
       );
     },
   );
-  const { isConfirmed, refusals } = await flushQueue(context, queue, [
-    reference,
-  ]);
+  const { isConfirmed, refusals } = await flushQueue(context, queue, [reference]);
   if (refusals[sessionId]) throw new Refusal('booking_not_found');
   return { isConfirmed };
 }
@@ -74,14 +64,10 @@ export async function markAttendance(
     requireOwnClass(context, caller, sessionId),
     readDocument(context.db.collection('rosters').doc(sessionId)),
   ]);
-  if (!isRegisterOpen(session.start, context.getNow()))
-    throw new Refusal('register_closed');
+  if (!isRegisterOpen(session.start, context.getNow())) throw new Refusal('register_closed');
   // A cancelled class keeps its roster, and a mark would charge the family for it.
-  if (session.isCancelled && status !== 'booked')
-    throw new Refusal('class_cancelled');
-  const attendee = new Map(Object.entries(roster?.attendees ?? {})).get(
-    attendeeId,
-  );
+  if (session.isCancelled && status !== 'booked') throw new Refusal('class_cancelled');
+  const attendee = new Map(Object.entries(roster?.attendees ?? {})).get(attendeeId);
   if (!attendee) throw new Refusal('booking_not_found');
 
   const childId = attendee.childId ?? getImportedChildId(attendeeId);
@@ -90,10 +76,5 @@ export async function markAttendance(
     parentId: roster?.parentIds?.[childId] ?? '',
     crmChildId: attendeeId,
   };
-  return recordAttendance(
-    context,
-    owner,
-    { sessionId, start: session.start },
-    status,
-  );
+  return recordAttendance(context, owner, { sessionId, start: session.start }, status);
 }

@@ -19,10 +19,8 @@ export async function reportRunningLate(
     readDocument(reference),
     readCallerUser(context, caller),
   ]);
-  if (booking?.parentId !== user.familyId)
-    throw new Refusal('booking_not_found');
-  if (!canReportRunningLate(booking, context.getNow()))
-    throw new Refusal('class_not_today');
+  if (booking?.parentId !== user.familyId) throw new Refusal('booking_not_found');
+  if (!canReportRunningLate(booking, context.getNow())) throw new Refusal('class_not_today');
 
   const batch = context.db.batch();
   batch.update(reference, encodeFields({ isRunningLate: true }));

@@ -20,10 +20,7 @@ interface ChildIds {
   crmChildId: string;
 }
 
-export function getSharedNotes({
-  notes,
-  areNotesShared,
-}: Partial<Child>): string | undefined {
+export function getSharedNotes({ notes, areNotesShared }: Partial<Child>): string | undefined {
   return areNotesShared && notes ? notes : undefined;
 }
 

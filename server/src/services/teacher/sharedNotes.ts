@@ -7,10 +7,7 @@ import { addSyncMark } from '../sync/syncMarks';
 import { getSharedNotes, mergeIntoRoster } from './rosterWrites';
 
 /** Updates the child's notes on current rosters at once, so that unsharing does not wait for a sync. */
-export async function publishSharedNotes(
-  context: Context,
-  childId: string,
-): Promise<void> {
+export async function publishSharedNotes(context: Context, childId: string): Promise<void> {
   const { db } = context;
   const [child, bookings] = await Promise.all([
     readDocument(db.collection('children').doc(childId)),
@@ -21,9 +18,7 @@ export async function publishSharedNotes(
         .where('start', '>=', toTimestamp(context.getNow() - DAY_MS)),
     ),
   ]);
-  const notes = {
-    [childId]: getSharedNotes(child ?? {}) ?? FieldValue.delete(),
-  };
+  const notes = { [childId]: getSharedNotes(child ?? {}) ?? FieldValue.delete() };
   const batch = db.batch();
   const rosters = bookings
     .filter(({ status }) => status !== 'cancelled')

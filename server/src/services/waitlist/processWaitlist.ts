@@ -5,21 +5,11 @@ import {
   getWaitlistPosition,
   type WaitlistEntry,
 } from '../../../../domain/booking/waitlist';
-import {
-  isReservedForWaitlist,
-  type ClassSession,
-} from '../../../../domain/schedule/session';
+import { isReservedForWaitlist, type ClassSession } from '../../../../domain/schedule/session';
 import type { Context } from '../../context';
 import { MAX_IN_FILTER_VALUES } from '../../database/database';
-import {
-  readDocument,
-  readQuery,
-  readRequiredDocument,
-} from '../../database/reads';
-import {
-  findBookingReferences,
-  stageBooking,
-} from '../booking/bookingRequests';
+import { readDocument, readQuery, readRequiredDocument } from '../../database/reads';
+import { findBookingReferences, stageBooking } from '../booking/bookingRequests';
 import { runWithChildLock } from '../crmQueue/childLock';
 import { flushQueue } from '../crmQueue/flushQueue';
 import { removeEntry } from './waitlistEntries';
@@ -37,30 +27,17 @@ function planEntry(
 ) {
   return runWithChildLock(context, entry.childId, async lock => {
     const isWaiting =
-      (await readDocument(
-        context.db.collection('waitlistEntries').doc(entry.id),
-      )) !== undefined;
-    const eligibility = checkWaitlistEligibility(
-      lock.record,
-      session,
-      lock.now,
-    );
+      (await readDocument(context.db.collection('waitlistEntries').doc(entry.id))) !== undefined;
+    const eligibility = checkWaitlistEligibility(lock.record, session, lock.now);
     const references = findBookingReferences(lock, [session.id]);
-    const isRequested =
-      isWaiting && mayBook && eligibility.outcome === 'eligible';
+    const isRequested = isWaiting && mayBook && eligibility.outcome === 'eligible';
     if (isRequested) {
       const item = stageBooking(
         context,
         lock,
         createPendingBooking(lock.record, session, lock.now),
       );
-      references.push(
-        lock.enqueueWrite({
-          kind: 'book',
-          items: [item],
-          isFromWaitlist: true,
-        }),
-      );
+      references.push(lock.enqueueWrite({ kind: 'book', items: [item], isFromWaitlist: true }));
     }
     return { eligibility, references, isRequested };
   });
@@ -87,11 +64,7 @@ async function processEntry(
       ? eligibility.reason
       : undefined;
   if (references.length > 0) {
-    const { isConfirmed, refusals } = await flushQueue(
-      context,
-      queue,
-      references,
-    );
+    const { isConfirmed, refusals } = await flushQueue(context, queue, references);
     refusalReason = refusals[session.id];
     if (!isConfirmed || refusalReason === 'class_full') return 'blocked';
   }
@@ -104,9 +77,7 @@ async function processEntry(
     return 'passed';
   }
   if (isRequested || eligibility.outcome === 'already_booked') {
-    await reportWaitlistEvent(context, session, entry, {
-      kind: 'waitlist_booked',
-    });
+    await reportWaitlistEvent(context, session, entry, { kind: 'waitlist_booked' });
   } else if (hasPlace && !isAutomatic) {
     await reportWaitlistEvent(context, session, entry, { kind: 'place_open' });
   }
@@ -123,13 +94,10 @@ export async function processWaitlist(
   { isPlaceFreed }: { isPlaceFreed: boolean },
 ): Promise<void> {
   const entries = await readQuery(
-    context.db
-      .collection('waitlistEntries')
-      .where('sessionId', '==', sessionId),
+    context.db.collection('waitlistEntries').where('sessionId', '==', sessionId),
   );
   if (entries.length === 0) return;
-  const readSession = () =>
-    readRequiredDocument(context.db.collection('sessions').doc(sessionId));
+  const readSession = () => readRequiredDocument(context.db.collection('sessions').doc(sessionId));
   const session = await readSession();
 
   if (session.start <= context.getNow()) {
@@ -140,15 +108,8 @@ export async function processWaitlist(
   }
 
   let hasUnusedPlace = isPlaceFreed;
-  for (const entry of sortBy(entries, [
-    candidate => getWaitlistPosition(session, candidate),
-  ])) {
-    const outcome = await processEntry(
-      context,
-      await readSession(),
-      entry,
-      hasUnusedPlace,
-    );
+  for (const entry of sortBy(entries, [candidate => getWaitlistPosition(session, candidate)])) {
+    const outcome = await processEntry(context, await readSession(), entry, hasUnusedPlace);
     if (outcome === 'blocked') return;
     if (outcome === 'took_place') hasUnusedPlace = false;
   }
@@ -161,14 +122,10 @@ export async function processWaitlists(
 ): Promise<void> {
   const entries = context.db.collection('waitlistEntries');
   const queries = sessionIds
-    ? chunk(sessionIds, MAX_IN_FILTER_VALUES).map(ids =>
-        entries.where('sessionId', 'in', ids),
-      )
+    ? chunk(sessionIds, MAX_IN_FILTER_VALUES).map(ids => entries.where('sessionId', 'in', ids))
     : [entries];
   for (const query of queries) {
-    for (const sessionId of uniq(
-      (await readQuery(query)).map(entry => entry.sessionId),
-    )) {
+    for (const sessionId of uniq((await readQuery(query)).map(entry => entry.sessionId))) {
       await processWaitlist(context, sessionId, { isPlaceFreed: false });
     }
   }

@@ -38,9 +38,7 @@ export async function removeChildFromWaitlists(
   sessionIds?: readonly string[],
 ): Promise<void> {
   const entries = await readQuery(
-    context.db
-      .collection('waitlistEntries')
-      .where('childId', '==', record.child.id),
+    context.db.collection('waitlistEntries').where('childId', '==', record.child.id),
   );
   entries
     .filter(({ sessionId }) => sessionIds?.includes(sessionId) ?? true)
@@ -58,11 +56,7 @@ export async function joinWaitlist(
     .doc(getBookingId(childId, sessionId));
 
   await runWithChildLock(context, childId, async ({ record, now, batch }) => {
-    const { parentId } = await requireFamilyChild(
-      context,
-      caller,
-      record.child,
-    );
+    const { parentId } = await requireFamilyChild(context, caller, record.child);
     const [session, existingEntry] = await Promise.all([
       readDocument(sessionReference),
       readDocument(entryReference),
@@ -71,14 +65,12 @@ export async function joinWaitlist(
     if (existingEntry) return;
 
     const eligibility = checkWaitlistEligibility(record, session, now);
-    if (eligibility.outcome === 'refused')
-      throw new Refusal(eligibility.reason);
-    if (eligibility.outcome === 'already_booked')
-      throw new Refusal('already_booked');
-    if (countFreePlaces(session, now) > 0)
-      throw new Refusal('class_has_places');
-    if ((session.waitlistTickets?.length ?? 0) >= MAX_WAITLIST_LENGTH)
+    if (eligibility.outcome === 'refused') throw new Refusal(eligibility.reason);
+    if (eligibility.outcome === 'already_booked') throw new Refusal('already_booked');
+    if (countFreePlaces(session, now) > 0) throw new Refusal('class_has_places');
+    if ((session.waitlistTickets?.length ?? 0) >= MAX_WAITLIST_LENGTH) {
       throw new Refusal('waitlist_full');
+    }
 
     const ticket = randomBytes(TICKET_BYTES).toString('base64url');
     batch.set(entryReference, {

@@ -13,10 +13,7 @@ import { removeEntry } from './waitlistEntries';
 
 const SMS_FORMATTERS: Partial<
   Record<ClassNoticeEvent['kind'], 'formatWaitlistBooking' | 'formatOpenPlace'>
-> = {
-  waitlist_booked: 'formatWaitlistBooking',
-  place_open: 'formatOpenPlace',
-};
+> = { waitlist_booked: 'formatWaitlistBooking', place_open: 'formatOpenPlace' };
 
 /**
  * Tells the family about `event` once, however many callers race. `place_open` leaves
@@ -37,18 +34,12 @@ export async function reportWaitlistEvent(
     async ({ record, batch }) => {
       const entry = await readDocument(reference);
       if (!entry || (isAnnouncement && entry.isAnnounced)) return undefined;
-      if (isAnnouncement)
-        batch.update(reference, encodeFields({ isAnnounced: true }));
+      if (isAnnouncement) batch.update(reference, encodeFields({ isAnnounced: true }));
       else removeEntry(context, batch, entry);
 
       // After an announcement the family books for itself, and needs no news of that.
-      if (entry.isAnnounced && event.kind === 'waitlist_booked')
-        return undefined;
-      addNotice(
-        context,
-        batch,
-        buildClassNotice({ ...session, ...entry }, event),
-      );
+      if (entry.isAnnounced && event.kind === 'waitlist_booked') return undefined;
+      addNotice(context, batch, buildClassNotice({ ...session, ...entry }, event));
       return record.child.name;
     },
   );
@@ -57,15 +48,12 @@ export async function reportWaitlistEvent(
   if (childName === undefined || !formatterName) return;
   const time = `${session.day.slice(8)}.${session.day.slice(5, 7)} ${formatCenterTime(session.start)}`;
   for (const adult of await readFamilyAdults(context, parentId)) {
-    if (!adult.isCarer)
+    if (!adult.isCarer) {
       await sendNoticeSms(
         context,
         adult.phone,
-        SMS_TEXTS[adult.language][formatterName](
-          childName,
-          session.title,
-          time,
-        ),
+        SMS_TEXTS[adult.language][formatterName](childName, session.title, time),
       );
+    }
   }
 }

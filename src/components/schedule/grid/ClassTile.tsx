@@ -6,14 +6,7 @@ import { useSessionStatus } from '../../../hooks/schedule/useSessionStatus';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { selectNow } from '../../../store/selectors/device';
-import {
-  childColorSets,
-  colors,
-  programColors,
-  radii,
-  space,
-  tones,
-} from '../../../theme';
+import { childColorSets, colors, programColors, radii, space, tones } from '../../../theme';
 import { AnimalAvatar } from '../../family/AnimalAvatar';
 import { Icon, Text, Touchable } from '../../ui';
 import { PROGRAM_ICONS } from '../programIcons';
@@ -58,24 +51,11 @@ export const ClassTile = memo(function ClassTile({
   const { places, bookedChildren, spokenLabel } = useSessionStatus(session);
 
   const text =
-    Math.min(width, height) >= MIN_SIZE_FOR_LARGE_TEXT * fontScale
-      ? LARGE_TEXT
-      : SMALL_TEXT;
-  const lineCount = Math.floor(
-    (height - space.md) / (text.lineHeight * fontScale),
-  );
-  const { wash, accent } = hasStarted
-    ? tones.neutral
-    : programColors[session.programId];
-  const frame = {
-    left,
-    top,
-    width: width - 2 * TILE_MARGIN,
-    height: height - 2 * TILE_MARGIN,
-  };
-  const borderColor = bookedChildren?.[0]
-    ? childColorSets[bookedChildren[0].color].accent
-    : wash;
+    Math.min(width, height) >= MIN_SIZE_FOR_LARGE_TEXT * fontScale ? LARGE_TEXT : SMALL_TEXT;
+  const lineCount = Math.floor((height - space.md) / (text.lineHeight * fontScale));
+  const { wash, accent } = hasStarted ? tones.neutral : programColors[session.programId];
+  const frame = { left, top, width: width - 2 * TILE_MARGIN, height: height - 2 * TILE_MARGIN };
+  const borderColor = bookedChildren?.[0] ? childColorSets[bookedChildren[0].color].accent : wash;
 
   return (
     <Touchable
@@ -93,24 +73,13 @@ export const ClassTile = memo(function ClassTile({
         {session.title}
       </Text>
       {lineCount >= 3 && (
-        <Text
-          preset={text.detail}
-          numberOfLines={1}
-          isMuted
-          style={styles.line}
-        >
-          {width >= MIN_WIDTH_FOR_TIME * fontScale &&
-            `${formatCenterTime(session.start)} · `}
+        <Text preset={text.detail} numberOfLines={1} isMuted style={styles.line}>
+          {width >= MIN_WIDTH_FOR_TIME * fontScale && `${formatCenterTime(session.start)} · `}
           {formatAgeRange(session)}
         </Text>
       )}
       {lineCount >= 4 && (
-        <Text
-          preset={text.detail}
-          numberOfLines={1}
-          isMuted
-          style={styles.line}
-        >
+        <Text preset={text.detail} numberOfLines={1} isMuted style={styles.line}>
           {session.teacherName}
         </Text>
       )}
@@ -125,18 +94,10 @@ export const ClassTile = memo(function ClassTile({
             {places.label}
           </Text>
           {!bookedChildren && width >= MIN_WIDTH_FOR_TIME * fontScale && (
-            <Icon
-              name={PROGRAM_ICONS[session.programId]}
-              size={text.avatarSize}
-              color={accent}
-            />
+            <Icon name={PROGRAM_ICONS[session.programId]} size={text.avatarSize} color={accent} />
           )}
           {bookedChildren?.map(child => (
-            <AnimalAvatar
-              key={child.id}
-              appearance={child}
-              size={text.avatarSize}
-            />
+            <AnimalAvatar key={child.id} appearance={child} size={text.avatarSize} />
           ))}
         </View>
       )}

@@ -2,11 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { colors } from '../../../theme';
 import { ClassTile } from './ClassTile';
-import {
-  getHorizontalZoom,
-  HOUR_HEIGHT,
-  type GridGeometry,
-} from './gridGeometry';
+import { getHorizontalZoom, HOUR_HEIGHT, type GridGeometry } from './gridGeometry';
 import type { GridLayout } from './gridLayout';
 import { NowLine } from './NowLine';
 import type { GridViewport } from './useGridViewport';
@@ -59,10 +55,7 @@ export function GridCanvas({
     <Animated.View style={[styles.layer, unzoomedSize, liveTransform]}>
       <View style={[styles.layer, zoomedLayout]}>
         {layout.hours.map((hour, rowIndex) => (
-          <View
-            key={hour}
-            style={[styles.hourLine, { top: (rowIndex + 1) * rowHeight }]}
-          />
+          <View key={hour} style={[styles.hourLine, { top: (rowIndex + 1) * rowHeight }]} />
         ))}
         {isToday && <NowLine hours={layout.hours} rowHeight={rowHeight} />}
         {layout.tiles

@@ -2,11 +2,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { space } from '../../../theme';
 import { Text } from '../../ui';
-import {
-  getHorizontalZoom,
-  HOUR_HEIGHT,
-  type GridGeometry,
-} from './gridGeometry';
+import { getHorizontalZoom, HOUR_HEIGHT, type GridGeometry } from './gridGeometry';
 import type { GridViewport } from './useGridViewport';
 
 // The labels follow the canvas along one axis and keep their size.
@@ -25,19 +21,12 @@ export function RoomLabel({
   const width = geometry.columnWidth * getHorizontalZoom(geometry, layoutZoom);
   const position = useAnimatedStyle(() => {
     const columnCenter =
-      (index + 0.5) *
-      geometry.columnWidth *
-      getHorizontalZoom(geometry, zoom.get());
+      (index + 0.5) * geometry.columnWidth * getHorizontalZoom(geometry, zoom.get());
     return { transform: [{ translateX: columnCenter - scrollX.get() }] };
   });
   return (
     <Animated.View style={[styles.room, { width, left: -width / 2 }, position]}>
-      <Text
-        preset="captionStrong"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.5}
-        isCentered
-      >
+      <Text preset="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.5} isCentered>
         {name}
       </Text>
     </Animated.View>
@@ -50,9 +39,7 @@ export function HourLabel({
   viewport: { zoom, scrollY },
 }: LabelProps & { hour: number }) {
   const position = useAnimatedStyle(() => ({
-    transform: [
-      { translateY: index * HOUR_HEIGHT * zoom.get() - scrollY.get() },
-    ],
+    transform: [{ translateY: index * HOUR_HEIGHT * zoom.get() - scrollY.get() }],
   }));
   return (
     <Animated.View style={[styles.hour, position]}>

@@ -10,14 +10,14 @@ interface Props {
 }
 
 export function NowLine({ hours, rowHeight }: Props) {
-  const rowPosition = useAppSelector(state =>
-    findRowPosition(hours, selectNow(state)),
-  );
+  const rowPosition = useAppSelector(state => findRowPosition(hours, selectNow(state)));
   if (rowPosition === undefined) return null;
+  const top = rowPosition * rowHeight;
   return (
-    <View style={[styles.line, { top: rowPosition * rowHeight }]}>
-      <View style={styles.dot} />
-    </View>
+    <>
+      <View style={[styles.line, { top }]} />
+      <View style={[styles.dot, { top }]} />
+    </>
   );
 }
 
@@ -30,7 +30,12 @@ const styles = StyleSheet.create({
     backgroundColor: `${colors.accent}99`,
     pointerEvents: 'none',
   },
+  // The line passes behind the tiles, where it strikes through no text; the dot stays above them.
   dot: {
+    position: 'absolute',
+    left: 0,
+    zIndex: 1,
+    pointerEvents: 'none',
     width: 9,
     height: 9,
     marginTop: -4,

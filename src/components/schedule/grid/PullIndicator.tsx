@@ -1,8 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  type SharedValue,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { colors, radii, shadows, space } from '../../../theme';
 import { Icon } from '../../ui';
@@ -16,21 +13,13 @@ interface Props {
 export function PullIndicator({ pullOffset, isRefreshing }: Props) {
   const { t } = useLocalization();
   const appearance = useAnimatedStyle(() => {
-    const progress = isRefreshing
-      ? 1
-      : Math.min(1, pullOffset.get() / PULL_TO_REFRESH_DISTANCE);
-    return {
-      opacity: progress,
-      transform: [{ rotate: `${progress * 360}deg` }],
-    };
+    const progress = isRefreshing ? 1 : Math.min(1, pullOffset.get() / PULL_TO_REFRESH_DISTANCE);
+    return { opacity: progress, transform: [{ rotate: `${progress * 360}deg` }] };
   });
   return (
     <Animated.View style={[styles.disc, appearance]}>
       {isRefreshing ? (
-        <ActivityIndicator
-          color={colors.brand}
-          aria-label={t('common.loading')}
-        />
+        <ActivityIndicator color={colors.brand} aria-label={t('common.loading')} />
       ) : (
         <Icon name="refresh" color={colors.brand} />
       )}

@@ -46,35 +46,25 @@ export function ScheduleGrid({
 }: Props) {
   const windowSize = useWindowDimensions();
   const [{ width, height }, setSize] = useState<Size>(windowSize);
-  const layout = useMemo(
-    () => computeGridLayout(sessions, rooms),
-    [sessions, rooms],
-  );
+  const layout = useMemo(() => computeGridLayout(sessions, rooms), [sessions, rooms]);
   const columnCount = layout.rooms.length;
   const rowCount = layout.hours.length;
   const geometry = useMemo(
     () =>
       computeGeometry(
-        {
-          width: width - TIME_GUTTER_WIDTH,
-          height: height - ROOM_HEADER_HEIGHT,
-        },
+        { width: width - TIME_GUTTER_WIDTH, height: height - ROOM_HEADER_HEIGHT },
         columnCount,
         rowCount,
       ),
     [width, height, columnCount, rowCount],
   );
   const viewport = useGridViewport(geometry);
-  const { gesture, swipeOffset, pullOffset } = useGridGestures(
-    geometry,
-    viewport,
-    { onSwipe, onPull: refresh.run },
-  );
+  const { gesture, swipeOffset, pullOffset } = useGridGestures(geometry, viewport, {
+    onSwipe,
+    onPull: refresh.run,
+  });
   const dragTransform = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: swipeOffset.get() },
-      { translateY: pullOffset.get() },
-    ],
+    transform: [{ translateX: swipeOffset.get() }, { translateY: pullOffset.get() }],
   }));
   useScrollToNow(layout, viewport, isToday, filterKey);
 
@@ -89,9 +79,7 @@ export function ScheduleGrid({
   return (
     <View
       style={styles.frame}
-      onLayout={({ nativeEvent }) =>
-        nativeEvent.layout.width > 0 && setSize(nativeEvent.layout)
-      }
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setSize(nativeEvent.layout)}
     >
       <GestureDetector gesture={gesture}>
         <View testID="schedule-grid" collapsable={false} style={styles.fill}>
@@ -117,12 +105,7 @@ export function ScheduleGrid({
                 <View style={styles.body}>
                   <View style={styles.timeGutter} aria-hidden>
                     {layout.hours.map((hour, index) => (
-                      <HourLabel
-                        key={hour}
-                        hour={hour}
-                        index={index}
-                        viewport={viewport}
-                      />
+                      <HourLabel key={hour} hour={hour} index={index} viewport={viewport} />
                     ))}
                   </View>
                   <View style={styles.fill}>
@@ -156,11 +139,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   fill: { flex: 1, overflow: 'hidden' },
-  roomHeader: {
-    height: ROOM_HEADER_HEIGHT,
-    marginLeft: TIME_GUTTER_WIDTH,
-    overflow: 'hidden',
-  },
+  roomHeader: { height: ROOM_HEADER_HEIGHT, marginLeft: TIME_GUTTER_WIDTH, overflow: 'hidden' },
   body: {
     flex: 1,
     flexDirection: 'row',

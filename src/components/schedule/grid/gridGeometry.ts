@@ -40,10 +40,7 @@ export function computeGeometry(
 }
 
 /** Columns stop shrinking once they all fit, so zooming out never leaves part of the width empty. */
-export function getHorizontalZoom(
-  { columnCount }: GridGeometry,
-  zoom: number,
-): number {
+export function getHorizontalZoom({ columnCount }: GridGeometry, zoom: number): number {
   'worklet';
   return Math.max(zoom, Math.min(1, MAX_VISIBLE_COLUMNS / columnCount));
 }
@@ -51,19 +48,11 @@ export function getHorizontalZoom(
 export function getMaxScrollX(geometry: GridGeometry, zoom: number): number {
   'worklet';
   const contentWidth =
-    geometry.columnCount *
-    geometry.columnWidth *
-    getHorizontalZoom(geometry, zoom);
+    geometry.columnCount * geometry.columnWidth * getHorizontalZoom(geometry, zoom);
   return Math.max(0, contentWidth - geometry.viewport.width);
 }
 
-export function getMaxScrollY(
-  { rowCount, viewport }: GridGeometry,
-  zoom: number,
-): number {
+export function getMaxScrollY({ rowCount, viewport }: GridGeometry, zoom: number): number {
   'worklet';
-  return Math.max(
-    0,
-    rowCount * HOUR_HEIGHT * zoom + BOTTOM_INSET - viewport.height,
-  );
+  return Math.max(0, rowCount * HOUR_HEIGHT * zoom + BOTTOM_INSET - viewport.height);
 }

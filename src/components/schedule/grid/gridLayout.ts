@@ -21,8 +21,7 @@ export interface GridLayout {
 }
 
 const getHourOfDay = (instant: Instant) => getMinuteOfDay(instant) / 60;
-const getDurationHours = ({ start, end }: ClassSession) =>
-  (end - start) / HOUR_MS;
+const getDurationHours = ({ start, end }: ClassSession) => (end - start) / HOUR_MS;
 
 function listCoveredHours(session: ClassSession): number[] {
   const startHour = getHourOfDay(session.start);
@@ -34,10 +33,7 @@ function listCoveredHours(session: ClassSession): number[] {
 }
 
 /** Returns the vertical position of `instant` in rows, or undefined if its hour has no row. */
-export function findRowPosition(
-  hours: readonly number[],
-  instant: Instant,
-): number | undefined {
+export function findRowPosition(hours: readonly number[], instant: Instant): number | undefined {
   const hour = getHourOfDay(instant);
   const rowIndex = hours.indexOf(Math.floor(hour));
   return rowIndex === -1 ? undefined : rowIndex + (hour % 1);
@@ -47,8 +43,7 @@ export function findRowPosition(
 function groupIntoLanes(sessions: readonly ClassSession[]): ClassSession[][][] {
   const groups: ClassSession[][][] = [];
   for (const session of sortBy(sessions, ['start'])) {
-    const isFree = (lane: ClassSession[]) =>
-      lane.every(({ end }) => end <= session.start);
+    const isFree = (lane: ClassSession[]) => lane.every(({ end }) => end <= session.start);
     const lanes = groups.at(-1);
     const freeLane = lanes?.find(isFree);
     if (!lanes || lanes.every(isFree)) groups.push([[session]]);

@@ -3,12 +3,7 @@ import {
   usePinchGesture,
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
-import {
-  clamp,
-  useSharedValue,
-  withDecay,
-  withTiming,
-} from 'react-native-reanimated';
+import { clamp, useSharedValue, withDecay, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
   getMaxScrollX,
@@ -42,16 +37,8 @@ export function useGridGestures(
   viewport: GridViewport,
   { onSwipe, onPull }: Callbacks,
 ) {
-  const {
-    zoom,
-    isZooming,
-    requestedX,
-    requestedY,
-    scrollX,
-    scrollY,
-    zoomAround,
-    finishZoom,
-  } = viewport;
+  const { zoom, isZooming, requestedX, requestedY, scrollX, scrollY, zoomAround, finishZoom } =
+    viewport;
   const mode = useSharedValue<DragMode>('none');
   const origin = useSharedValue({ x: 0, y: 0 });
   const swipeOffset = useSharedValue(0);
@@ -60,12 +47,11 @@ export function useGridGestures(
   function chooseMode(deltaX: number, deltaY: number): DragMode {
     'worklet';
     if (isZooming.get()) return 'none';
-    if (Math.abs(deltaY) > Math.abs(deltaX))
+    if (Math.abs(deltaY) > Math.abs(deltaX)) {
       return deltaY > 0 && scrollY.get() < EDGE_TOLERANCE ? 'pull' : 'scroll';
+    }
     const distanceToEdge =
-      deltaX > 0
-        ? scrollX.get()
-        : getMaxScrollX(geometry, zoom.get()) - scrollX.get();
+      deltaX > 0 ? scrollX.get() : getMaxScrollX(geometry, zoom.get()) - scrollX.get();
     return distanceToEdge < EDGE_TOLERANCE ? 'swipe' : 'scroll';
   }
 
@@ -90,48 +76,28 @@ export function useGridGestures(
     },
     onActivate: ({ absoluteX, absoluteY }) => {
       'worklet';
-      mode.set(
-        chooseMode(absoluteX - origin.get().x, absoluteY - origin.get().y),
-      );
+      mode.set(chooseMode(absoluteX - origin.get().x, absoluteY - origin.get().y));
     },
     onUpdate: ({ changeX, changeY, translationX, translationY }) => {
       'worklet';
       if (mode.get() === 'swipe') swipeOffset.set(translationX);
-      if (mode.get() === 'pull')
-        pullOffset.set(Math.max(0, translationY * PULL_RESISTANCE));
+      if (mode.get() === 'pull') pullOffset.set(Math.max(0, translationY * PULL_RESISTANCE));
       if (mode.get() !== 'scroll') return;
-      requestedX.set(
-        clamp(
-          requestedX.get() - changeX,
-          0,
-          getMaxScrollX(geometry, zoom.get()),
-        ),
-      );
-      requestedY.set(
-        clamp(
-          requestedY.get() - changeY,
-          0,
-          getMaxScrollY(geometry, zoom.get()),
-        ),
-      );
+      requestedX.set(clamp(requestedX.get() - changeX, 0, getMaxScrollX(geometry, zoom.get())));
+      requestedY.set(clamp(requestedY.get() - changeY, 0, getMaxScrollY(geometry, zoom.get())));
     },
     onDeactivate: ({ velocityX, velocityY }) => {
       'worklet';
       if (mode.get() === 'swipe') finishSwipe(velocityX);
-      if (mode.get() === 'pull' && pullOffset.get() >= PULL_TO_REFRESH_DISTANCE)
+      if (mode.get() === 'pull' && pullOffset.get() >= PULL_TO_REFRESH_DISTANCE) {
         scheduleOnRN(onPull);
+      }
       if (mode.get() === 'scroll') {
         requestedX.set(
-          withDecay({
-            velocity: -velocityX,
-            clamp: [0, getMaxScrollX(geometry, zoom.get())],
-          }),
+          withDecay({ velocity: -velocityX, clamp: [0, getMaxScrollX(geometry, zoom.get())] }),
         );
         requestedY.set(
-          withDecay({
-            velocity: -velocityY,
-            clamp: [0, getMaxScrollY(geometry, zoom.get())],
-          }),
+          withDecay({ velocity: -velocityY, clamp: [0, getMaxScrollY(geometry, zoom.get())] }),
         );
       }
       swipeOffset.set(withTiming(0));
@@ -143,18 +109,10 @@ export function useGridGestures(
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
       mode.set('none');
-      zoomAround(
-        zoom.get() * scaleChange,
-        focalX - TIME_GUTTER_WIDTH,
-        focalY - ROOM_HEADER_HEIGHT,
-      );
+      zoomAround(zoom.get() * scaleChange, focalX - TIME_GUTTER_WIDTH, focalY - ROOM_HEADER_HEIGHT);
     },
     onDeactivate: finishZoom,
   });
 
-  return {
-    gesture: useSimultaneousGestures(pan, pinch),
-    swipeOffset,
-    pullOffset,
-  };
+  return { gesture: useSimultaneousGestures(pan, pinch), swipeOffset, pullOffset };
 }

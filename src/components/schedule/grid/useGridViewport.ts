@@ -39,12 +39,12 @@ export function useGridViewport(geometry: GridGeometry) {
       isZooming.get()
         ? null
         : Math.floor(
-            scrollX.get() /
-              (geometry.columnWidth * getHorizontalZoom(geometry, zoom.get())),
+            scrollX.get() / (geometry.columnWidth * getHorizontalZoom(geometry, zoom.get())),
           ),
     (columnIndex, previousIndex) => {
-      if (columnIndex !== null && columnIndex !== previousIndex)
+      if (columnIndex !== null && columnIndex !== previousIndex) {
         scheduleOnRN(setFirstColumnIndex, columnIndex);
+      }
     },
   );
 
@@ -53,12 +53,8 @@ export function useGridViewport(geometry: GridGeometry) {
     'worklet';
     const previousZoom = zoom.get();
     const nextZoom = clamp(requestedZoom, MIN_ZOOM, MAX_ZOOM);
-    const contentX =
-      clamp(requestedX.get(), 0, getMaxScrollX(geometry, previousZoom)) +
-      focalX;
-    const contentY =
-      clamp(requestedY.get(), 0, getMaxScrollY(geometry, previousZoom)) +
-      focalY;
+    const contentX = clamp(requestedX.get(), 0, getMaxScrollX(geometry, previousZoom)) + focalX;
+    const contentY = clamp(requestedY.get(), 0, getMaxScrollY(geometry, previousZoom)) + focalY;
     isZooming.set(true);
     requestedX.set(
       (contentX * getHorizontalZoom(geometry, nextZoom)) /

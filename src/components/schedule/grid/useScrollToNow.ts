@@ -19,9 +19,7 @@ export function useScrollToNow(
     const currentRows = tiles
       .filter(({ session }) => session.end > now)
       .map(({ top }) => Math.floor(top));
-    return currentRows.length > 0
-      ? Math.min(...currentRows) * HOUR_HEIGHT * layoutZoom
-      : 0;
+    return currentRows.length > 0 ? Math.min(...currentRows) * HOUR_HEIGHT * layoutZoom : 0;
   });
 
   useEffect(() => {
