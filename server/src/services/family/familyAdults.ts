@@ -62,5 +62,4 @@ export function revokeAccess(
     db.collection('users').doc(user.id),
     encodeFields({ familyId: user.id, isCarer: false }),
   );
-  batch.delete(db.collection('calendarLinks').doc(user.id));
 }
