@@ -2,7 +2,7 @@ import { flattenObject } from 'es-toolkit';
 import { collectTexts } from '../../src/i18n/resources';
 import { createTranslator } from '../../src/i18n/translator';
 
-const listPlaceholders = text => [...new Set(text.match(/{{\w+}}/g))].sort();
+const listPlaceholders = text => [...new Set(text.match(/{{\w+/g))].sort();
 
 test.each([
   [1, '1 место'],
