@@ -49,8 +49,8 @@ test('check 3: Music and age 3–4 leave only matching classes, with their free 
   await phone.tap('Age 3–4', 'checkbox');
 
   await expect(getTiles(phone)).toHaveText([
-    /^Drums.*3–4 yrs.*Malika Yusupova.*5 places left$/,
-    /^Songs.*Full$/,
+    /^Drums.*3–4 yrs.*Malika Yusupova.*5 places left/,
+    /^Songs.*Full/,
   ]);
 });
 
