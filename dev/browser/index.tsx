@@ -9,6 +9,7 @@ import { connectEmulators, DEV_FIREBASE_SETTINGS } from '../client/connectEmulat
 import { browserNotifier } from './browserNotifier';
 import { browserServices } from './browserServices';
 import { DevPanel } from './DevPanel';
+import { suppressClickAfterDrag } from './mouseDrags';
 import { stackAddress } from './stackAddress';
 
 const MIN_WIDTH_FOR_PANEL = 860;
@@ -37,5 +38,6 @@ function FramedPreview() {
   );
 }
 
+suppressClickAfterDrag();
 const Root = window.innerWidth >= MIN_WIDTH_FOR_PANEL ? FramedPreview : createPreviewApp();
 createRoot(document.getElementById('root') as HTMLElement).render(<Root />);
