@@ -209,6 +209,7 @@ service cloud.firestore {
 
     match /ageLevels/{id} { allow read: if isSignedIn(); }
     match /rooms/{id} { allow read: if isSignedIn(); }
+    match /catalog/{id} { allow read: if isSignedIn(); }
     match /sessions/{id} { allow read: if isSignedIn(); }
     match /packages/{id} { allow read: if isSignedIn(); }
     match /syncStatus/{id} { allow read: if isSignedIn(); }
@@ -219,6 +220,7 @@ service cloud.firestore {
 
     match /series/{id} { allow read: if isParentIn(resource.data.parentId); }
     match /memberships/{id} { allow read: if isParentIn(resource.data.parentId); }
+    match /childActivities/{id} { allow read: if isParentIn(resource.data.parentId); }
     match /notices/{id} { allow read: if isParentIn(resource.data.parentId); }
     match /waitlistEntries/{id} { allow read: if isParentIn(resource.data.parentId); }
     match /passes/{id} { allow read: if isInFamily(resource.data.parentId); }

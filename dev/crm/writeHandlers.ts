@@ -68,7 +68,11 @@ export function createWriteHandlers(store: CrmStore) {
     saveFamily: input => saveFamily(store, input),
     bookClasses: ({ reference, childId, classIds }) => {
       const results = runOnce(reference, () =>
-        classIds.map(classId => ({ classId, refusal: store.bookClass(childId, classId) })),
+        classIds.map(classId => ({
+          classId,
+          wasAlreadyBooked: getStatus(childId, classId) === 'booked',
+          refusal: store.bookClass(childId, classId),
+        })),
       );
       return { results: results.map(addBookedCount) };
     },

@@ -1,6 +1,9 @@
 import type { ClassSummary } from '../schedule/session';
 import { addDays, getCenterDay, toInstant, type Instant } from '../time';
 
+/** Per child, cancelled ones included. It keeps the child's activity well under Firestore's 1 MiB. */
+export const MAX_CURRENT_BOOKINGS = 500;
+
 const RECENT_BOOKING_DAYS = 14;
 
 export type BookingStatus = 'booked' | 'cancelled' | 'attended' | 'missed';
@@ -40,6 +43,7 @@ export type IneligibilityReason =
   | 'class_full'
   | 'wrong_age'
   | 'time_clash'
+  | 'too_many_bookings'
   | 'confirmation_pending'
   | 'crm_refused';
 

@@ -3,7 +3,12 @@ import type { Child } from '../family/child';
 import { getMembershipStatus, type Membership } from '../membership/membership';
 import { countFreePlaces, getClassSummary, type ClassSession } from '../schedule/session';
 import type { Day, Instant } from '../time';
-import { getBookingId, type Booking, type IneligibilityReason } from './booking';
+import {
+  getBookingId,
+  MAX_CURRENT_BOOKINGS,
+  type Booking,
+  type IneligibilityReason,
+} from './booking';
 import { computeCoverage, RELEASE_LEAD_MS } from './coverage';
 
 /** Everything that the booking rules need to know about one child. */
@@ -71,8 +76,11 @@ function findClassRefusal(
   );
   if (hasClash) return 'time_clash';
 
+  const previous = findBooking(record, session.id);
+  if (!previous && record.bookings.length >= MAX_CURRENT_BOOKINGS) return 'too_many_bookings';
+
   // A late cancellation does not return the place, so the same child can take it again.
-  const hasOwnPlace = findBooking(record, session.id)?.isCancelledLate;
+  const hasOwnPlace = previous?.isCancelledLate;
   return countFreePlaces(session, now) > 0 || hasOwnPlace ? undefined : 'class_full';
 }
 

@@ -1,4 +1,4 @@
-import type { AgeRange } from '../family/age';
+import type { AgeLevel, AgeRange } from '../family/age';
 import { HOUR_MS, type Day, type Instant } from '../time';
 
 /** How far ahead the app lets a family browse. */
@@ -16,6 +16,15 @@ export interface Room {
   name: string;
   /** The column order in the schedule grid. */
   sortIndex: number;
+}
+
+export const CATALOG_ID = 'current';
+
+/** Copies of all rooms and age levels, in display order, so that they cost one read. */
+export interface Catalog {
+  id: string;
+  rooms: Room[];
+  ageLevels: AgeLevel[];
 }
 
 /** The class fields that a booking copies, so that it can be shown on its own. */
@@ -52,8 +61,6 @@ export interface SyncStatus {
   syncedAt?: Instant;
   /** The start of the last successful pull that included the schedule. */
   scheduleSyncedAt: Instant;
-  /** Changes whenever a room or an age level does. */
-  catalogFingerprint?: string;
 }
 
 /** Whether a freed place is booked for the waitlist. Closer to the start it is open to all, so that nobody is charged by surprise. */

@@ -1,4 +1,5 @@
 import { accountSlice } from './slices/accountSlice';
+import { activitySlice } from './slices/activitySlice';
 import { bookingSlice } from './slices/bookingSlice';
 import { calendarSlice } from './slices/calendarSlice';
 import { centerSlice } from './slices/centerSlice';
@@ -24,6 +25,7 @@ export const slices = {
   connection: connectionSlice,
   family: familySlice,
   schedule: scheduleSlice,
+  activity: activitySlice,
   booking: bookingSlice,
   membership: membershipSlice,
   pass: passSlice,

@@ -21,14 +21,15 @@ test.beforeEach(async ({ center, openPhone }) => {
 });
 
 test('saved state that is not JSON is loaded afresh', async () => {
-  await restartWithSavedValues({ 'persist:family': '{"profile', 'persist:booking': '\u0000' });
+  await restartWithSavedValues({ 'persist:family': '{"profile', 'persist:activity': '\u0000' });
 
   await expect(phone.getByText('Madina · Doira Rhythms')).toBeVisible();
 });
 
 test('saved state of the wrong shape is loaded afresh without a tap', async () => {
   await restartWithSavedValues({
-    'persist:booking': JSON.stringify({ bookings: '7', bookingsByMonth: 'null' }),
+    'persist:activity': JSON.stringify({ bookings: '7' }),
+    'persist:booking': JSON.stringify({ bookingsByMonth: 'null' }),
     'persist:schedule': JSON.stringify({ sessionsByDay: 'null', rooms: '[null]' }),
     'persist:reminder': JSON.stringify({ scheduledTimes: 'null' }),
     'persist:preferences': JSON.stringify({ language: '"xx"' }),

@@ -48,6 +48,7 @@ const ACCESS_TABLE = {
   series: { read: PARENTS },
   waitlistEntries: { read: PARENTS },
   memberships: { read: PARENTS },
+  childActivities: { read: PARENTS },
   notices: { read: PARENTS },
   invoices: { read: [...PARENTS, ...STAFF], listAll: STAFF },
   purchaseRequests: { read: [...PARENTS, ...STAFF], listAll: STAFF },
@@ -79,6 +80,7 @@ const ACCESS_TABLE = {
   packages: READ_BY_SIGNED_IN,
   programs: READ_BY_SIGNED_IN,
   rooms: READ_BY_SIGNED_IN,
+  catalog: READ_BY_SIGNED_IN,
   sessions: READ_BY_SIGNED_IN,
   syncStatus: READ_BY_SIGNED_IN,
 

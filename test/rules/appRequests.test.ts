@@ -22,8 +22,7 @@ const DESK_THREAD = { parentId: 'owner', teacherId: null };
 const WATCH_CALLS = [
   ['watchReachability', [], EVERY_ROLE],
   ['watchSyncStatus', [], EVERY_ROLE],
-  ['watchRooms', [], EVERY_ROLE],
-  ['watchAgeLevels', [], EVERY_ROLE],
+  ['watchCatalog', [], EVERY_ROLE],
   ['watchPackages', [], EVERY_ROLE],
   ['watchPrograms', [], EVERY_ROLE],
   ['watchContents', [], EVERY_ROLE],
@@ -44,7 +43,7 @@ const WATCH_CALLS = [
   ['watchBookingsBetween', ['owner', LAST_MONTH, NOW], PARENTS],
   ['watchWaitlistEntries', ['owner'], PARENTS],
   ['watchSeries', ['owner', TODAY], PARENTS],
-  ['watchMemberships', ['owner', TODAY], PARENTS],
+  ['watchChildActivities', ['owner'], PARENTS],
   ['watchNotices', ['owner', PAGE_SIZE], PARENTS],
   ['watchOwnReviews', ['owner', LAST_MONTH], PARENTS],
   ['watchFamilyMaterials', ['class1'], PARENTS],

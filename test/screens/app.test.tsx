@@ -74,7 +74,7 @@ describe('a listener that fails', () => {
 test('a screen that throws is replaced by a message with a way out', async () => {
   console.error.mockImplementation(() => {});
 
-  await startApp(createBackend({ ...SIGNED_IN_VALUES, watchRooms: [null] }));
+  await startApp(createBackend({ ...SIGNED_IN_VALUES, watchCatalog: { rooms: [null] } }));
 
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   console.error.mockClear();

@@ -1,12 +1,13 @@
 import { toInstant } from '../../domain/time';
 import { handleChildEdit, handleProfileEdit } from '../../server/src/services/family/clientEdits';
+import { expectActivityCopiesCurrent } from './activityCopies';
 import { TestCenter } from './testCenter';
 
 /** Gives each test of the file an empty center whose clock stands at Monday 2027-03-01 09:00. */
 export function setUpCenter(options = {}) {
   const center = new TestCenter();
   beforeEach(() => center.start({ now: toInstant('2027-03-01', '09:00'), ...options }));
-  afterEach(() => center.stop());
+  afterEach(() => expectActivityCopiesCurrent(center).finally(() => center.stop()));
   return center;
 }
 

@@ -1,4 +1,11 @@
-import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentData,
+  DocumentReference,
+  Firestore,
+  PartialWithFieldValue,
+  SetOptions,
+} from 'firebase-admin/firestore';
 import type { ClientCollections } from '../../../domain/collections';
 import { documentConverter } from './converter';
 import type { ServerCollections } from './serverCollections';
@@ -11,6 +18,13 @@ export type Collections = ClientCollections & ServerCollections;
 /** A batch or a transaction. */
 export interface Writer {
   set<T>(reference: DocumentReference<T>, document: T): unknown;
+  set<T>(
+    reference: DocumentReference<T>,
+    fields: PartialWithFieldValue<T>,
+    options: SetOptions,
+  ): unknown;
+  update<T>(reference: DocumentReference<T>, fields: DocumentData): unknown;
+  delete<T>(reference: DocumentReference<T>): unknown;
 }
 
 export interface Database extends Pick<Firestore, 'batch' | 'runTransaction' | 'getAll'> {

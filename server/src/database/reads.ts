@@ -3,6 +3,7 @@ import type {
   DocumentData,
   DocumentReference,
   Query,
+  QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
 
 export async function readDocument<T>(reference: DocumentReference<T>): Promise<T | undefined> {
@@ -18,6 +19,19 @@ export async function readRequiredDocument<T>(reference: DocumentReference<T>): 
 
 export async function readQuery<T>(query: Query<T>): Promise<T[]> {
   return (await query.get()).docs.map(snapshot => snapshot.data());
+}
+
+/** Yields the results of `query` a page at a time, so that their snapshots need not fit in memory together. */
+export async function* readPages<T>(
+  query: Query<T>,
+  pageSize: number,
+): AsyncGenerator<QueryDocumentSnapshot<T>[]> {
+  let page = await query.limit(pageSize).get();
+  while (!page.empty) {
+    yield page.docs;
+    if (page.size < pageSize) return;
+    page = await query.startAfter(page.docs.at(-1)).limit(pageSize).get();
+  }
 }
 
 /** Returns the documents among `ids` that exist, in one round trip. */

@@ -13,7 +13,7 @@ export function RateVisitScreen({ route }: ScreenProps<'RateVisit'>) {
   const { bookingId } = route.params;
   const { t } = useLocalization();
   const visit = useAppSelector(state =>
-    state.booking.bookings?.find(({ id, status }) => id === bookingId && status === 'attended'),
+    state.activity.bookings?.find(({ id, status }) => id === bookingId && status === 'attended'),
   );
   const review = useAppSelector(state => selectReview(state, bookingId));
   const isEditable = useAppSelector(

@@ -10,6 +10,8 @@ export function createFamilyApi(client: FirestoreClient) {
       client.saveDocument('users', uid, changes),
     watchChildren: (familyId: string) =>
       client.watchQuery('children', where('parentId', '==', familyId)),
+    watchChildActivities: (familyId: string) =>
+      client.watchQuery('childActivities', where('parentId', '==', familyId)),
     watchFamilyAdults: (ownerId: string) =>
       client.watchQuery('familyAdults', where('parentId', '==', ownerId)),
     watchOwnInvitations: (phone: string) =>

@@ -1,5 +1,5 @@
-import { limit, orderBy, where } from 'firebase/firestore';
-import { SYNC_STATUS_ID } from '../../../domain/schedule/session';
+import { limit, where } from 'firebase/firestore';
+import { CATALOG_ID, SYNC_STATUS_ID } from '../../../domain/schedule/session';
 import type { Day } from '../../../domain/time';
 import type { FirestoreClient } from './firestoreClient';
 
@@ -7,8 +7,7 @@ const MAX_WEEKLY_SESSIONS = 60;
 
 export function createScheduleApi(client: FirestoreClient) {
   return {
-    watchRooms: () => client.watchQuery('rooms', orderBy('sortIndex')),
-    watchAgeLevels: () => client.watchQuery('ageLevels', orderBy('minMonths')),
+    watchCatalog: () => client.watchDocument('catalog', CATALOG_ID),
     watchSyncStatus: () => client.watchDocument('syncStatus', SYNC_STATUS_ID),
     watchDaySessions: (day: Day) => client.watchQuery('sessions', where('day', '==', day)),
     watchSession: (sessionId: string) => client.watchDocument('sessions', sessionId),

@@ -3,10 +3,10 @@ import { groupBy, mapValues, uniq } from 'es-toolkit';
 import type { Booking } from '../../../domain/booking/booking';
 import { computeCoverage, type Coverage } from '../../../domain/booking/coverage';
 import type { ChildRecord } from '../../../domain/booking/eligibility';
-import { hasUsableClasses, type Membership } from '../../../domain/membership/membership';
+import type { Membership } from '../../../domain/membership/membership';
 import { getCenterDay } from '../../../domain/time';
 import type { RootState } from '../rootState';
-import { selectNow, selectToday } from './device';
+import { selectNow } from './device';
 import { selectChildren, type FamilyChild } from './family';
 import { selectIsCarer } from './role';
 
@@ -24,11 +24,11 @@ const NO_MEMBERSHIPS: Membership[] = [];
 
 /** A carer cannot read memberships. */
 const selectMemberships = (state: RootState) =>
-  selectIsCarer(state) ? NO_MEMBERSHIPS : state.membership.memberships;
+  selectIsCarer(state) ? NO_MEMBERSHIPS : state.activity.memberships;
 
 /** One record per child. Null until children, memberships and bookings have loaded. */
 export const selectChildRecords = createSelector(
-  [selectChildren, selectMemberships, (state: RootState) => state.booking.bookings],
+  [selectChildren, selectMemberships, (state: RootState) => state.activity.bookings],
   (children, allMemberships, allBookings): FamilyRecord[] | null => {
     if (!children || !allMemberships || !allBookings) return null;
     return children.map(child => {
@@ -39,24 +39,15 @@ export const selectChildRecords = createSelector(
   },
 );
 
-/** A used-up membership is shown, and explains a refusal, only for a child who has no usable one. */
-export const selectNeedsUsedUpMemberships = createSelector(
-  [selectChildRecords, selectToday],
-  (records, today) =>
-    (records ?? []).some(
-      ({ memberships }) => !memberships.some(membership => hasUsableClasses(membership, today)),
-    ),
-);
-
 export const selectChildRecord = (state: RootState, childId: string | undefined) =>
   selectChildRecords(state)?.find(record => record.child.id === childId);
 
 /** Looks among the recent bookings, then in the loaded history. */
 export function selectStoredBooking(
-  { booking }: RootState,
+  { activity, booking }: RootState,
   bookingId: string,
 ): Booking | undefined {
-  return [booking.bookings ?? [], ...Object.values(booking.bookingsByMonth)]
+  return [activity.bookings ?? [], ...Object.values(booking.bookingsByMonth)]
     .flat()
     .find(stored => stored?.id === bookingId);
 }

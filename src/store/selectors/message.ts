@@ -42,7 +42,7 @@ export function selectThreads(state: RootState): Thread[] | undefined {
 
 /** The front desk, and the teachers of the family's recent and upcoming classes. */
 const selectFamilyContacts = createSelector(
-  [selectProfile, selectAppView, (state: RootState) => state.booking.bookings],
+  [selectProfile, selectAppView, (state: RootState) => state.activity.bookings],
   (profile, view, bookings): UnstartedThread[] => {
     if (!profile || view !== 'parent') return [];
     const teachers = (bookings ?? []).filter(

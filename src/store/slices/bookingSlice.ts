@@ -1,4 +1,4 @@
-import { getBookingWindowStart, type Booking } from '../../../domain/booking/booking';
+import type { Booking } from '../../../domain/booking/booking';
 import type { Series } from '../../../domain/booking/series';
 import type { WaitlistEntry } from '../../../domain/booking/waitlist';
 import { addDays, addMonths, toInstant, type Day, type Month } from '../../../domain/time';
@@ -14,8 +14,6 @@ export interface FamilyWindow {
 }
 
 interface BookingState {
-  /** Upcoming and recent bookings, by start. */
-  bookings: Booking[] | null;
   series: Series[] | null;
   waitlistEntries: WaitlistEntry[] | null;
   bookingsByMonth: Cache<Booking[]>;
@@ -24,22 +22,10 @@ interface BookingState {
 export const bookingSlice = defineSlice<BookingState>({
   name: 'booking',
   owner: 'user',
-  initialState: { bookings: null, series: null, waitlistEntries: null, bookingsByMonth: {} },
-  savedFields: ['bookings', 'series', 'waitlistEntries', 'bookingsByMonth'],
+  initialState: { series: null, waitlistEntries: null, bookingsByMonth: {} },
+  savedFields: ['series', 'waitlistEntries', 'bookingsByMonth'],
   cacheLimits: { bookingsByMonth: 6 },
 });
-
-export const bookingsListener = defineListener(
-  (backend, { familyId, today }: FamilyWindow) =>
-    backend.watchBookingsFrom(familyId, getBookingWindowStart(toInstant(today))),
-  bookings => bookingSlice.setFields({ bookings }),
-);
-
-export const carerBookingsListener = defineListener(
-  (backend, { familyId, today }: FamilyWindow) =>
-    backend.watchBookingsFrom(familyId, toInstant(today)),
-  bookings => bookingSlice.setFields({ bookings }),
-);
 
 export const waitlistListener = defineListener(
   (backend, familyId: string) => backend.watchWaitlistEntries(familyId),

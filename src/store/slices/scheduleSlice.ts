@@ -12,9 +12,6 @@ const MAX_SAVED_DAYS_BYTES = 200_000;
 interface ScheduleState {
   rooms: Room[] | null;
   ageLevels: AgeLevel[] | null;
-  /** The `catalogFingerprint` at which `rooms` and `ageLevels` were loaded. */
-  roomsFingerprint?: string;
-  ageLevelsFingerprint?: string;
   syncStatus: SyncStatus | null;
   sessionsByDay: Cache<ClassSession[]>;
   /** Null for a class that does not exist. */
@@ -22,14 +19,6 @@ interface ScheduleState {
   /** A class and its later weekly occurrences, by the id of that class. */
   weeklySessions: Cache<ClassSession[]>;
 }
-
-const NEVER_SYNCED_FIELDS: Partial<ScheduleState> = {
-  syncStatus: null,
-  rooms: [],
-  ageLevels: [],
-  roomsFingerprint: undefined,
-  ageLevelsFingerprint: undefined,
-};
 
 // Memoized, because every save would otherwise serialize each unchanged day again.
 const countDayBytes = weakMapMemoize(countStoredBytes);
@@ -60,34 +49,21 @@ export const scheduleSlice = defineSlice<ScheduleState>({
     sessionsById: {},
     weeklySessions: {},
   },
-  savedFields: [
-    'rooms',
-    'ageLevels',
-    'roomsFingerprint',
-    'ageLevelsFingerprint',
-    'syncStatus',
-    'sessionsByDay',
-    'sessionsById',
-  ],
+  savedFields: ['rooms', 'ageLevels', 'syncStatus', 'sessionsByDay', 'sessionsById'],
   savedParts: { sessionsByDay: pickSavedDays },
   cacheLimits: { sessionsByDay: 10 },
 });
 
-export const roomsListener = defineListener(
-  backend => backend.watchRooms(),
-  (rooms, roomsFingerprint: string | undefined) =>
-    scheduleSlice.setFields({ rooms, roomsFingerprint }),
-);
-
-export const ageLevelsListener = defineListener(
-  backend => backend.watchAgeLevels(),
-  (ageLevels, ageLevelsFingerprint: string | undefined) =>
-    scheduleSlice.setFields({ ageLevels, ageLevelsFingerprint }),
+export const catalogListener = defineListener(
+  backend => backend.watchCatalog(),
+  // A center that has never synced has no catalog.
+  catalog =>
+    scheduleSlice.setFields({ rooms: catalog?.rooms ?? [], ageLevels: catalog?.ageLevels ?? [] }),
 );
 
 export const syncStatusListener = defineListener(
   backend => backend.watchSyncStatus(),
-  syncStatus => scheduleSlice.setFields(syncStatus ? { syncStatus } : NEVER_SYNCED_FIELDS),
+  syncStatus => scheduleSlice.setFields({ syncStatus }),
 );
 
 export const daySessionsListener = defineListener(

@@ -22,6 +22,7 @@ export const VISIT = buildBooking(
   { status: 'attended' },
 );
 
+const MEMBERSHIP = buildMembership();
 const INVOICE = {
   ...OWNED,
   ...CONTACT,
@@ -77,8 +78,7 @@ export function buildSignInValues(role = 'parent') {
 
 /** What each watch of the backend delivers for one family with one of everything. */
 export const FILLED_VALUES = {
-  watchRooms: SAMPLE_CATALOG.rooms,
-  watchAgeLevels: SAMPLE_CATALOG.ageLevels,
+  watchCatalog: SAMPLE_CATALOG,
   watchPackages: SAMPLE_CATALOG.packages,
   watchSyncStatus: { syncedAt: NOW, scheduleSyncedAt: NOW },
   watchDaySessions: [
@@ -97,7 +97,13 @@ export const FILLED_VALUES = {
     },
   ],
   watchOwnInvitations: [],
-  watchMemberships: [buildMembership()],
+  watchChildActivities: [
+    {
+      id: 'child1',
+      bookings: { [VISIT.id]: VISIT, [BOOKING.id]: BOOKING },
+      memberships: { [MEMBERSHIP.id]: MEMBERSHIP },
+    },
+  ],
   watchBookingsFrom: [VISIT, BOOKING],
   watchSeries: [
     {

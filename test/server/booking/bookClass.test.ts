@@ -1,4 +1,6 @@
 import { countBy, mapAsync, range } from 'es-toolkit';
+import { setActivityDocuments } from '../../../server/src/services/family/activityWrites';
+import { buildMembership } from '../../support/entities';
 import { getOutcome, saveChild, setUpCenter } from '../../support/serverTests';
 
 const center = setUpCenter();
@@ -90,10 +92,11 @@ test('a new family is saved to the CRM before its first booking', async () => {
     name: 'Aziz',
     birthDate: '2023-09-01',
   });
-  await center.context.db
-    .collection('memberships')
-    .doc('invoice-1')
-    .set({ childId: 'child1', remaining: 8, validFrom: '2027-03-01', validTo: '2027-04-29' });
+  const batch = center.context.db.batch();
+  setActivityDocuments(center.context, batch, 'memberships', [
+    buildMembership({ parentId: parent.uid }),
+  ]);
+  await batch.commit();
 
   await center.bookClass(parent, lesson, { id: 'child1' });
 

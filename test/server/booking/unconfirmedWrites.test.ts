@@ -1,4 +1,5 @@
 import { HOUR_MS } from '../../../domain/time';
+import { deleteActivityDocuments } from '../../../server/src/services/family/activityWrites';
 import { setUpCenter } from '../../support/serverTests';
 
 const center = setUpCenter();
@@ -125,7 +126,11 @@ test('a desk booking can be cancelled before its class is synced', async () => {
 describe('a blocked queue', () => {
   test('does not stop the sync', async () => {
     const { bookingId } = await bookWithFault('dropWriteResponse');
-    await center.context.db.collection('bookings').doc(bookingId).delete();
+    const batch = center.context.db.batch();
+    deleteActivityDocuments(center.context, batch, 'bookings', [
+      await center.readDocument('bookings', bookingId),
+    ]);
+    await batch.commit();
 
     await center.publishClass({ time: '12:00' });
 

@@ -74,6 +74,17 @@ test('a booking made at the desk is never released', async () => {
   ]);
 });
 
+test('a desk booking that the parent repeats before the next sync is never released', async () => {
+  const { family } = await createUncoveredBooking();
+  const trial = await center.publishClass({ day: '2027-03-09', time: '14:00' });
+  center.crm.bookClass(family.child.crmId, trial.id);
+  await center.bookClass(family, trial);
+
+  await syncAt('2027-03-09', '08:00');
+
+  expect(center.crm.findBooking(family.child.crmId, trial.id).status).toBe('booked');
+});
+
 test('an app booking that replaces a desk booking between two syncs is released', async () => {
   const family = await center.enrollFamily({ membership: { remaining: 0 } });
   const { id, crmId, crmMembership } = family.child;

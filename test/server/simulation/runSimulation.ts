@@ -1,5 +1,6 @@
 import { CRM_FAULTS } from '../../../dev/crm/crmFaults';
 import { HOUR_MS } from '../../../domain/time';
+import { expectActivityCopiesCurrent } from '../../support/activityCopies';
 import { STAFF_MEMBER, TEACHER } from '../../support/crmDesk';
 import { saveChild } from '../../support/serverTests';
 import * as clock from './clockOperations';
@@ -11,6 +12,8 @@ import * as staff from './staffOperations';
 import * as syncInvariants from './syncInvariants';
 
 const OPERATIONS_PER_ROUND = 150;
+/** The copies must be exact at all times, not only once the center has settled. */
+const COPY_CHECK_INTERVAL = 10;
 const REPORTED_OPERATION_COUNT = 60;
 const CLOCK_PROBABILITY = 0.12;
 const CLOCK_STEPS_MS = [1, 4, 12, 24, 48].map(hours => hours * HOUR_MS);
@@ -123,6 +126,7 @@ async function runRound(simulation, operationCount) {
     if (simulation.random.datatype.boolean(CLOCK_PROBABILITY)) {
       await clock.advanceClock(simulation, simulation.pickItem(CLOCK_STEPS_MS));
     } else await simulation.runOperation(simulation.pickOperation());
+    if (count % COPY_CHECK_INTERVAL === 0) await expectActivityCopiesCurrent(simulation.center);
   }
   await settleCenter(simulation);
   const database = await simulation.center.readDatabase();

@@ -29,6 +29,17 @@ test.each([
   );
 });
 
+test.each([
+  [499, 'eligible'],
+  [500, 'too_many_bookings'],
+])('a child with %i current bookings gets %s', (bookingCount, expected) => {
+  const bookings = Array.from({ length: bookingCount }, (_, index) =>
+    buildBooking(buildSession({ id: `class-${index}` }), { status: 'cancelled' }),
+  );
+
+  expect(getVerdict({ bookings }, buildSession())).toBe(expected);
+});
+
 test('age is measured on the day of the class', () => {
   const child = buildChild({ birthDate: '2024-03-09' });
 

@@ -155,6 +155,10 @@ export const crmOperations = {
               'crm_refused',
             ])
             .nullable(),
+          wasAlreadyBooked: z
+            .boolean()
+            .default(false)
+            .describe('True if the child held this place before the request.'),
           booked,
         }),
       ),

@@ -25,6 +25,7 @@ const FAMILY_COLLECTIONS = [
   'bookings',
   'series',
   'memberships',
+  'childActivities',
   'notices',
   'reviews',
   'familyAdults',

@@ -68,6 +68,18 @@ function mergeSeries(requested: Series, existing: Series | undefined): Series {
   };
 }
 
+/** Without `until` the end depends on the child's memberships, so it reads as far as a series can go. */
+function readWeeklySessions({ db }: Context, { weeklyClass, from, until }: SeriesRequest) {
+  const maxEnd = getMaxSeriesEnd(from);
+  return readQuery(
+    db
+      .collection('sessions')
+      .where('seriesId', '==', weeklyClass.sessionSeriesId)
+      .where('day', '>=', from)
+      .where('day', '<=', until && until < maxEnd ? until : maxEnd),
+  );
+}
+
 async function bookWeeks(
   context: Context,
   request: SeriesRequest,
@@ -76,19 +88,14 @@ async function bookWeeks(
   const { childId, weeklyClass, from } = request;
   const seriesId = getSeriesId(childId, weeklyClass.sessionSeriesId);
 
-  const { result, queue } = await runWithChildLock(context, childId, async lock => {
+  // Started here so that it runs in parallel with the lock's read.
+  const sessionsRead = readWeeklySessions(context, request);
+
+  const recording = runWithChildLock(context, childId, async lock => {
     const { parentId } = await requireFamilyChild(context, caller, lock.record.child);
     const until = resolveEndDate(request, lock.record);
-    const [existing, sessions] = await Promise.all([
-      readDocument(context.db.collection('series').doc(seriesId)),
-      readQuery(
-        context.db
-          .collection('sessions')
-          .where('seriesId', '==', weeklyClass.sessionSeriesId)
-          .where('day', '>=', from)
-          .where('day', '<=', until),
-      ),
-    ]);
+    const existing = await readDocument(context.db.collection('series').doc(seriesId));
+    const sessions = (await sessionsRead).filter(({ day }) => day <= until);
 
     const plan = planSeries(lock.record, sessions, lock.now);
     const [firstSkipped] = plan.skipped;
@@ -113,6 +120,7 @@ async function bookWeeks(
     );
     return { lock, sessions, references: requestSeriesBookings(context, lock, series, plan) };
   });
+  const [{ result, queue }] = await Promise.all([recording, sessionsRead]);
 
   const { isConfirmed, refusals } = await flushQueue(context, queue, result.references);
   const { booked, skipped } = planSeries(

@@ -1,20 +1,14 @@
 import { getBookingId, type Booking } from '../../../../domain/booking/booking';
-import { findBooking } from '../../../../domain/booking/eligibility';
+import { findBooking, type ChildRecord } from '../../../../domain/booking/eligibility';
 import { getAgeInMonths } from '../../../../domain/family/age';
 import { Refusal } from '../../../../domain/refusal';
 import { getCenterDay } from '../../../../domain/time';
 import type { Context } from '../../context';
-import { encodeFields } from '../../database/converter';
 import type { BookingItem, CancellationItem } from '../../database/serverCollections';
 import type { ChildLock } from '../crmQueue/childLock';
+import { setActivityDocuments, updateActivityDocuments } from '../family/activityWrites';
 
-/** Stores `booking`, which must be pending, and returns its part of a CRM write. */
-export function stageBooking(
-  context: Context,
-  { batch, record }: ChildLock,
-  booking: Booking,
-): BookingItem {
-  batch.set(context.db.collection('bookings').doc(booking.id), booking);
+function toBookingItem(record: ChildRecord, booking: Booking): BookingItem {
   const { sessionId, title, start } = booking;
   const { name, birthDate } = record.child;
   return {
@@ -31,18 +25,32 @@ export function stageBooking(
   };
 }
 
-/** Marks `booking`, which must have no pending action, as being cancelled, and returns its part of a CRM write. */
-export function stageCancellation(
+function toCancellationItem({ sessionId, start }: Booking, isLate: boolean): CancellationItem {
+  return { sessionId, start, isLate };
+}
+
+/** Stores `bookings`, which must be pending, and returns their parts of a CRM write. */
+export function stageBookings(
+  context: Context,
+  { batch, record }: ChildLock,
+  bookings: readonly Booking[],
+): BookingItem[] {
+  setActivityDocuments(context, batch, 'bookings', bookings);
+  return bookings.map(booking => toBookingItem(record, booking));
+}
+
+/** Marks `bookings`, which must have no pending action, as being cancelled. */
+function stageCancellations(
   context: Context,
   { batch }: ChildLock,
-  { id, sessionId, start }: Booking,
-  isLate: boolean,
-): CancellationItem {
-  batch.update(
-    context.db.collection('bookings').doc(id),
-    encodeFields({ pendingAction: 'cancel' }),
-  );
-  return { sessionId, start, isLate };
+  bookings: readonly Booking[],
+): void {
+  const updates = bookings.map(({ id, childId }) => ({
+    id,
+    childId,
+    pendingAction: 'cancel' as const,
+  }));
+  updateActivityDocuments(context, batch, 'bookings', updates);
 }
 
 /** Refuses if a queued refund is about to cancel the booking of one of `sessionIds`, which still looks booked. */
@@ -85,7 +93,7 @@ export function requestBookings(
 ): string[] {
   const earlierReferences = findBookingReferences(lock, sessionIds);
   if (newBookings.length === 0) return earlierReferences;
-  const items = newBookings.map(booking => stageBooking(context, lock, booking));
+  const items = stageBookings(context, lock, newBookings);
   return [...earlierReferences, lock.enqueueWrite({ kind: 'book', items })];
 }
 
@@ -97,8 +105,25 @@ export function requestCancellations(
   isLate: (booking: Booking) => boolean,
 ): void {
   if (bookings.length === 0) return;
+  stageCancellations(context, lock, bookings);
   lock.enqueueWrite({
     kind: 'cancel',
-    items: bookings.map(booking => stageCancellation(context, lock, booking, isLate(booking))),
+    items: bookings.map(booking => toCancellationItem(booking, isLate(booking))),
+  });
+}
+
+/** Queues one CRM write that books `newBooking` and then cancels `oldBooking`. Returns its reference. */
+export function requestMove(
+  context: Context,
+  lock: ChildLock,
+  oldBooking: Booking,
+  newBooking: Booking,
+): string {
+  stageCancellations(context, lock, [oldBooking]);
+  setActivityDocuments(context, lock.batch, 'bookings', [newBooking]);
+  return lock.enqueueWrite({
+    kind: 'move',
+    from: toCancellationItem(oldBooking, false),
+    to: toBookingItem(lock.record, newBooking),
   });
 }

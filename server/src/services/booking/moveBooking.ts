@@ -10,7 +10,7 @@ import { runWithChildLock } from '../crmQueue/childLock';
 import { flushQueue } from '../crmQueue/flushQueue';
 import { processWaitlist } from '../waitlist/processWaitlist';
 import { removeChildFromWaitlists } from '../waitlist/waitlistEntries';
-import { stageBooking, stageCancellation } from './bookingRequests';
+import { requestMove } from './bookingRequests';
 
 export async function moveBooking(
   context: Context,
@@ -40,11 +40,12 @@ export async function moveBooking(
     if (eligibility.outcome === 'refused') throw new Refusal(eligibility.reason);
     if (eligibility.outcome === 'already_booked') throw new Refusal('already_booked');
     await removeChildFromWaitlists(context, lock, [oldSessionId]);
-    const reference = lock.enqueueWrite({
-      kind: 'move',
-      from: stageCancellation(context, lock, booking, false),
-      to: stageBooking(context, lock, createPendingBooking(record, session, now)),
-    });
+    const reference = requestMove(
+      context,
+      lock,
+      booking,
+      createPendingBooking(record, session, now),
+    );
     return { reference, needsRenewal: eligibility.needsRenewal };
   });
 

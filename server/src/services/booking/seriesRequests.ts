@@ -1,9 +1,8 @@
 import { union } from 'es-toolkit';
-import { findBooking } from '../../../../domain/booking/eligibility';
 import type { Series, SeriesPlan } from '../../../../domain/booking/series';
 import type { Context } from '../../context';
-import { encodeFields } from '../../database/converter';
 import type { ChildLock } from '../crmQueue/childLock';
+import { updateActivityDocuments } from '../family/activityWrites';
 import { requestBookings } from './bookingRequests';
 
 /** Stores `series` and requests the bookings of `plan` for it. Returns the references to await. */
@@ -21,15 +20,11 @@ export function requestSeriesBookings(
   });
 
   // A week that was booked on its own joins the series, so cancelling the series includes it.
-  for (const sessionId of bookedIds) {
-    const existing = findBooking(lock.record, sessionId);
-    if (existing?.status === 'booked' && existing.seriesId !== series.id) {
-      lock.batch.update(
-        context.db.collection('bookings').doc(existing.id),
-        encodeFields({ seriesId: series.id }),
-      );
-    }
-  }
+  const updates = lock.record.bookings
+    .filter(({ sessionId }) => bookedIds.includes(sessionId))
+    .filter(({ status, seriesId }) => status === 'booked' && seriesId !== series.id)
+    .map(({ id, childId }) => ({ id, childId, seriesId: series.id }));
+  updateActivityDocuments(context, lock.batch, 'bookings', updates);
 
   const newBookings = plan.newBookings.map(booking => ({ ...booking, seriesId: series.id }));
   return requestBookings(context, lock, newBookings, bookedIds);

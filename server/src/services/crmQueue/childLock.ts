@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { compact } from 'es-toolkit';
 import type { DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
-import { getBookingWindowStart } from '../../../../domain/booking/booking';
 import type { ChildRecord } from '../../../../domain/booking/eligibility';
+import { listCurrentActivity, type ChildActivity } from '../../../../domain/family/activity';
 import type { Child } from '../../../../domain/family/child';
-import { getMembershipWindowStart } from '../../../../domain/membership/membership';
 import { Refusal } from '../../../../domain/refusal';
 import type { Instant } from '../../../../domain/time';
 import type { Context } from '../../context';
-import { toTimestamp } from '../../database/converter';
-import { ConflictError, retryOnConflict } from '../../database/optimisticWrites';
+import { retryOnConflict } from '../../database/optimisticWrites';
 import type { CrmQueue, CrmRequest, CrmWrite } from '../../database/serverCollections';
 import { commitQueue, type QueueVersion } from './queueStore';
 
@@ -24,42 +23,21 @@ export interface ChildLock {
 }
 
 async function readChildState({ db }: Context, childId: string, now: Instant) {
-  const [snapshots, memberships, bookings] = await Promise.all([
-    db.getAll(db.collection('children').doc(childId), db.collection('crmQueues').doc(childId)),
-    db
-      .collection('memberships')
-      .where('childId', '==', childId)
-      .where('validTo', '>=', getMembershipWindowStart(now))
-      .get(),
-    db
-      .collection('bookings')
-      .where('childId', '==', childId)
-      .where('start', '>=', toTimestamp(getBookingWindowStart(now)))
-      .get(),
-  ]);
-  const [childSnapshot, queueSnapshot] = snapshots as [
-    DocumentSnapshot<Child>,
-    DocumentSnapshot<CrmQueue>,
-  ];
+  // One batch read returns all its documents as of one time.
+  const [childSnapshot, activitySnapshot, queueSnapshot] = (await db.getAll(
+    db.collection('children').doc(childId),
+    db.collection('childActivities').doc(childId),
+    db.collection('crmQueues').doc(childId),
+  )) as [DocumentSnapshot<Child>, DocumentSnapshot<ChildActivity>, DocumentSnapshot<CrmQueue>];
   const child = childSnapshot.data();
   if (!child) throw new Refusal('child_not_found');
 
-  // The reads ran in parallel, so a query may predate the commit that the queue read saw.
-  const { updateTime } = queueSnapshot;
-  if (updateTime && (memberships.readTime < updateTime || bookings.readTime < updateTime)) {
-    throw new ConflictError(`Stale query for childId=${childId}`);
-  }
-
-  const record: ChildRecord = {
-    child,
-    memberships: memberships.docs.map(snapshot => snapshot.data()),
-    bookings: bookings.docs.map(snapshot => snapshot.data()),
-  };
-  return { record, queueSnapshot };
+  const activity = listCurrentActivity(compact([activitySnapshot.data()]), now);
+  return { record: { child, ...activity }, queueSnapshot };
 }
 
 export async function readChildRecord(context: Context, childId: string): Promise<ChildRecord> {
-  return (await retryOnConflict(() => readChildState(context, childId, context.getNow()))).record;
+  return (await readChildState(context, childId, context.getNow())).record;
 }
 
 /**

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { differenceBy } from 'es-toolkit';
 import type { User } from '../../../../domain/auth/user';
 import { pickAppearance, type Child } from '../../../../domain/family/child';
 import type { CrmInput } from '../../gateways/crm/operations';
@@ -12,6 +14,11 @@ export type FamilyEdits = Pick<CrmInput<'saveFamily'>, 'name' | 'email' | 'child
 
 export function getImportedChildId(crmChildId: string): string {
   return `crm-${crmChildId}`;
+}
+
+/** Returns the children that `remote` lists and its previous version `base` did not. */
+export function findAddedChildren(base: CrmFamily | undefined, remote: CrmFamily): CrmChild[] {
+  return differenceBy(remote.children, base?.children ?? [], ({ id }) => id);
 }
 
 /** Three-way merge: a local value that differs from `base` is an unsent edit, and wins. */
@@ -58,14 +65,18 @@ function mergeChildren(
   { owner, children }: Family,
   base: CrmFamily | undefined,
   remote: CrmFamily,
+  takenIds: readonly string[],
 ): Child[] {
   const matches = matchChildren(children, remote.children);
+  const addedChildren = findAddedChildren(base, remote);
   const merged = children.map(child => {
     const remoteChild = matches.get(child.id);
     if (!remoteChild) return child;
     const baseChild = base?.children.find(({ id }) => id === remoteChild.id) ?? remoteChild;
     return {
       ...child,
+      // The desk moved the child to another family and back.
+      ...(child.isArchived && addedChildren.includes(remoteChild) && { isArchived: false }),
       crmId: remoteChild.id,
       name: mergeValue(child.name, baseChild.name, remoteChild.name),
       birthDate: mergeValue(child.birthDate, baseChild.birthDate, remoteChild.birthDate),
@@ -76,7 +87,7 @@ function mergeChildren(
     if (merged.some(child => child.crmId === id)) continue;
     const appearance = pickAppearance(merged);
     merged.push({
-      id: getImportedChildId(id),
+      id: takenIds.includes(getImportedChildId(id)) ? randomUUID() : getImportedChildId(id),
       parentId: owner.id,
       crmId: id,
       name,
@@ -87,8 +98,16 @@ function mergeChildren(
   return merged;
 }
 
-/** Merges the CRM's `remote` family into `local`. `base` is the CRM's previous version, if any. */
-export function mergeFamily(local: Family, base: CrmFamily | undefined, remote: CrmFamily): Family {
+/**
+ * Merges the CRM's `remote` family into `local`. `base` is the CRM's previous version, if any.
+ * An imported child gets none of `takenChildIds`.
+ */
+export function mergeFamily(
+  local: Family,
+  base: CrmFamily | undefined,
+  remote: CrmFamily,
+  takenChildIds: readonly string[] = [],
+): Family {
   const { owner } = local;
   return {
     owner: {
@@ -97,7 +116,7 @@ export function mergeFamily(local: Family, base: CrmFamily | undefined, remote: 
       name: mergeValue(owner.name, base?.name ?? '', remote.name),
       email: mergeValue(owner.email, base?.email ?? null, remote.email),
     },
-    children: mergeChildren(local, base, remote),
+    children: mergeChildren(local, base, remote, takenChildIds),
   };
 }
 

@@ -7,8 +7,9 @@ import { readByIds } from '../../database/reads';
 import type { FamilyLink } from '../../database/serverCollections';
 import type { CrmFamily } from '../../gateways/crm/schemas';
 import { addSyncMark } from '../sync/syncMarks';
+import { archiveRemovedChildren, transferChildren } from './childTransfers';
 import { updateJoinedAdults } from './joinedAdults';
-import { mergeFamily, type Family } from './mergeFamily';
+import { findAddedChildren, mergeFamily, type Family } from './mergeFamily';
 
 export interface LinkedFamily extends Family {
   link: FamilyLink;
@@ -45,21 +46,33 @@ async function attemptReconciliation(
 
   // A link that was written after this pull began holds a newer family than the pull does.
   const isPullStale = linkSnapshot.updateTime !== undefined && linkSnapshot.updateTime > pullTime;
-  const remote = isPullStale && previousLink ? previousLink.base : pulledFamily;
+  const listed = isPullStale && previousLink ? previousLink.base : pulledFamily;
+
+  const batch = db.batch();
+  const { previousChildIds, retainedCrmIds } = await transferChildren(
+    context,
+    batch,
+    ownerId,
+    findAddedChildren(previousLink?.base, listed),
+  );
+  const remote = {
+    ...listed,
+    children: listed.children.filter(({ id }) => !retainedCrmIds.includes(id)),
+  };
   const storedChildren = childSnapshots.docs.map(snapshot => snapshot.data());
   const family = mergeFamily(
     { owner: storedOwner, children: storedChildren },
     previousLink?.base,
     remote,
+    previousChildIds,
   );
 
-  const batch = db.batch();
   const link: FamilyLink = {
     id: remote.id,
     ownerId,
-    joinedUserIds: [],
-    hasHistory: false,
-    ...previousLink,
+    joinedUserIds: previousLink?.joinedUserIds ?? [],
+    // A transferred child's history is copied like that of a new family.
+    hasHistory: previousLink?.hasHistory === true && previousChildIds.length === 0,
     base: remote,
   };
   link.joinedUserIds = await updateJoinedAdults(context, batch, family.owner, link, userIds);
@@ -74,6 +87,7 @@ async function attemptReconciliation(
     const updateTime = childSnapshots.docs.find(({ id }) => id === child.id)?.updateTime;
     setIfUnchanged(batch, { ref: db.collection('children').doc(child.id), updateTime }, child);
   }
+  archiveRemovedChildren(context, batch, family.children, remote);
   if (isChanged) setIfUnchanged(batch, linkSnapshot, link);
   if (isChanged || isPullStale) {
     addSyncMark(context, batch, [ownerSnapshot.ref]);

@@ -3,8 +3,9 @@ import type { Booking } from '../../../../domain/booking/booking';
 import { REMINDER_LEAD_MS } from '../../../../domain/notice/notice';
 import { formatCenterTime } from '../../../../domain/time';
 import type { Context } from '../../context';
-import { encodeFields, toTimestamp } from '../../database/converter';
+import { toTimestamp } from '../../database/converter';
 import { readByIds, readQuery } from '../../database/reads';
+import { updateActivityDocuments } from '../family/activityWrites';
 import { SMS_TEXTS } from '../smsTexts';
 import { readFamilyAdults, sendNoticeSms } from './familySms';
 import { addNotice, buildClassNotice } from './notices';
@@ -21,8 +22,9 @@ function claimReminders(context: Context, candidates: readonly Booking[]): Promi
   return context.db.runTransaction(async transaction => {
     const snapshots = await transaction.getAll(...candidates.map(({ id }) => bookings.doc(id)));
     const claimed = snapshots.map(snapshot => snapshot.data()).filter(isReminderDue);
+    const updates = claimed.map(({ id, childId }) => ({ id, childId, isReminded: true }));
+    updateActivityDocuments(context, transaction, 'bookings', updates);
     for (const booking of claimed) {
-      transaction.update(bookings.doc(booking.id), encodeFields({ isReminded: true }));
       addNotice(context, transaction, buildClassNotice(booking, { kind: 'reminder' }));
     }
     return claimed;

@@ -2,8 +2,9 @@ import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
 import type { Context } from '../../context';
 import { encodeFields } from '../../database/converter';
 import { readByIds, readDocument, readRequiredDocument } from '../../database/reads';
-import { deliverCancellations } from '../booking/deliveries';
+import { deliverCancellations } from '../booking/deliverCancellations';
 import type { Delivery, Settlement } from '../crmQueue/delivery';
+import { setActivityDocuments, updateActivityDocuments } from '../family/activityWrites';
 import {
   buildMembership,
   buildMembershipTombstone,
@@ -47,7 +48,10 @@ export async function deliverSale(
       decrementPendingWrites(context, batch, invoiceId);
       // A tombstone has no child, and keeps `crmId: null` until the void is delivered.
       if (membership?.childId) {
-        batch.update(membershipReference, encodeFields({ crmId: membershipId }));
+        const { id, childId } = membership;
+        updateActivityDocuments(context, batch, 'memberships', [
+          { id, childId, crmId: membershipId },
+        ]);
       }
       return [membershipReference];
     },
@@ -88,7 +92,9 @@ export async function deliverSaleVoid(
   return {
     addWrites(batch) {
       decrementPendingWrites(context, batch, invoiceId);
-      batch.set(membershipReference, buildMembershipTombstone(invoice, reference));
+      setActivityDocuments(context, batch, 'memberships', [
+        buildMembershipTombstone(invoice, reference),
+      ]);
       return [
         membershipReference,
         ...cancellations.flatMap(cancellation => cancellation.addWrites(batch)),

@@ -90,18 +90,18 @@ export function abortAttempt(
 }
 
 /** Records that the money of a paid `attempt` went back, and withdraws what it bought. */
-export function refundAttempt(
+export async function refundAttempt(
   context: Context,
   lock: InvoiceLock,
   attempt: PaymentAttempt,
-): PaymentAttempt {
+): Promise<PaymentAttempt> {
   const { invoice, childLock, now } = lock;
   const refundedAttempt: PaymentAttempt = { ...attempt, state: 'refunded', cancelledAt: now };
   lock.saveAttempt(refundedAttempt);
   lock.updateInvoice({ refundedAt: now });
   if (childLock) {
     lock.updateInvoice({ pendingCrmWriteCount: invoice.pendingCrmWriteCount + 1 });
-    withdrawMembership(context, childLock, invoice);
+    await withdrawMembership(context, childLock, invoice);
   }
   return refundedAttempt;
 }

@@ -2,8 +2,10 @@ import { partition } from 'es-toolkit';
 import type { Invoice } from '../../../../domain/payment/invoice';
 import { findDependentBookings } from '../../../../domain/payment/refund';
 import type { Context } from '../../context';
+import { readDocument } from '../../database/reads';
 import { requestCancellations } from '../booking/bookingRequests';
 import type { ChildLock } from '../crmQueue/childLock';
+import { deleteActivityDocuments, setActivityDocuments } from '../family/activityWrites';
 import { addNotice, type NoticeDraft } from '../notice/notices';
 import { addSyncMark } from '../sync/syncMarks';
 import {
@@ -22,16 +24,25 @@ function buildPaymentNotice(
 /** Stores the membership of a paid `invoice`, and queues its sale for the CRM. */
 export function grantMembership(context: Context, lock: ChildLock, invoice: Invoice): void {
   const reference = getMembershipReference(context, invoice.id);
-  lock.batch.set(reference, buildMembership(invoice));
+  setActivityDocuments(context, lock.batch, 'memberships', [buildMembership(invoice)]);
   addSyncMark(context, lock.batch, [reference]);
   lock.enqueueWrite({ kind: 'sale', invoiceId: invoice.id });
   addNotice(context, lock.batch, buildPaymentNotice(invoice, 'payment_received'));
 }
 
 /** Removes the membership of `invoice` and the bookings that only it covered, and queues both for the CRM. */
-export function withdrawMembership(context: Context, lock: ChildLock, invoice: Invoice): void {
+export async function withdrawMembership(
+  context: Context,
+  lock: ChildLock,
+  invoice: Invoice,
+): Promise<void> {
   const reference = getMembershipReference(context, invoice.id);
-  lock.batch.set(reference, buildMembershipTombstone(invoice, null));
+  // The desk may have passed the membership to another child.
+  const stored = await readDocument(reference);
+  if (stored) deleteActivityDocuments(context, lock.batch, 'memberships', [stored]);
+  setActivityDocuments(context, lock.batch, 'memberships', [
+    buildMembershipTombstone(invoice, null),
+  ]);
   addSyncMark(context, lock.batch, [reference]);
 
   const [pendingBookings, confirmedBookings] = partition(

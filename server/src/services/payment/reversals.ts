@@ -35,14 +35,14 @@ export async function sendReversal(
 ): Promise<ReversalOutcome> {
   const outcome = await requestReversal(context, dueAttempt);
 
-  return runWithAttemptLock(context, dueAttempt, (lock, attempt) => {
+  return runWithAttemptLock(context, dueAttempt, async (lock, attempt) => {
     // A concurrent call has already returned the money.
     if (attempt.cancelledAt !== null) return 'reversed';
     const answeredAttempt = { ...attempt, isReversalDue: false };
 
     if (outcome === 'reversed') {
       removeFlag(lock, attempt, 'reversal_failed');
-      if (attempt.state === 'paid') refundAttempt(context, lock, answeredAttempt);
+      if (attempt.state === 'paid') await refundAttempt(context, lock, answeredAttempt);
       else lock.saveAttempt({ ...answeredAttempt, cancelledAt: lock.now });
     } else {
       addFlag(lock, attempt, 'reversal_failed');

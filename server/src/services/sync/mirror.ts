@@ -1,11 +1,14 @@
-import { chunk, forEachAsync, isEqual } from 'es-toolkit';
+import { chunk, forEachAsync, isEqual, union } from 'es-toolkit';
 import type {
   CollectionReference,
+  DocumentReference,
   DocumentSnapshot,
   Query,
   Timestamp,
+  Transaction,
 } from 'firebase-admin/firestore';
 import type { Context } from '../../context';
+import { readPages } from '../../database/reads';
 import { addNotice, type NoticeDraft } from '../notice/notices';
 import {
   computeFingerprint,
@@ -16,11 +19,19 @@ import {
 import type { OpenSyncIndex } from './syncIndex';
 import { addSyncMark } from './syncMarks';
 
+const AUDIT_PAGE_SIZE = 2000;
 const DOCUMENTS_PER_TRANSACTION = 200;
 const TRANSACTION_CONCURRENCY = 4;
 
 interface Identified {
   id: string;
+}
+
+export interface DocumentChange<Document> {
+  reference: DocumentReference<Document>;
+  stored: Document | undefined;
+  /** Undefined if the document is deleted. */
+  next: Document | undefined;
 }
 
 /** How one Firestore collection follows the CRM's rows. */
@@ -35,6 +46,8 @@ export interface Mirror<Row extends Identified, Document extends Identified> {
   /** Whether the document holds a write that the CRM has not confirmed, and must be left alone. */
   isAwaitingCrm?(stored: Document, row: Row | undefined): boolean;
   buildNotices?(stored: Document, next: Document, row: Row | undefined): NoticeDraft[];
+  /** Without it, each document is set or deleted and nothing else is written. */
+  writeChanges?: (transaction: Transaction, changes: readonly DocumentChange<Document>[]) => void;
 }
 
 /** A pull of the whole center, made under the sync lease. */
@@ -77,42 +90,77 @@ function resolveDocument<Row extends Identified, Document extends Identified>(
   return { next: mirror.retireDocument?.(stored), fingerprint: undefined };
 }
 
-async function findIdsToCompare<Row extends Identified, Document extends Identified>(
+/** Returns the documents that an audit compares. */
+export async function readMirroredDocuments<Row extends Identified, Document extends Identified>(
   mirror: Mirror<Row, Document>,
-  pull: Pull,
-  rows: ReadonlyMap<string, Row>,
-  fingerprints: Fingerprints,
-): Promise<string[]> {
-  const ids = new Set(Object.keys(fingerprints).filter(id => !rows.has(id)));
-  for (const [id, row] of rows) {
-    if (fingerprints[id] !== computeFingerprint(row)) ids.add(id);
+): Promise<Document[]> {
+  const documents: Document[] = [];
+  for await (const snapshots of readPages(
+    mirror.window?.query ?? mirror.collection,
+    AUDIT_PAGE_SIZE,
+  )) {
+    documents.push(...snapshots.map(snapshot => snapshot.data()));
   }
-  if (!pull.isAudit) return [...ids];
+  return documents;
+}
 
-  const { docs } = await (mirror.window?.query ?? mirror.collection).get();
-  const storedDocuments = new Map(docs.map(snapshot => [snapshot.id, snapshot.data()]));
-  for (const id of new Set([...rows.keys(), ...storedDocuments.keys()])) {
+function findChangedRowIds(
+  rows: ReadonlyMap<string, Identified>,
+  fingerprints: Fingerprints,
+): string[] {
+  return union([...rows.keys()], Object.keys(fingerprints)).filter(
+    id => !rows.has(id) || fingerprints[id] !== computeFingerprint(rows.get(id)),
+  );
+}
+
+function findDifferingDocumentIds<Row extends Identified, Document extends Identified>(
+  mirror: Mirror<Row, Document>,
+  rows: ReadonlyMap<string, Row>,
+  documents: readonly Document[],
+): string[] {
+  const storedDocuments = new Map(documents.map(document => [document.id, document]));
+  return union([...rows.keys()], [...storedDocuments.keys()]).filter(id => {
     const row = rows.get(id);
     const stored = storedDocuments.get(id);
     const expected = row ? mirror.mergeRow(row, stored) : stored && mirror.retireDocument?.(stored);
-    if (!isEqual(stored, expected)) ids.add(id);
+    return !isEqual(stored, expected);
+  });
+}
+
+function writeDocuments<Document>(
+  transaction: Transaction,
+  changes: readonly DocumentChange<Document>[],
+): void {
+  for (const { reference, next } of changes) {
+    if (next) transaction.set(reference, next);
+    else transaction.delete(reference);
   }
-  return [...ids];
 }
 
 /**
  * Brings a collection in line with `pulledRows`, reading only the documents whose rows changed
  * and writing only those that differ. Returns the ids that it compared.
+ * `auditedDocuments` is the result of `readMirroredDocuments`, if an audit has it already.
  */
 export async function applyMirror<Row extends Identified, Document extends Identified>(
   context: Context,
   mirror: Mirror<Row, Document>,
   pulledRows: readonly Row[],
   pull: Pull,
+  auditedDocuments?: readonly Document[],
 ): Promise<Set<string>> {
+  const { writeChanges = writeDocuments } = mirror;
   const rows = new Map(pulledRows.map(row => [row.id, row]));
   const fingerprints = pull.index ? (pull.index.fingerprints[mirror.collection.id] ??= {}) : {};
-  const ids = await findIdsToCompare(mirror, pull, rows, fingerprints);
+  const differingIds = pull.isAudit
+    ? findDifferingDocumentIds(
+        mirror,
+        rows,
+        auditedDocuments ?? (await readMirroredDocuments(mirror)),
+      )
+    : [];
+  // Sorting keeps the bookings of one child together, so that few transactions write its activity.
+  const ids = union(findChangedRowIds(rows, fingerprints), differingIds).sort();
 
   async function applyChunk(chunkIds: string[]): Promise<void> {
     const committed = await context.db.runTransaction(async transaction => {
@@ -130,9 +178,8 @@ export async function applyMirror<Row extends Identified, Document extends Ident
       }));
 
       const changes = resolutions.filter(({ stored, next }) => !isEqual(stored, next));
+      writeChanges(transaction, changes);
       for (const { reference, stored, next } of changes) {
-        if (next) transaction.set(reference, next);
-        else transaction.delete(reference);
         const notices =
           stored && next && mirror.buildNotices?.(stored, next, rows.get(reference.id));
         notices?.forEach(notice => addNotice(context, transaction, notice));

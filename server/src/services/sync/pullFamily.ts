@@ -8,24 +8,22 @@ import type { CrmFamily } from '../../gateways/crm/schemas';
 import { pushFamilyEdits } from '../family/pushFamily';
 import { reconcileFamily, type LinkedFamily } from '../family/reconcileFamily';
 import { getSharedNotes } from '../teacher/rosterWrites';
+import { applyMembershipsAndBookings } from './activityMirrors';
 import { deduplicateBookings, toBookingRows, toMemberships, type LinkedChildren } from './crmRows';
 import { readDatabaseTime } from './databaseTime';
-import { applyMembershipsAndBookings } from './mirrors';
 import { readEmployeeUids } from './syncEmployees';
+import type { LinkedChild } from './syncIndex';
 
-export function getLinkedChildren({ children }: LinkedFamily): LinkedChildren {
-  return new Map(
-    children.flatMap(child =>
-      child.crmId
-        ? [
-            [
-              child.crmId,
-              { childId: child.id, parentId: child.parentId, sharedNotes: getSharedNotes(child) },
-            ],
-          ]
-        : [],
-    ),
-  );
+/** Leaves out a child whom the CRM no longer lists in this family. */
+export function getLinkedChildren({ children, link }: LinkedFamily): LinkedChildren {
+  const linkedChildren = new Map<string, LinkedChild>();
+  for (const { id: crmId } of link.base.children) {
+    const child = children.find(candidate => candidate.crmId === crmId);
+    if (!child) continue;
+    const { id: childId, parentId } = child;
+    linkedChildren.set(crmId, { childId, parentId, sharedNotes: getSharedNotes(child) });
+  }
+  return linkedChildren;
 }
 
 /** Copies one family's bookings and memberships; the first time, its whole history. */

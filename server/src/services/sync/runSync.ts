@@ -4,7 +4,6 @@ import { SECOND_MS } from '../../../../domain/time';
 import type { Context } from '../../context';
 import { flushPendingQueues } from '../crmQueue/flushQueue';
 import { readDatabaseTime } from './databaseTime';
-import { computeFingerprint } from './fingerprints';
 import type { CenterPull } from './mirror';
 import { applyActivity, fetchActivity } from './syncActivity';
 import { openSyncIndex, reindexAllUsers } from './syncIndex';
@@ -49,12 +48,7 @@ async function pullCenter(context: Context, scope: SyncScope): Promise<void> {
 
   index.isComplete ||= isAudit;
   await saveIndex();
-  const { rooms, ageLevels } = index.fingerprints;
-  const status = {
-    catalogFingerprint: computeFingerprint([rooms, ageLevels]),
-    scheduleSyncedAt: now,
-    ...(includesActivity && { syncedAt: now }),
-  };
+  const status = { scheduleSyncedAt: now, ...(includesActivity && { syncedAt: now }) };
   await context.db.collection('syncStatus').doc(SYNC_STATUS_ID).set(status, { merge: true });
 }
 

@@ -1,4 +1,4 @@
-import { forEachAsync, invert } from 'es-toolkit';
+import { forEachAsync, invert, sortBy } from 'es-toolkit';
 import type { Context } from '../../context';
 import type { CrmFamily } from '../../gateways/crm/schemas';
 import { catchGatewayError, GatewayError } from '../../gateways/gatewayError';
@@ -50,5 +50,8 @@ export async function syncFamilies(
   }
 
   await forEachAsync(crmFamilies, syncFamily, { concurrency: FAMILY_CONCURRENCY });
-  return new Map(Object.values(index.families).flatMap(family => Object.entries(family.children)));
+  // A family that the desk merged into another is no longer listed, so its links must come first and lose.
+  const listedIds = new Set(crmFamilies.map(({ id }) => id));
+  const families = sortBy(Object.entries(index.families), [([id]) => listedIds.has(id)]);
+  return new Map(families.flatMap(([, family]) => Object.entries(family.children)));
 }

@@ -8,7 +8,8 @@ import { extendSeries } from '../booking/extendSeries';
 import { processWaitlists } from '../waitlist/processWaitlist';
 import { toSessions, type EmployeeUids } from './crmRows';
 import { applyMirror, type CenterPull } from './mirror';
-import { createCopyMirror, createSessionMirror } from './mirrors';
+import { createSessionMirror } from './mirrors';
+import { syncCatalog } from './syncCatalog';
 import { syncEmployees } from './syncEmployees';
 
 export interface CrmSchedule {
@@ -37,15 +38,10 @@ export async function applySchedule(
   pull: CenterPull,
   now: Instant,
 ): Promise<SyncedSchedule> {
-  const { db } = context;
   const { catalog } = schedule;
   const employeeUids = await syncEmployees(context, schedule.employees);
   const sessions = toSessions(schedule.classes, catalog, employeeUids);
-  const rooms = catalog.rooms.map((room, sortIndex) => ({ ...room, sortIndex }));
-
-  await applyMirror(context, createCopyMirror(db.collection('rooms')), rooms, pull);
-  await applyMirror(context, createCopyMirror(db.collection('ageLevels')), catalog.ageLevels, pull);
-  await applyMirror(context, createCopyMirror(db.collection('packages')), catalog.packages, pull);
+  await syncCatalog(context, catalog, pull);
   const comparedIds = await applyMirror(context, createSessionMirror(context, now), sessions, pull);
 
   return { ...schedule, employeeUids, changedSessionIds: [...comparedIds], sessions };

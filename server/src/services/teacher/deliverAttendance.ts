@@ -1,19 +1,19 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { getBookingId } from '../../../../domain/booking/booking';
 import type { Context } from '../../context';
-import { encodeFields } from '../../database/converter';
 import { readDocument } from '../../database/reads';
 import type { CrmMembership } from '../../gateways/crm/schemas';
 import type { Delivery, Settlement } from '../crmQueue/delivery';
+import { updateActivityDocuments } from '../family/activityWrites';
 import { getMembershipId, toBookingStatus } from '../sync/crmRows';
 import { mergeIntoRoster } from './rosterWrites';
 
 async function settleMembership(
-  { db }: Context,
+  context: Context,
   { childId, isDeferred }: Delivery<'attendance'>,
   membership: CrmMembership,
 ): Promise<Settlement | undefined> {
-  const reference = db.collection('memberships').doc(getMembershipId(membership));
+  const reference = context.db.collection('memberships').doc(getMembershipId(membership));
   const stored = await readDocument(reference);
   if (stored?.childId !== childId) return undefined;
 
@@ -23,7 +23,9 @@ async function settleMembership(
     : membership.remaining;
   return {
     addWrites(batch) {
-      batch.update(reference, encodeFields({ remaining }));
+      updateActivityDocuments(context, batch, 'memberships', [
+        { id: stored.id, childId, remaining },
+      ]);
       return [reference];
     },
   };
@@ -58,7 +60,9 @@ export async function deliverAttendance(
       });
       if (!isInApp) return [roster];
 
-      batch.update(booking, encodeFields(bookingStatus));
+      updateActivityDocuments(context, batch, 'bookings', [
+        { id: booking.id, childId, ...bookingStatus },
+      ]);
       return [roster, booking, ...(membership?.addWrites(batch) ?? [])];
     },
   };

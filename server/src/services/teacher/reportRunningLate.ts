@@ -3,9 +3,9 @@ import { canReportRunningLate } from '../../../../domain/booking/booking';
 import type { FunctionInput } from '../../../../domain/contract';
 import { Refusal } from '../../../../domain/refusal';
 import type { Context } from '../../context';
-import { encodeFields } from '../../database/converter';
 import { readDocument } from '../../database/reads';
 import { readCallerUser, type Caller } from '../auth/access';
+import { updateActivityDocuments } from '../family/activityWrites';
 import { mergeIntoRoster } from './rosterWrites';
 
 /** Open to carers too, who are often the ones bringing the child. */
@@ -14,16 +14,17 @@ export async function reportRunningLate(
   { bookingId }: FunctionInput<'reportRunningLate'>,
   caller: Caller,
 ) {
-  const reference = context.db.collection('bookings').doc(bookingId);
   const [booking, user] = await Promise.all([
-    readDocument(reference),
+    readDocument(context.db.collection('bookings').doc(bookingId)),
     readCallerUser(context, caller),
   ]);
   if (booking?.parentId !== user.familyId) throw new Refusal('booking_not_found');
   if (!canReportRunningLate(booking, context.getNow())) throw new Refusal('class_not_today');
 
   const batch = context.db.batch();
-  batch.update(reference, encodeFields({ isRunningLate: true }));
+  updateActivityDocuments(context, batch, 'bookings', [
+    { id: bookingId, childId: booking.childId, isRunningLate: true },
+  ]);
   mergeIntoRoster(context, batch, booking, {
     lateChildIds: FieldValue.arrayUnion(booking.childId),
   });

@@ -9,7 +9,7 @@ import { isReservedForWaitlist, type ClassSession } from '../../../../domain/sch
 import type { Context } from '../../context';
 import { MAX_IN_FILTER_VALUES } from '../../database/database';
 import { readDocument, readQuery, readRequiredDocument } from '../../database/reads';
-import { findBookingReferences, stageBooking } from '../booking/bookingRequests';
+import { findBookingReferences, stageBookings } from '../booking/bookingRequests';
 import { runWithChildLock } from '../crmQueue/childLock';
 import { flushQueue } from '../crmQueue/flushQueue';
 import { removeEntry } from './waitlistEntries';
@@ -32,12 +32,9 @@ function planEntry(
     const references = findBookingReferences(lock, [session.id]);
     const isRequested = isWaiting && mayBook && eligibility.outcome === 'eligible';
     if (isRequested) {
-      const item = stageBooking(
-        context,
-        lock,
-        createPendingBooking(lock.record, session, lock.now),
-      );
-      references.push(lock.enqueueWrite({ kind: 'book', items: [item], isFromWaitlist: true }));
+      const booking = createPendingBooking(lock.record, session, lock.now);
+      const items = stageBookings(context, lock, [booking]);
+      references.push(lock.enqueueWrite({ kind: 'book', items, isFromWaitlist: true }));
     }
     return { eligibility, references, isRequested };
   });

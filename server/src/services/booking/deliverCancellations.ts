@@ -1,0 +1,47 @@
+import type { Context } from '../../context';
+import { readByIds } from '../../database/reads';
+import type { Delivery, Settlement } from '../crmQueue/delivery';
+import { updateActivityDocuments } from '../family/activityWrites';
+import { toBookingStatus } from '../sync/crmRows';
+import { removeFromRoster } from '../teacher/rosterWrites';
+import { getBookingKey, getBookingReference, pairResults, storeBookedCount } from './classResults';
+
+export async function deliverCancellations(
+  context: Context,
+  delivery: Delivery<'cancel'>,
+): Promise<Settlement> {
+  const { write, childId, crmChildId } = delivery;
+  const { results } = await context.crm.call('cancelBookings', {
+    reference: write.reference,
+    childId: crmChildId,
+    items: write.items.map(({ sessionId, isLate }) => ({ classId: sessionId, isLate })),
+  });
+  const pairs = pairResults(write.items, results);
+  // A family's pull can import a desk booking before any sync has stored its class.
+  const storedSessions = await readByIds(
+    context.db.collection('sessions'),
+    write.items.map(({ sessionId }) => sessionId),
+  );
+
+  return {
+    addWrites(batch) {
+      const updates = pairs.map(({ item, result }) => ({
+        ...getBookingKey(childId, item.sessionId),
+        ...toBookingStatus(result.status),
+        pendingAction: null,
+      }));
+      updateActivityDocuments(context, batch, 'bookings', updates);
+
+      return pairs.flatMap(({ item, result }) => {
+        const roster =
+          toBookingStatus(result.status).status === 'cancelled'
+            ? [removeFromRoster(context, batch, item, delivery)]
+            : [];
+        const session = storedSessions.some(({ id }) => id === item.sessionId)
+          ? [storeBookedCount(context, batch, result)]
+          : [];
+        return [...session, getBookingReference(context, childId, item.sessionId), ...roster];
+      });
+    },
+  };
+}
