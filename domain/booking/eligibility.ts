@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import { getAgeInMonths, isInAgeRange } from '../family/age';
 import type { Child } from '../family/child';
 import { getMembershipStatus, type Membership } from '../membership/membership';
@@ -103,13 +104,14 @@ export function checkEligibility(
   session: ClassSession,
   now: Instant,
 ): Eligibility {
-  const uncoveredBefore = computeCoverage(record.bookings, record.memberships).uncoveredIds;
+  const getCoverageBefore = once(() => computeCoverage(record.bookings, record.memberships));
+  const wasUncovered = (id: string) => getCoverageBefore().uncoveredIds.has(id);
   const existing = findBooking(record, session.id);
   if (existing?.pendingAction === 'cancel') {
     return { outcome: 'refused', reason: 'confirmation_pending' };
   }
   if (existing && isHoldingPlace(existing)) {
-    return { outcome: 'already_booked', needsRenewal: uncoveredBefore.has(existing.id) };
+    return { outcome: 'already_booked', needsRenewal: wasUncovered(existing.id) };
   }
 
   const reason =
@@ -122,7 +124,7 @@ export function checkEligibility(
   const uncoveredAfter = computeCoverage(bookings, record.memberships).uncoveredIds;
   const leavesImminentClassUncovered = bookings.some(
     ({ id, start }) =>
-      uncoveredAfter.has(id) && !uncoveredBefore.has(id) && start - now <= RELEASE_LEAD_MS,
+      uncoveredAfter.has(id) && start - now <= RELEASE_LEAD_MS && !wasUncovered(id),
   );
   const needsRenewal = uncoveredAfter.has(candidate.id);
   const isImminent = candidate.start - now <= RELEASE_LEAD_MS;

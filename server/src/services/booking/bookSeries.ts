@@ -15,7 +15,7 @@ import { formatCenterTime, getCenterDay, getWeekday, type Day } from '../../../.
 import type { Context } from '../../context';
 import { readDocument, readQuery } from '../../database/reads';
 import { requireFamilyDocument, type Caller } from '../auth/access';
-import { runWithChildLock } from '../crmQueue/childLock';
+import { runWithChildLock, type ChildLock } from '../crmQueue/childLock';
 import { flushQueue } from '../crmQueue/flushQueue';
 import { requireFamilyChild } from '../family/childAccess';
 import { assertNoRefundCancellation } from './bookingRequests';
@@ -27,7 +27,6 @@ type WeeklyClass = Pick<
 >;
 
 interface SeriesRequest {
-  childId: string;
   weeklyClass: WeeklyClass;
   from: Day;
   until?: Day | null;
@@ -68,82 +67,82 @@ function mergeSeries(requested: Series, existing: Series | undefined): Series {
   };
 }
 
-/** Without `until` the end depends on the child's memberships, so it reads as far as a series can go. */
-function readWeeklySessions({ db }: Context, { weeklyClass, from, until }: SeriesRequest) {
-  const maxEnd = getMaxSeriesEnd(from);
-  return readQuery(
-    db
-      .collection('sessions')
-      .where('seriesId', '==', weeklyClass.sessionSeriesId)
-      .where('day', '>=', from)
-      .where('day', '<=', until && until < maxEnd ? until : maxEnd),
+async function recordSeries(context: Context, lock: ChildLock, request: SeriesRequest) {
+  const { record, now } = lock;
+  const { id: childId, parentId } = record.child;
+  const { weeklyClass, from } = request;
+  const seriesId = getSeriesId(childId, weeklyClass.sessionSeriesId);
+  const until = resolveEndDate(request, record);
+  const [existing, sessions] = await Promise.all([
+    readDocument(context.db.collection('series').doc(seriesId)),
+    readQuery(
+      context.db
+        .collection('sessions')
+        .where('seriesId', '==', weeklyClass.sessionSeriesId)
+        .where('day', '>=', from)
+        .where('day', '<=', until),
+    ),
+  ]);
+
+  const plan = planSeries(record, sessions, now);
+  const [firstSkipped] = plan.skipped;
+  if (plan.booked.length === 0 && firstSkipped) throw new Refusal(firstSkipped.reason);
+  assertNoRefundCancellation(
+    lock,
+    plan.booked.map(({ sessionId }) => sessionId),
   );
+
+  const series = mergeSeries(
+    {
+      ...weeklyClass,
+      id: seriesId,
+      childId,
+      parentId,
+      from,
+      until,
+      status: 'active',
+      checkedSessionIds: [],
+    },
+    existing,
+  );
+  return {
+    seriesId,
+    record,
+    now,
+    sessions,
+    references: requestSeriesBookings(context, lock, series, plan),
+  };
 }
 
+/** `request` can be a promise, so that its reads run in parallel with the lock's. */
 async function bookWeeks(
   context: Context,
-  request: SeriesRequest,
+  childId: string,
+  request: SeriesRequest | Promise<SeriesRequest>,
   caller: Caller,
 ): Promise<FunctionOutput<'bookSeries'>> {
-  const { childId, weeklyClass, from } = request;
-  const seriesId = getSeriesId(childId, weeklyClass.sessionSeriesId);
-
-  // Started here so that it runs in parallel with the lock's read.
-  const sessionsRead = readWeeklySessions(context, request);
-
   const recording = runWithChildLock(context, childId, async lock => {
-    const { parentId } = await requireFamilyChild(context, caller, lock.record.child);
-    const until = resolveEndDate(request, lock.record);
-    const existing = await readDocument(context.db.collection('series').doc(seriesId));
-    const sessions = (await sessionsRead).filter(({ day }) => day <= until);
-
-    const plan = planSeries(lock.record, sessions, lock.now);
-    const [firstSkipped] = plan.skipped;
-    if (plan.booked.length === 0 && firstSkipped) throw new Refusal(firstSkipped.reason);
-    assertNoRefundCancellation(
-      lock,
-      plan.booked.map(({ sessionId }) => sessionId),
-    );
-
-    const series = mergeSeries(
-      {
-        ...weeklyClass,
-        id: seriesId,
-        childId,
-        parentId,
-        from,
-        until,
-        status: 'active',
-        checkedSessionIds: [],
-      },
-      existing,
-    );
-    return { lock, sessions, references: requestSeriesBookings(context, lock, series, plan) };
+    await requireFamilyChild(context, caller, lock.record.child);
+    return recordSeries(context, lock, await request);
   });
-  const [{ result, queue }] = await Promise.all([recording, sessionsRead]);
+  const [{ result, queue }] = await Promise.all([recording, request]);
 
   const { isConfirmed, refusals } = await flushQueue(context, queue, result.references);
-  const { booked, skipped } = planSeries(
-    result.lock.record,
-    result.sessions,
-    result.lock.now,
-    refusals,
-  );
-  return { seriesId, isConfirmed, booked, skipped };
+  const { booked, skipped } = planSeries(result.record, result.sessions, result.now, refusals);
+  return { seriesId: result.seriesId, isConfirmed, booked, skipped };
 }
 
-export async function bookSeries(
+export function bookSeries(
   context: Context,
   { childId, sessionId, until }: FunctionInput<'bookSeries'>,
   caller: Caller,
 ) {
-  const session = await readDocument(context.db.collection('sessions').doc(sessionId));
-  if (!session) throw new Refusal('class_not_found');
-  return bookWeeks(
-    context,
-    { childId, weeklyClass: getWeeklyClass(session), from: session.day, until },
-    caller,
-  );
+  async function readRequest(): Promise<SeriesRequest> {
+    const session = await readDocument(context.db.collection('sessions').doc(sessionId));
+    if (!session) throw new Refusal('class_not_found');
+    return { weeklyClass: getWeeklyClass(session), from: session.day, until };
+  }
+  return bookWeeks(context, childId, readRequest(), caller);
 }
 
 /** Extends a series from its end date to the end of the child's latest membership. */
@@ -155,5 +154,5 @@ export async function continueSeries(
   const stored = await readDocument(context.db.collection('series').doc(seriesId));
   const series = await requireFamilyDocument(context, caller, stored, 'series_not_found');
   const from = getSeriesContinuationStart(series, getCenterDay(context.getNow()));
-  return bookWeeks(context, { childId: series.childId, weeklyClass: series, from }, caller);
+  return bookWeeks(context, series.childId, { weeklyClass: series, from }, caller);
 }
