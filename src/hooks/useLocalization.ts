@@ -1,20 +1,18 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { createContext, use } from 'react';
 import type { Language } from '../../domain/language';
-import { createFormatters } from '../i18n/formatters';
+import type { createFormatters } from '../i18n/formatters';
 import type { Translate } from '../i18n/resources';
-import { selectToday } from '../store/selectors/device';
-import { useAppSelector } from './useAppSelector';
 
-/** Returns `t` and the formatters for the current language. */
-export function useLocalization() {
-  const { t, i18n } = useTranslation();
-  const language = i18n.language as Language;
-  const today = useAppSelector(selectToday);
-  return useMemo(
-    () => ({ t: t as Translate, language, ...createFormatters(t, language, today) }),
-    [t, language, today],
-  );
+export interface Localization extends ReturnType<typeof createFormatters> {
+  t: Translate;
+  language: Language;
 }
 
-export type Localization = ReturnType<typeof useLocalization>;
+export const LocalizationContext = createContext<Localization | null>(null);
+
+/** Returns `t` and the formatters for the current language. */
+export function useLocalization(): Localization {
+  const localization = use(LocalizationContext);
+  if (!localization) throw new Error('useLocalization was called outside LocalizationProvider');
+  return localization;
+}

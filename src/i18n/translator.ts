@@ -4,9 +4,9 @@ import { createInstance } from 'i18next';
 import { LANGUAGES, type Language } from '../../domain/language';
 import { collectTexts } from './resources';
 
-export function createTranslator(initialLanguage: Language) {
+export function createTranslator(currentLanguage: Language) {
   const translator = createInstance({
-    lng: initialLanguage,
+    lng: currentLanguage,
     resources: Object.fromEntries(
       LANGUAGES.map(language => [language, { translation: collectTexts(language) }]),
     ),

@@ -5,7 +5,8 @@ const MAX_LIST_BYTES = 12_000;
 /** redux-persist serializes a value twice. Percent-encoding gives one escape for each UTF-8 byte. */
 export function countStoredBytes(item: unknown): number {
   const text = JSON.stringify(JSON.stringify(item));
-  return encodeURI(text).replace(/%../g, '_').length;
+  const nonAsciiText = text.replace(/[ -~]+/g, '');
+  return text.length - nonAsciiText.length + encodeURI(nonAsciiText).length / '%00'.length;
 }
 
 /** Returns the leading `items` that fit in `MAX_LIST_BYTES` of storage. */

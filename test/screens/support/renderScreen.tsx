@@ -2,17 +2,16 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { act, render, screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { LocalizationProvider } from '../../../src/components/ui/LocalizationProvider';
 import { useProfileSync } from '../../../src/hooks/auth/useProfileSync';
 import { UidContext } from '../../../src/hooks/auth/useUid';
 import { useFamilyData } from '../../../src/hooks/family/useFamilyData';
 import { useCatalogData } from '../../../src/hooks/schedule/useCatalogData';
 import { useClockTicks } from '../../../src/hooks/useClockTicks';
 import { ServicesContext } from '../../../src/hooks/useServices';
-import { createTranslator } from '../../../src/i18n/translator';
 import { STACK_OPTIONS } from '../../../src/navigation/stackOptions';
 import { createStore } from '../../../src/store/store';
 import { MONDAY_MORNING } from '../../support/entities';
@@ -72,17 +71,16 @@ function StoreListeners({ children }) {
 export async function renderScreen(component, params, backendValues) {
   const services = { backend: createBackend(backendValues), device: createDevice() };
   const { store } = createStore(services.device.storage);
-  const translator = createTranslator('en');
   const addProviders = content => (
     <GestureHandlerRootView>
       <ServicesContext value={services}>
-        <I18nextProvider i18n={translator}>
-          <Provider store={store}>
+        <Provider store={store}>
+          <LocalizationProvider deviceLanguage="en">
             <UidContext value="parent1">
               <StoreListeners>{content}</StoreListeners>
             </UidContext>
-          </Provider>
-        </I18nextProvider>
+          </LocalizationProvider>
+        </Provider>
       </ServicesContext>
     </GestureHandlerRootView>
   );

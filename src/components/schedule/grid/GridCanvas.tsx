@@ -58,19 +58,22 @@ export function GridCanvas({
           <View key={hour} style={[styles.hourLine, { top: (rowIndex + 1) * rowHeight }]} />
         ))}
         {isToday && <NowLine hours={layout.hours} rowHeight={rowHeight} />}
-        {layout.tiles
-          .filter(tile => isColumnVisible(tile.columnIndex))
-          .map(({ session, left, top, width, height }) => (
-            <ClassTile
-              key={session.id}
-              session={session}
-              left={left * columnWidth}
-              top={top * rowHeight}
-              width={width * columnWidth}
-              height={height * rowHeight}
-              onPress={onOpenSession}
-            />
-          ))}
+        {layout.columns.map(
+          (tiles, columnIndex) =>
+            isColumnVisible(columnIndex) &&
+            tiles.map(({ session, left, top, width, height }, tileIndex) => (
+              <ClassTile
+                // Keyed by position, so that another day or filter reuses the views.
+                key={tileIndex}
+                session={session}
+                left={left * columnWidth}
+                top={top * rowHeight}
+                width={width * columnWidth}
+                height={height * rowHeight}
+                onPress={onOpenSession}
+              />
+            )),
+        )}
       </View>
     </Animated.View>
   );

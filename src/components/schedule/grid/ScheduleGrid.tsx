@@ -90,10 +90,10 @@ export function ScheduleGrid({
               <>
                 <View style={styles.roomHeader}>
                   {layout.rooms.map(
-                    ({ id, name }, index) =>
+                    ({ name }, index) =>
                       isColumnVisible(index) && (
                         <RoomLabel
-                          key={id}
+                          key={index}
                           name={name}
                           index={index}
                           geometry={geometry}

@@ -5,7 +5,6 @@ import { getMinuteOfDay, HOUR_MS, type Instant } from '../../../../domain/time';
 /** Horizontal values are in columns and vertical ones in hour rows, so a layout holds at any zoom. */
 export interface TileLayout {
   session: ClassSession;
-  columnIndex: number;
   left: number;
   width: number;
   top: number;
@@ -17,7 +16,8 @@ export interface GridLayout {
   rooms: Room[];
   /** The hours of the day that have a class, one per row. */
   hours: number[];
-  tiles: TileLayout[];
+  /** The tiles of each of `rooms`. */
+  columns: TileLayout[][];
 }
 
 const getHourOfDay = (instant: Instant) => getMinuteOfDay(instant) / 60;
@@ -61,12 +61,11 @@ export function computeGridLayout(
   const rooms = allRooms.filter(room => Object.hasOwn(sessionsByRoom, room.id));
   const hours = uniq(sessions.flatMap(listCoveredHours)).sort((a, b) => a - b);
 
-  const tiles = rooms.flatMap((room, columnIndex) =>
+  const columns = rooms.map((room, columnIndex) =>
     groupIntoLanes(sessionsByRoom[room.id] ?? []).flatMap(lanes =>
       lanes.flatMap((lane, laneIndex) =>
         lane.map(session => ({
           session,
-          columnIndex,
           left: columnIndex + laneIndex / lanes.length,
           width: 1 / lanes.length,
           top: findRowPosition(hours, session.start) ?? 0,
@@ -75,5 +74,5 @@ export function computeGridLayout(
       ),
     ),
   );
-  return { rooms, hours, tiles };
+  return { rooms, hours, columns };
 }

@@ -7,16 +7,17 @@ import type { GridViewport } from './useGridViewport';
 
 /** Scrolls today to its first class that has not ended. Other days start at the top and share their position. */
 export function useScrollToNow(
-  { tiles }: GridLayout,
+  { columns }: GridLayout,
   { requestedY, layoutZoom }: GridViewport,
   isToday: boolean,
   filterKey: string,
 ): void {
-  const isShowingToday = isToday && tiles.length > 0;
+  const isShowingToday = isToday && columns.length > 0;
   const store = useAppStore();
   const findScrollY = useEffectEvent(() => {
     const now = selectNow(store.getState());
-    const currentRows = tiles
+    const currentRows = columns
+      .flat()
       .filter(({ session }) => session.end > now)
       .map(({ top }) => Math.floor(top));
     return currentRows.length > 0 ? Math.min(...currentRows) * HOUR_HEIGHT * layoutZoom : 0;
