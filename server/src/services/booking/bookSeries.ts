@@ -7,6 +7,7 @@ import {
   getSeriesId,
   planSeries,
   type Series,
+  type SessionRefusals,
 } from '../../../../domain/booking/series';
 import type { FunctionInput, FunctionOutput } from '../../../../domain/contract';
 import { Refusal } from '../../../../domain/refusal';
@@ -107,10 +108,9 @@ async function recordSeries(context: Context, lock: ChildLock, request: SeriesRe
   );
   return {
     seriesId,
-    record,
-    now,
-    sessions,
     references: requestSeriesBookings(context, lock, series, plan),
+    revisePlan: (refusals: SessionRefusals) =>
+      Object.values(refusals).some(Boolean) ? planSeries(record, sessions, now, refusals) : plan,
   };
 }
 
@@ -128,7 +128,7 @@ async function bookWeeks(
   const [{ result, queue }] = await Promise.all([recording, request]);
 
   const { isConfirmed, refusals } = await flushQueue(context, queue, result.references);
-  const { booked, skipped } = planSeries(result.record, result.sessions, result.now, refusals);
+  const { booked, skipped } = result.revisePlan(refusals);
   return { seriesId: result.seriesId, isConfirmed, booked, skipped };
 }
 
