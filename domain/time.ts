@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 /** Milliseconds since the Unix epoch. Stored in Firestore as a Timestamp. */
 export type Instant = number;
 
@@ -20,8 +22,13 @@ export function formatCenterDateTime(instant: Instant): string {
   return new Date(instant + CENTER_UTC_OFFSET_MS).toISOString().slice(0, 19);
 }
 
+// Memoized, because the booking rules ask for the same few days thousands of times.
+const formatEpochDay = memoize((dayCount: number) =>
+  new Date(dayCount * DAY_MS).toISOString().slice(0, 10),
+);
+
 export function getCenterDay(instant: Instant): Day {
-  return formatCenterDateTime(instant).slice(0, 10);
+  return formatEpochDay(Math.floor((instant + CENTER_UTC_OFFSET_MS) / DAY_MS));
 }
 
 /** Returns the center's wall-clock time as `HH:mm`. */

@@ -2,7 +2,7 @@ import { takeWhile } from 'es-toolkit';
 
 const MAX_LIST_BYTES = 12_000;
 
-/** redux-persist serializes a value twice. Percent-encoding gives one escape for each UTF-8 byte. */
+/** redux-persist serializes a value twice. An ASCII character is one byte; percent-encoding counts the UTF-8 bytes of the rest. */
 export function countStoredBytes(item: unknown): number {
   const text = JSON.stringify(JSON.stringify(item));
   const nonAsciiText = text.replace(/[ -~]+/g, '');

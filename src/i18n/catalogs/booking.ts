@@ -68,7 +68,8 @@ export const booking = defineCatalog({
       class_full: 'The class is full',
       wrong_age: 'This class is for another age',
       time_clash: 'Has another class at this time',
-      too_many_bookings: 'A child can have up to 500 bookings. Please ask at the desk',
+      too_many_bookings:
+        'This child has too many bookings, counting cancelled ones. The desk can book this class',
       confirmation_pending: 'The center is still confirming your last change',
       crm_refused: 'The center declined this booking. Please ask at the desk',
     },
@@ -170,7 +171,8 @@ export const booking = defineCatalog({
       class_full: 'Мест нет',
       wrong_age: 'Занятие для другого возраста',
       time_clash: 'В это время уже есть занятие',
-      too_many_bookings: 'У ребёнка может быть до 500 записей. Обратитесь к администратору',
+      too_many_bookings:
+        'У ребёнка слишком много записей, считая отменённые. Записать может администратор',
       confirmation_pending: 'Центр ещё подтверждает прошлое изменение',
       crm_refused: 'Центр отклонил запись. Обратитесь к администратору',
     },
@@ -269,7 +271,7 @@ export const booking = defineCatalog({
       wrong_age: 'Bu dars boshqa yosh uchun',
       time_clash: 'Bu vaqtda boshqa darsi bor',
       too_many_bookings:
-        'Bolani koʻpi bilan 500 ta darsga yozish mumkin. Administratorga murojaat qiling',
+        'Bolaning yozuvlari, bekor qilinganlari bilan, juda koʻp. Darsga administrator yozib qoʻyadi',
       confirmation_pending: 'Markaz oxirgi oʻzgarishni hali tasdiqlamoqda',
       crm_refused: 'Markaz yozuvni rad etdi. Administratorga murojaat qiling',
     },

@@ -1,116 +1,205 @@
-import { getOutcome, setUpCenter } from '../../support/serverTests';
+import { STAFF_MEMBER } from '../../support/crmDesk';
+import { createInvoice } from '../../support/payments';
+import { getOutcome, saveChild, setUpCenter } from '../../support/serverTests';
+
+const CHILD_COLLECTIONS = [
+  'children',
+  'bookings',
+  'memberships',
+  'childActivities',
+  'series',
+  'passes',
+];
 
 const center = setUpCenter();
 
 let source;
-let target;
+let child;
 let lesson;
 
 beforeEach(async () => {
   source = await center.enrollFamily({ children: [{ name: 'Madina' }] });
-  target = await center.enrollFamily({ children: [] });
+  ({ child } = source);
   lesson = await center.publishClass();
-  await center.bookClass(source, lesson);
+  await center.call('bookSeries', { childId: child.id, sessionId: lesson.id }, source);
+  await center.call('issuePass', { childId: child.id }, source);
+  await saveChild(center, child.id, { notes: 'Allergic to nuts', areNotesShared: true });
+  await center.sync();
 });
 
-function moveChild(from, to) {
-  to.crmFamily.children.push(from.crmFamily.children.pop());
+function moveChild(fromCrmFamily, toCrmFamily) {
+  toCrmFamily.children.push(fromCrmFamily.children.pop());
 }
 
-async function listOwned(collectionName, family) {
-  const documents = await center.readCollection(collectionName);
-  return documents.filter(({ parentId, isArchived }) => parentId === family.uid && !isArchived);
+function mergeInto(crmFamily) {
+  moveChild(source.crmFamily, crmFamily);
+  center.crm.families = [crmFamily];
 }
 
-describe.each([
-  ['moves a child to another family', () => moveChild(source, target)],
-  [
-    'merges a family into another',
-    () => {
-      moveChild(source, target);
-      center.crm.families = [target.crmFamily];
-    },
-  ],
-])('when the desk %s', (_, changeFamilies) => {
+async function syncTwice() {
+  await center.sync();
+  await center.sync();
+}
+
+async function listOwned({ uid }, collectionNames = CHILD_COLLECTIONS) {
+  const documents = await Promise.all(collectionNames.map(name => center.readCollection(name)));
+  return documents.flat().filter(({ parentId }) => parentId === uid);
+}
+
+const DESK_CHANGES = [
+  ['moves a child to', crmFamily => moveChild(source.crmFamily, crmFamily)],
+  ['merges a family into', mergeInto],
+];
+
+describe.each(DESK_CHANGES)('when the desk %s a family that uses the app', (_, changeFamilies) => {
+  let target;
+  let previousBookings;
+
   beforeEach(async () => {
-    changeFamilies();
+    target = await center.enrollFamily({ children: [] });
+    previousBookings = await center.readCollection('bookings');
+    changeFamilies(target.crmFamily);
     await center.sync();
   });
 
-  test('the new family has the child with its membership and booking', async () => {
-    const [{ id: childId }] = await listOwned('children', target);
-
-    expect(await listOwned('memberships', target)).toMatchObject([{ childId }]);
-    expect(await listOwned('bookings', target)).toMatchObject([{ childId, status: 'booked' }]);
+  test("the new family has each of the child's documents", async () => {
+    expect(await listOwned(target)).toHaveLength(CHILD_COLLECTIONS.length);
   });
 
-  test('the previous family no longer sees the child', async () => {
-    expect(await listOwned('children', source)).toEqual([]);
+  test('the bookings change only their owner', async () => {
+    await syncTwice();
+
+    expect(await center.readCollection('bookings')).toEqual(
+      previousBookings.map(booking => ({ ...booking, parentId: target.uid })),
+    );
   });
 
-  test('the previous family cannot cancel its booking', async () => {
-    const bookingId = `${source.child.id}_${lesson.id}`;
-
-    await getOutcome(center.call('cancelBooking', { bookingId }, source));
-
-    expect(center.crm.findBooking(source.child.crmId, lesson.id).status).toBe('booked');
+  test("the previous family's notes are removed", async () => {
+    expect((await center.readDocument('children', child.id)).notes).toBeUndefined();
   });
 
   test("deleting the previous family's account keeps the booking", async () => {
     await center.call('deleteAccount', { isConfirmed: true }, source);
 
-    expect(center.crm.findBooking(source.child.crmId, lesson.id).status).toBe('booked');
+    expect(center.crm.findBooking(child.crmId, lesson.id).status).toBe('booked');
   });
 });
 
-test('a child that the desk moves to a family without the app is archived', async () => {
-  center.desk.addFamily().children.push(source.crmFamily.children.pop());
+describe.each(DESK_CHANGES)('when the desk %s a family without the app', (_, changeFamilies) => {
+  let crmFamily;
 
-  await center.sync();
+  beforeEach(async () => {
+    crmFamily = center.desk.addFamily({ children: [] });
+    changeFamilies(crmFamily);
+    await syncTwice();
+  });
 
-  expect(await listOwned('children', source)).toEqual([]);
+  test('the previous family has nothing about the child', async () => {
+    await syncTwice();
+
+    expect(await listOwned(source, [...CHILD_COLLECTIONS, 'notices'])).toEqual([]);
+  });
+
+  test('the new family gets the child when it signs in', async () => {
+    const target = await center.signIn(crmFamily.phones[0]);
+
+    expect(await listOwned(target, ['children', 'bookings'])).toMatchObject([
+      { name: 'Madina' },
+      { status: 'booked' },
+    ]);
+  });
+
+  test("deleting the previous family's account removes the child's document", async () => {
+    await center.call('deleteAccount', { isConfirmed: true }, source);
+
+    expect(await center.readCollection('children')).toEqual([]);
+  });
 });
 
-test('a child that one pull lacks returns with its booking', async () => {
-  const expectedBookings = await listOwned('bookings', source);
+test('a parent whose family is merged into another with their number keeps everything', async () => {
+  const expected = await listOwned(source);
+  mergeInto(center.desk.addFamily({ phones: [source.phone], children: [] }));
+
+  await syncTwice();
+
+  expect(await listOwned(source)).toEqual(expected);
+});
+
+test('a child that the desk removes and adds again returns unchanged', async () => {
+  const expected = await listOwned(source);
   const crmChild = source.crmFamily.children.pop();
   await center.sync();
   source.crmFamily.children.push(crmChild);
 
   await center.sync();
 
-  expect(await listOwned('children', source)).toMatchObject([{ id: source.child.id }]);
-  expect(await listOwned('bookings', source)).toEqual(expectedBookings);
+  expect(await listOwned(source)).toEqual(expected);
 });
 
-test('a transferred child brings its history', async () => {
-  const pastLesson = center.desk.addClass({ day: '2026-12-01' });
-  center.crm.setBookingStatus(source.child.crmId, pastLesson.id, 'attended');
-  moveChild(source, target);
+test('a family that one pull lacks keeps everything', async () => {
+  const expected = await listOwned(source);
+  center.crm.families = [];
 
   await center.sync();
 
-  expect(await listOwned('bookings', target)).toContainEqual(
-    expect.objectContaining({ sessionId: pastLesson.id }),
-  );
+  expect(await listOwned(source)).toEqual(expected);
 });
 
-test('a child that the desk moves back is restored', async () => {
-  moveChild(source, target);
+test('a moved child that the desk enters again in its first family is in both', async () => {
+  const crmFamily = center.desk.addFamily({ children: [] });
+  moveChild(source.crmFamily, crmFamily);
+  source.crmFamily.children.push({ ...crmFamily.children[0], id: 'entered-again' });
   await center.sync();
-  moveChild(target, source);
 
-  await center.sync();
+  const target = await center.signIn(crmFamily.phones[0]);
 
-  expect(await listOwned('children', source)).toMatchObject([{ id: source.child.id }]);
-  expect(await listOwned('children', target)).toEqual([]);
+  expect(await listOwned(source, ['children'])).toMatchObject([{ crmId: 'entered-again' }]);
+  expect(await listOwned(target, ['children'])).toMatchObject([{ crmId: child.crmId }]);
 });
 
-test('a child that two families list stays with the first', async () => {
-  target.crmFamily.children.push(source.crmFamily.children[0]);
+describe('a child that two families list', () => {
+  let target;
 
-  await center.sync();
+  beforeEach(async () => {
+    target = await center.enrollFamily({ children: [] });
+    target.crmFamily.children.push(source.crmFamily.children[0]);
+    await syncTwice();
+  });
 
-  expect(await listOwned('memberships', source)).toHaveLength(1);
-  expect(await listOwned('children', target)).toEqual([]);
+  test('stays with the first', async () => {
+    expect(await listOwned(target)).toEqual([]);
+  });
+
+  test('moves once the first no longer lists it', async () => {
+    source.crmFamily.children.pop();
+
+    await center.sync();
+
+    expect(await listOwned(target)).toHaveLength(CHILD_COLLECTIONS.length);
+  });
+});
+
+describe("the previous family's invoice", () => {
+  let target;
+  let invoice;
+
+  beforeEach(async () => {
+    target = await center.enrollFamily({ children: [] });
+    invoice = await createInvoice(center, source);
+    moveChild(source.crmFamily, target.crmFamily);
+    await center.sync();
+    await center.click.payInvoice(invoice);
+  });
+
+  test("buys a membership that belongs to the child's new family", async () => {
+    expect(await listOwned(target, ['memberships'])).toHaveLength(2);
+  });
+
+  test('is not refunded from the app', async () => {
+    const staff = await center.signIn(STAFF_MEMBER.phone);
+
+    const refund = center.call('refundInvoice', { invoiceId: invoice.id }, staff);
+
+    expect(await getOutcome(refund)).toBe('not_refundable');
+  });
 });

@@ -52,6 +52,7 @@ const OPERATIONS = [
   [staff.sellAtDesk, 2],
   [staff.editMembership, 3],
   [staff.deleteDeskMembership, 1],
+  [staff.moveChildToAnotherFamily, 2],
   [staff.cancelClass, 1],
   [staff.rescheduleClass, 2],
   [staff.increaseCapacity, 2],
@@ -90,6 +91,7 @@ async function populateCenter(simulation) {
   });
   children.push({ id: 'new-child', parent: newParent });
 
+  simulation.parents = children.map(({ parent }) => parent);
   simulation.staff = await center.signIn(STAFF_MEMBER.phone);
   simulation.teacher = await center.signIn(TEACHER.phone);
   await center.sync();

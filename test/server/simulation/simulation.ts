@@ -40,6 +40,7 @@ function expectNoSwallowedError(logEntries) {
 export class Simulation {
   /** `{ id, parent }` for each child in the app. */
   children = [];
+  parents = [];
   dueCallbacks = [];
   log = [];
   /** The log entries of the running operation and of the one interleaved with it. */
@@ -168,8 +169,10 @@ export class Simulation {
   /** Returns what the desk sees about `lesson` on scanning the child's pass. */
   async scanPass(child, lesson) {
     const { center, staff } = this;
-    const input = { childId: child.id };
-    const { token } = await center.call('issuePass', input, child.parent);
+    // A child that the desk moved has its pass in the previous family until the next sync.
+    const { parentId } = await this.readDocument('children', child.id);
+    const parent = { uid: parentId, role: 'parent' };
+    const { token } = await center.call('issuePass', { childId: child.id }, parent);
     const { visits } = await center.call('checkPass', { token }, staff);
     const bookingId = getBookingId(child.id, lesson.id);
     return visits.find(visit => visit.bookingId === bookingId);

@@ -1,3 +1,4 @@
+import { remove } from 'es-toolkit';
 import { ATTENDANCE_STATUSES } from '../../../domain/teacher/roster';
 import { DAY_MS, formatCenterDateTime, HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { getClassStart } from './model';
@@ -75,6 +76,17 @@ export function deleteDeskMembership(simulation) {
   crm.memberships = crm.memberships.filter(({ id }) => id !== membership.id);
   // A row counts as gone when two complete pulls lack it.
   simulation.model.recordStaffChange(membership.childId, 2);
+}
+
+export function moveChildToAnotherFamily(simulation) {
+  const { families } = simulation.center.crm;
+  const crmId = pickChildForChange(simulation);
+  const child = simulation.findChild(crmId);
+  const source = families.find(({ children }) => children.some(({ id }) => id === crmId));
+  const target = simulation.pickItem(families.filter(family => family !== source));
+  simulation.logDetail(`to ${target.id}`);
+  target.children.push(...remove(source.children, ({ id }) => id === crmId));
+  child.parent = simulation.parents.find(({ phone }) => target.phones.includes(phone));
 }
 
 export function cancelClass(simulation) {

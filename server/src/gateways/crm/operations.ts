@@ -158,7 +158,7 @@ export const crmOperations = {
           wasAlreadyBooked: z
             .boolean()
             .default(false)
-            .describe('True if the child held this place before the request.'),
+            .describe('True if the status was already `booked` before the request.'),
           booked,
         }),
       ),

@@ -8,6 +8,7 @@ import { readQuery } from '../../database/reads';
 import { cancelForParent } from '../booking/cancelBooking';
 import { runWithChildLock } from '../crmQueue/childLock';
 import { flushPendingQueues } from '../crmQueue/flushQueue';
+import { getDetachedParentId } from '../family/childOwnership';
 import { deleteChild } from '../family/deleteChild';
 import { revokeAccess } from '../family/familyAdults';
 import { deleteUserMessages } from '../message/deleteUserMessages';
@@ -67,8 +68,9 @@ async function eraseUser(context: Context, user: User): Promise<void> {
   addSyncMark(context, unlinking, [reference]);
   await unlinking.commit();
 
+  const parentIds = [user.id, getDetachedParentId(user.id)];
   for (const name of FAMILY_COLLECTIONS) {
-    await deleteDocuments(db.collection(name).where('parentId', '==', user.id));
+    await deleteDocuments(db.collection(name).where('parentId', 'in', parentIds));
   }
   await deleteDocuments(db.collection('familyAdults').where('phone', '==', user.phone));
   await deleteUserMessages(context, user.id);

@@ -23,8 +23,7 @@ export async function cancelForParent(
   isFreeExpected?: boolean | null,
 ): Promise<{ isConfirmed: boolean }> {
   const { result: cancelled, queue } = await runWithChildLock(context, childId, async lock => {
-    // A child that the desk moved to another family keeps its bookings here for two more syncs.
-    const bookings = lock.record.child.isArchived ? [] : selectBookings(lock);
+    const bookings = selectBookings(lock);
     if (bookings.some(booking => booking.pendingAction === 'book')) {
       throw new Refusal('confirmation_pending');
     }

@@ -45,8 +45,9 @@ function revertBookings(
   pairs: readonly BookingPair[],
 ): void {
   for (const { item, result } of pairs) {
-    if (item.previous) setActivityDocuments(context, batch, 'bookings', [item.previous]);
-    else {
+    if (item.previous) {
+      setActivityDocuments(context, batch, 'bookings', [{ ...item.previous, parentId }]);
+    } else {
       deleteActivityDocuments(context, batch, 'bookings', [getBookingKey(childId, item.sessionId)]);
     }
 

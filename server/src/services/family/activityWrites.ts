@@ -6,6 +6,7 @@ import { filterCurrentActivity, type Activity } from '../../../../domain/family/
 import type { Context } from '../../context';
 import { encodeFields } from '../../database/converter';
 import type { Collections, Writer } from '../../database/database';
+import { isTombstone } from '../payment/paidMembership';
 
 export type ActivityCollection = keyof Activity;
 
@@ -14,9 +15,8 @@ export interface ActivityKey {
   childId: string;
 }
 
-/** Leaves out the tombstones of refunded memberships, which have no child. */
 function groupByChild<Item extends ActivityKey>(items: readonly Item[]): [string, Item[]][] {
-  const ownedItems = items.filter(({ childId }) => childId !== '');
+  const ownedItems = items.filter(item => !isTombstone(item));
   return Object.entries(groupBy(ownedItems, ({ childId }) => childId));
 }
 
@@ -48,7 +48,7 @@ export function setActivityDocuments<Name extends ActivityCollection>(
   }
 }
 
-/** Updating history leaves a copy without dates, which is never current and which the audit removes. */
+/** A document outside the window gets a partial copy. It has no date, so readers skip it until the audit removes it. */
 export function updateActivityDocuments<Name extends ActivityCollection>(
   { db }: Context,
   writer: Writer,

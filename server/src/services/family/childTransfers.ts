@@ -1,18 +1,12 @@
-import type { WriteBatch } from 'firebase-admin/firestore';
+// Follows the desk when it moves a child from one CRM family to another.
 import type { Child } from '../../../../domain/family/child';
 import type { Context } from '../../context';
 import { readDocument, readQuery } from '../../database/reads';
 import type { CrmChild, CrmFamily } from '../../gateways/crm/schemas';
-import { archiveChild } from './archiveChild';
+import { detachChild, reassignChild } from './childOwnership';
 
-export interface ChildTransfers {
-  /** The ids of the documents that the children's previous families keep. */
-  previousChildIds: string[];
-  /** The CRM ids of children whom another signed-in family still lists, and keeps. */
-  retainedCrmIds: string[];
-}
-
-async function isListedByOwnFamily({ db, crm }: Context, child: Child): Promise<boolean> {
+/** Asks the CRM again, because the pull in hand can be older than the child's document. */
+async function isListedInOwnFamily({ db, crm }: Context, child: Child): Promise<boolean> {
   const familyId = (await readDocument(db.collection('users').doc(child.parentId)))?.crmId;
   if (!familyId) return false;
   const families = await crm.listAll('listFamilies', { familyId });
@@ -20,40 +14,44 @@ async function isListedByOwnFamily({ db, crm }: Context, child: Child): Promise<
   return listedChildren.some(({ id }) => id === child.crmId);
 }
 
-/** Archives, in every other family, those of `addedChildren` that the desk moved to the family of `ownerId`. */
-export async function transferChildren(
+/**
+ * Reassigns to `ownerId` those of `crmChildren` that have left another family.
+ * `retainedCrmIds` are those that another family still lists, and therefore keeps.
+ */
+export async function claimChildren(
   context: Context,
-  batch: WriteBatch,
   ownerId: string,
-  addedChildren: readonly CrmChild[],
-): Promise<ChildTransfers> {
-  const transfers: ChildTransfers = { previousChildIds: [], retainedCrmIds: [] };
-  for (const { id: crmId } of addedChildren) {
-    const documents = await readQuery(
-      context.db.collection('children').where('crmId', '==', crmId),
-    );
-    for (const child of documents.filter(({ parentId }) => parentId !== ownerId)) {
-      if (await isListedByOwnFamily(context, child)) {
-        context.logger.warn('sync.childInTwoFamilies', { childId: child.id, uid: ownerId });
-        transfers.retainedCrmIds.push(crmId);
-      } else {
-        archiveChild(context, batch, child.id);
-        transfers.previousChildIds.push(child.id);
-      }
+  crmChildren: readonly CrmChild[],
+): Promise<{ claimedCount: number; retainedCrmIds: string[] }> {
+  const retainedCrmIds: string[] = [];
+  let claimedCount = 0;
+  for (const { id: crmId } of crmChildren) {
+    const [child] = await readQuery(context.db.collection('children').where('crmId', '==', crmId));
+    if (!child || child.parentId === ownerId) continue;
+
+    if (await isListedInOwnFamily(context, child)) {
+      context.logger.warn('sync.childInTwoFamilies', { childId: child.id, uid: ownerId });
+      retainedCrmIds.push(crmId);
+    } else {
+      await reassignChild(context, child, ownerId);
+      claimedCount++;
     }
   }
-  return transfers;
+  return { claimedCount, retainedCrmIds };
 }
 
-/** Archives those of a family's `children` that its `remote` version no longer lists. */
-export function archiveRemovedChildren(
+/** Detaches those of a family's `children` that the CRM no longer lists in it. Returns the others. */
+export async function detachRemovedChildren(
   context: Context,
-  batch: WriteBatch,
   children: readonly Child[],
   remote: CrmFamily,
-): void {
-  for (const { id, crmId, isArchived } of children) {
-    const isListed = remote.children.some(crmChild => crmChild.id === crmId);
-    if (crmId && !isArchived && !isListed) archiveChild(context, batch, id);
+): Promise<Child[]> {
+  const remainingChildren: Child[] = [];
+  for (const child of children) {
+    const isMissing = child.crmId && !remote.children.some(({ id }) => id === child.crmId);
+    if (isMissing && !(await isListedInOwnFamily(context, child))) {
+      await detachChild(context, child);
+    } else remainingChildren.push(child);
   }
+  return remainingChildren;
 }

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { differenceBy } from 'es-toolkit';
 import type { User } from '../../../../domain/auth/user';
 import { pickAppearance, type Child } from '../../../../domain/family/child';
 import type { CrmInput } from '../../gateways/crm/operations';
@@ -14,11 +13,6 @@ export type FamilyEdits = Pick<CrmInput<'saveFamily'>, 'name' | 'email' | 'child
 
 export function getImportedChildId(crmChildId: string): string {
   return `crm-${crmChildId}`;
-}
-
-/** Returns the children that `remote` lists and its previous version `base` did not. */
-export function findAddedChildren(base: CrmFamily | undefined, remote: CrmFamily): CrmChild[] {
-  return differenceBy(remote.children, base?.children ?? [], ({ id }) => id);
 }
 
 /** Three-way merge: a local value that differs from `base` is an unsent edit, and wins. */
@@ -65,18 +59,15 @@ function mergeChildren(
   { owner, children }: Family,
   base: CrmFamily | undefined,
   remote: CrmFamily,
-  takenIds: readonly string[],
+  takenChildIds: readonly string[],
 ): Child[] {
   const matches = matchChildren(children, remote.children);
-  const addedChildren = findAddedChildren(base, remote);
   const merged = children.map(child => {
     const remoteChild = matches.get(child.id);
     if (!remoteChild) return child;
     const baseChild = base?.children.find(({ id }) => id === remoteChild.id) ?? remoteChild;
     return {
       ...child,
-      // The desk moved the child to another family and back.
-      ...(child.isArchived && addedChildren.includes(remoteChild) && { isArchived: false }),
       crmId: remoteChild.id,
       name: mergeValue(child.name, baseChild.name, remoteChild.name),
       birthDate: mergeValue(child.birthDate, baseChild.birthDate, remoteChild.birthDate),
@@ -87,7 +78,7 @@ function mergeChildren(
     if (merged.some(child => child.crmId === id)) continue;
     const appearance = pickAppearance(merged);
     merged.push({
-      id: takenIds.includes(getImportedChildId(id)) ? randomUUID() : getImportedChildId(id),
+      id: takenChildIds.includes(getImportedChildId(id)) ? randomUUID() : getImportedChildId(id),
       parentId: owner.id,
       crmId: id,
       name,

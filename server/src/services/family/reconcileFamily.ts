@@ -2,14 +2,19 @@ import { isEqual } from 'es-toolkit';
 import type { Timestamp } from 'firebase-admin/firestore';
 import { isFamilyOwner } from '../../../../domain/auth/user';
 import type { Context } from '../../context';
-import { commitOrConflict, retryOnConflict, setIfUnchanged } from '../../database/optimisticWrites';
+import {
+  commitOrConflict,
+  ConflictError,
+  retryOnConflict,
+  setIfUnchanged,
+} from '../../database/optimisticWrites';
 import { readByIds } from '../../database/reads';
 import type { FamilyLink } from '../../database/serverCollections';
 import type { CrmFamily } from '../../gateways/crm/schemas';
 import { addSyncMark } from '../sync/syncMarks';
-import { archiveRemovedChildren, transferChildren } from './childTransfers';
+import { claimChildren, detachRemovedChildren } from './childTransfers';
 import { updateJoinedAdults } from './joinedAdults';
-import { findAddedChildren, mergeFamily, type Family } from './mergeFamily';
+import { getImportedChildId, mergeFamily, type Family } from './mergeFamily';
 
 export interface LinkedFamily extends Family {
   link: FamilyLink;
@@ -23,6 +28,35 @@ async function chooseOwnerId(
   const users = await readByIds(context.db.collection('users'), userIds);
   const candidates = users.filter(user => isFamilyOwner(user) && user.crmId === null);
   return candidates.sort((a, b) => (a.firstSignInAt ?? 0) - (b.firstSignInAt ?? 0))[0]?.id;
+}
+
+/**
+ * Looks in other families for the children that are new to this one. Returns `crmFamily` without
+ * those that stay there, and the document ids that importing the rest cannot use.
+ */
+async function resolveNewChildren(
+  context: Context,
+  { owner, children }: Family,
+  crmFamily: CrmFamily,
+) {
+  const newChildren = crmFamily.children.filter(
+    ({ id }) => !children.some(({ crmId }) => crmId === id),
+  );
+  const { claimedCount, retainedCrmIds } = await claimChildren(context, owner.id, newChildren);
+  if (claimedCount > 0) throw new ConflictError(`The children of uid=${owner.id} have changed`);
+
+  const importIds = newChildren.map(({ id }) => getImportedChildId(id));
+  const takenDocuments = await readByIds(context.db.collection('children'), importIds);
+  return {
+    remote: {
+      ...crmFamily,
+      children: crmFamily.children.filter(({ id }) => !retainedCrmIds.includes(id)),
+    },
+    // A document that was just imported for the same CRM child must cause a conflict, not a second import.
+    takenChildIds: takenDocuments
+      .filter(({ id, crmId = '' }) => id !== getImportedChildId(crmId))
+      .map(({ id }) => id),
+  };
 }
 
 async function attemptReconciliation(
@@ -46,33 +80,22 @@ async function attemptReconciliation(
 
   // A link that was written after this pull began holds a newer family than the pull does.
   const isPullStale = linkSnapshot.updateTime !== undefined && linkSnapshot.updateTime > pullTime;
-  const listed = isPullStale && previousLink ? previousLink.base : pulledFamily;
+  const storedChildren = childSnapshots.docs.map(snapshot => snapshot.data());
+  const local = { owner: storedOwner, children: storedChildren };
+  const { remote, takenChildIds } = await resolveNewChildren(
+    context,
+    local,
+    isPullStale && previousLink ? previousLink.base : pulledFamily,
+  );
+  const family = mergeFamily(local, previousLink?.base, remote, takenChildIds);
 
   const batch = db.batch();
-  const { previousChildIds, retainedCrmIds } = await transferChildren(
-    context,
-    batch,
-    ownerId,
-    findAddedChildren(previousLink?.base, listed),
-  );
-  const remote = {
-    ...listed,
-    children: listed.children.filter(({ id }) => !retainedCrmIds.includes(id)),
-  };
-  const storedChildren = childSnapshots.docs.map(snapshot => snapshot.data());
-  const family = mergeFamily(
-    { owner: storedOwner, children: storedChildren },
-    previousLink?.base,
-    remote,
-    previousChildIds,
-  );
-
   const link: FamilyLink = {
     id: remote.id,
     ownerId,
-    joinedUserIds: previousLink?.joinedUserIds ?? [],
-    // A transferred child's history is copied like that of a new family.
-    hasHistory: previousLink?.hasHistory === true && previousChildIds.length === 0,
+    joinedUserIds: [],
+    hasHistory: false,
+    ...previousLink,
     base: remote,
   };
   link.joinedUserIds = await updateJoinedAdults(context, batch, family.owner, link, userIds);
@@ -87,13 +110,13 @@ async function attemptReconciliation(
     const updateTime = childSnapshots.docs.find(({ id }) => id === child.id)?.updateTime;
     setIfUnchanged(batch, { ref: db.collection('children').doc(child.id), updateTime }, child);
   }
-  archiveRemovedChildren(context, batch, family.children, remote);
   if (isChanged) setIfUnchanged(batch, linkSnapshot, link);
   if (isChanged || isPullStale) {
     addSyncMark(context, batch, [ownerSnapshot.ref]);
     await commitOrConflict(batch);
   }
-  return { ...family, link };
+  const children = await detachRemovedChildren(context, family.children, remote);
+  return { owner: family.owner, children, link };
 }
 
 /**

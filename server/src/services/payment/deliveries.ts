@@ -9,6 +9,7 @@ import {
   buildMembership,
   buildMembershipTombstone,
   getMembershipReference,
+  isTombstone,
 } from './paidMembership';
 
 function decrementPendingWrites({ db }: Context, batch: WriteBatch, invoiceId: string): void {
@@ -46,8 +47,8 @@ export async function deliverSale(
   return {
     addWrites(batch) {
       decrementPendingWrites(context, batch, invoiceId);
-      // A tombstone has no child, and keeps `crmId: null` until the void is delivered.
-      if (membership?.childId) {
+      // A tombstone keeps `crmId: null` until the void is delivered.
+      if (membership && !isTombstone(membership)) {
         const { id, childId } = membership;
         updateActivityDocuments(context, batch, 'memberships', [
           { id, childId, crmId: membershipId },

@@ -24,7 +24,9 @@ function buildPaymentNotice(
 /** Stores the membership of a paid `invoice`, and queues its sale for the CRM. */
 export function grantMembership(context: Context, lock: ChildLock, invoice: Invoice): void {
   const reference = getMembershipReference(context, invoice.id);
-  setActivityDocuments(context, lock.batch, 'memberships', [buildMembership(invoice)]);
+  // The desk may have moved the child to another family since the invoice was made.
+  const membership = { ...buildMembership(invoice), parentId: lock.record.child.parentId };
+  setActivityDocuments(context, lock.batch, 'memberships', [membership]);
   addSyncMark(context, lock.batch, [reference]);
   lock.enqueueWrite({ kind: 'sale', invoiceId: invoice.id });
   addNotice(context, lock.batch, buildPaymentNotice(invoice, 'payment_received'));

@@ -30,3 +30,7 @@ export function buildMembership(invoice: Invoice): Membership {
 export function buildMembershipTombstone(invoice: Invoice, crmId: string | null): Membership {
   return { ...buildMembership(invoice), childId: '', parentId: '', remaining: 0, crmId };
 }
+
+export function isTombstone({ childId }: Pick<Membership, 'childId'>): boolean {
+  return childId === '';
+}

@@ -22,10 +22,14 @@ export async function findRefundRefusal(
   // After account deletion, no record shows whether a class was used.
   if (!childLock || invoice.paidAt === null) return 'not_refundable';
 
+  // Nor does one once the desk has moved the child to another family.
+  if (childLock.record.child.parentId !== invoice.parentId) return 'not_refundable';
+
   // The lock's record omits memberships that ended long ago.
   const membership = await readDocument(getMembershipReference(context, invoice.id));
   // Staff deleted it in the CRM, so only the money is left to return.
   if (!membership) return undefined;
+  if (membership.childId !== invoice.childId) return 'not_refundable';
 
   const { record, queuedWrites } = childLock;
   const isUsed =

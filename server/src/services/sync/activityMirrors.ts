@@ -15,6 +15,7 @@ import {
   type ActivityCollection,
 } from '../family/activityWrites';
 import { buildClassNotice } from '../notice/notices';
+import { isTombstone } from '../payment/paidMembership';
 import type { BookingRow } from './crmRows';
 import {
   applyMirror,
@@ -46,8 +47,8 @@ function createMembershipMirror(context: Context, now: Instant): Mirror<Membersh
   return {
     collection,
     writeChanges: createChangeWriter(context, 'memberships'),
-    // The tombstone of a refund has no child. It stays for as long as the CRM lists the sale.
-    mergeRow: (row, stored) => (stored?.childId === '' ? stored : row),
+    // A tombstone stays for as long as the CRM lists the sale.
+    mergeRow: (row, stored) => (stored && isTombstone(stored) ? stored : row),
     window: {
       query: collection.where('validTo', '>=', windowStart),
       includes: stored => stored.validTo >= windowStart,

@@ -12,18 +12,20 @@ import { applyMembershipsAndBookings } from './activityMirrors';
 import { deduplicateBookings, toBookingRows, toMemberships, type LinkedChildren } from './crmRows';
 import { readDatabaseTime } from './databaseTime';
 import { readEmployeeUids } from './syncEmployees';
-import type { LinkedChild } from './syncIndex';
 
-/** Leaves out a child whom the CRM no longer lists in this family. */
-export function getLinkedChildren({ children, link }: LinkedFamily): LinkedChildren {
-  const linkedChildren = new Map<string, LinkedChild>();
-  for (const { id: crmId } of link.base.children) {
-    const child = children.find(candidate => candidate.crmId === crmId);
-    if (!child) continue;
-    const { id: childId, parentId } = child;
-    linkedChildren.set(crmId, { childId, parentId, sharedNotes: getSharedNotes(child) });
-  }
-  return linkedChildren;
+export function getLinkedChildren({ children }: LinkedFamily): LinkedChildren {
+  return new Map(
+    children.flatMap(child =>
+      child.crmId
+        ? [
+            [
+              child.crmId,
+              { childId: child.id, parentId: child.parentId, sharedNotes: getSharedNotes(child) },
+            ],
+          ]
+        : [],
+    ),
+  );
 }
 
 /** Copies one family's bookings and memberships; the first time, its whole history. */

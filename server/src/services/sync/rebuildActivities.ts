@@ -4,6 +4,7 @@ import type { Activity, ChildActivity } from '../../../../domain/family/activity
 import type { Context } from '../../context';
 import { commitOrConflict, ConflictError, setIfUnchanged } from '../../database/optimisticWrites';
 import { readPages } from '../../database/reads';
+import { isTombstone } from '../payment/paidMembership';
 
 const PAGE_SIZE = 200;
 const WRITE_CONCURRENCY = 10;
@@ -38,8 +39,7 @@ function buildDocuments({ bookings, memberships }: Activity): Map<string, ChildA
   }
 
   for (const booking of bookings) getDocument(booking).bookings[booking.id] = booking;
-  // The tombstone of a refund has no child.
-  for (const membership of memberships.filter(({ childId }) => childId !== '')) {
+  for (const membership of memberships.filter(stored => !isTombstone(stored))) {
     getDocument(membership).memberships[membership.id] = membership;
   }
   return documents;

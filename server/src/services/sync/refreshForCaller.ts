@@ -2,7 +2,7 @@ import type { RateLimit } from '../../../../domain/rateLimit';
 import { SYNC_STATUS_ID } from '../../../../domain/schedule/session';
 import { MINUTE_MS } from '../../../../domain/time';
 import type { Context } from '../../context';
-import { readDocument, readRequiredDocument } from '../../database/reads';
+import { readDocument } from '../../database/reads';
 import { readCallerUser, type Caller } from '../auth/access';
 import { flushPendingQueues } from '../crmQueue/flushQueue';
 import { fetchCrmFamily } from '../family/pushFamily';
@@ -24,10 +24,11 @@ async function refreshSchedule(context: Context): Promise<void> {
 export async function refreshFamily(context: Context, ownerId: string): Promise<void> {
   await flushPendingQueues(context, ownerId);
   const [owner, pullTime] = await Promise.all([
-    readRequiredDocument(context.db.collection('users').doc(ownerId)),
+    readDocument(context.db.collection('users').doc(ownerId)),
     readDatabaseTime(context),
   ]);
-  const crmFamily = await fetchCrmFamily(context, owner);
+  // A detached child has no owner.
+  const crmFamily = owner && (await fetchCrmFamily(context, owner));
   if (crmFamily) await pullFamily(context, crmFamily, ownerId, pullTime);
 }
 
