@@ -62,7 +62,7 @@ export class CrmStore {
     return null;
   }
 
-  /** Sets a status with no checks, and keeps `booked` and `remaining` in step. Returns the membership it changed. */
+  /** Sets a status with no checks, and keeps `booked` and `remaining` in step. Returns the membership that is or was charged. */
   setBookingStatus(
     childId: string,
     classId: string,
@@ -76,10 +76,13 @@ export class CrmStore {
     this.bookings.set(`${childId}_${classId}`, booking);
 
     const isChargeable = status === 'attended' || status === 'missed';
-    if (isChargeable === (booking.chargedMembershipId !== undefined)) return undefined;
+    const charged = booking.chargedMembershipId
+      ? this.memberships.find(({ id }) => id === booking.chargedMembershipId)
+      : undefined;
+    if (isChargeable === (booking.chargedMembershipId !== undefined)) return charged;
     const membership = isChargeable
       ? this.findChargeableMembership(childId, storedClass.start.slice(0, 10))
-      : this.memberships.find(({ id }) => id === booking.chargedMembershipId);
+      : charged;
     if (membership) membership.remaining += isChargeable ? -1 : 1;
     booking.chargedMembershipId = isChargeable ? membership?.id : undefined;
     return membership;

@@ -193,7 +193,9 @@ export const crmOperations = {
       status: crmBookingStatusSchema,
       membership: crmMembershipSchema
         .nullable()
-        .describe('The membership whose `remaining` changed.'),
+        .describe(
+          'The membership that the visit is charged to, also if it was charged earlier. After an undo, the one that got the class back.',
+        ),
     }),
   },
   recordSale: {

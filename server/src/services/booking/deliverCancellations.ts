@@ -1,10 +1,20 @@
 import type { Context } from '../../context';
 import { readByIds } from '../../database/reads';
+import type { CrmBookingStatus } from '../../gateways/crm/schemas';
 import type { Delivery, Settlement } from '../crmQueue/delivery';
 import { updateActivityDocuments } from '../family/activityWrites';
 import { toBookingStatus } from '../sync/crmRows';
 import { removeFromRoster } from '../teacher/rosterWrites';
 import { getBookingKey, getBookingReference, pairResults, storeBookedCount } from './classResults';
+
+/**
+ * The response has no `remaining`, so a class that the CRM has charged must go on counting against
+ * its membership. The next sync stores the charge and the final status together.
+ */
+const STATUSES_BEFORE_CHARGE: Partial<Record<CrmBookingStatus, CrmBookingStatus>> = {
+  attended: 'booked',
+  missed: 'late_cancelled',
+};
 
 export async function deliverCancellations(
   context: Context,
@@ -27,7 +37,7 @@ export async function deliverCancellations(
     addWrites(batch) {
       const updates = pairs.map(({ item, result }) => ({
         ...getBookingKey(childId, item.sessionId),
-        ...toBookingStatus(result.status),
+        ...toBookingStatus(STATUSES_BEFORE_CHARGE[result.status] ?? result.status),
         pendingAction: null,
       }));
       updateActivityDocuments(context, batch, 'bookings', updates);
