@@ -1,7 +1,9 @@
+import { getDetachedParentId } from '../../../server/src/services/family/childOwnership';
 import { STAFF_MEMBER } from '../../support/crmDesk';
 import { createInvoice } from '../../support/payments';
 import { getOutcome, saveChild, setUpCenter } from '../../support/serverTests';
 
+/** The child of these tests has one document in each. */
 const CHILD_COLLECTIONS = [
   'children',
   'bookings',
@@ -9,6 +11,8 @@ const CHILD_COLLECTIONS = [
   'childActivities',
   'series',
   'passes',
+  'crmQueues',
+  'waitlistEntries',
 ];
 
 const center = setUpCenter();
@@ -22,6 +26,8 @@ beforeEach(async () => {
   ({ child } = source);
   lesson = await center.publishClass();
   await center.call('bookSeries', { childId: child.id, sessionId: lesson.id }, source);
+  const fullLesson = await center.publishClass({ time: '12:00', capacity: 8, booked: 8 });
+  await center.call('joinWaitlist', { childId: child.id, sessionId: fullLesson.id }, source);
   await center.call('issuePass', { childId: child.id }, source);
   await saveChild(center, child.id, { notes: 'Allergic to nuts', areNotesShared: true });
   await center.sync();
@@ -109,10 +115,10 @@ describe.each(DESK_CHANGES)('when the desk %s a family without the app', (_, cha
     ]);
   });
 
-  test("deleting the previous family's account removes the child's document", async () => {
+  test("deleting the previous family's account removes the child's documents", async () => {
     await center.call('deleteAccount', { isConfirmed: true }, source);
 
-    expect(await center.readCollection('children')).toEqual([]);
+    expect(await listOwned({ uid: getDetachedParentId(source.uid) })).toEqual([]);
   });
 });
 
@@ -125,10 +131,41 @@ test('a parent whose family is merged into another with their number keeps every
   expect(await listOwned(source)).toEqual(expected);
 });
 
+test('a family that is merged before its first sync follows the merge', async () => {
+  const duplicate = await center.enrollFamily();
+  const merged = center.desk.addFamily({ phones: [duplicate.phone], children: [] });
+  moveChild(duplicate.crmFamily, merged);
+  center.crm.families = [merged];
+
+  await syncTwice();
+
+  expect((await center.readDocument('users', duplicate.uid)).crmId).toBe(merged.id);
+});
+
+test('a second adult follows a merge into a family that uses the app', async () => {
+  source.crmFamily.phones.push('+998901234567');
+  const adult = await center.signIn('+998901234567');
+  const target = await center.enrollFamily({ children: [] });
+  target.crmFamily.phones.push(...source.crmFamily.phones);
+  mergeInto(target.crmFamily);
+
+  await syncTwice();
+
+  expect((await center.readDocument('users', adult.uid)).familyId).toBe(target.uid);
+});
+
+test("deleting the previous family's account before the next sync keeps the booking", async () => {
+  moveChild(source.crmFamily, center.desk.addFamily());
+
+  await center.call('deleteAccount', { isConfirmed: true }, source);
+
+  expect(center.crm.findBooking(child.crmId, lesson.id).status).toBe('booked');
+});
+
 test('a child that the desk removes and adds again returns unchanged', async () => {
   const expected = await listOwned(source);
   const crmChild = source.crmFamily.children.pop();
-  await center.sync();
+  await syncTwice();
   source.crmFamily.children.push(crmChild);
 
   await center.sync();
@@ -188,14 +225,20 @@ describe("the previous family's invoice", () => {
     invoice = await createInvoice(center, source);
     moveChild(source.crmFamily, target.crmFamily);
     await center.sync();
-    await center.click.payInvoice(invoice);
+  });
+
+  test('is not reused for the new family', async () => {
+    expect((await createInvoice(center, { ...target, child })).parentId).toBe(target.uid);
   });
 
   test("buys a membership that belongs to the child's new family", async () => {
+    await center.click.payInvoice(invoice);
+
     expect(await listOwned(target, ['memberships'])).toHaveLength(2);
   });
 
   test('is not refunded from the app', async () => {
+    await center.click.payInvoice(invoice);
     const staff = await center.signIn(STAFF_MEMBER.phone);
 
     const refund = center.call('refundInvoice', { invoiceId: invoice.id }, staff);

@@ -1,5 +1,6 @@
 import type { User } from '../../../../domain/auth/user';
 import { isUpcoming } from '../../../../domain/booking/booking';
+import type { Child } from '../../../../domain/family/child';
 import { Refusal } from '../../../../domain/refusal';
 import { MINUTE_MS } from '../../../../domain/time';
 import type { Context } from '../../context';
@@ -9,6 +10,7 @@ import { cancelForParent } from '../booking/cancelBooking';
 import { runWithChildLock } from '../crmQueue/childLock';
 import { flushPendingQueues } from '../crmQueue/flushQueue';
 import { getDetachedParentId } from '../family/childOwnership';
+import { detachRemovedChildren } from '../family/childTransfers';
 import { deleteChild } from '../family/deleteChild';
 import { revokeAccess } from '../family/familyAdults';
 import { deleteUserMessages } from '../message/deleteUserMessages';
@@ -18,6 +20,7 @@ import { cancelChildPurchases } from '../payment/cancelInvoice';
 import { runWithSyncLease } from '../sync/syncLease';
 import { addSyncMark } from '../sync/syncMarks';
 import { publishSharedNotes } from '../teacher/sharedNotes';
+import { removeChildFromWaitlists } from '../waitlist/waitlistEntries';
 import { readCallerUser, type Caller } from './access';
 import { buildUser } from './users';
 
@@ -35,11 +38,28 @@ const FAMILY_COLLECTIONS = [
   'children',
 ] as const;
 
+function readChildren({ db }: Context, parentId: string): Promise<Child[]> {
+  return readQuery(db.collection('children').where('parentId', '==', parentId));
+}
+
+/** Their bookings belong to another family in the CRM, so none is cancelled. */
+async function closeDetachedChildren(context: Context, ownerId: string): Promise<void> {
+  const parentId = getDetachedParentId(ownerId);
+  await flushPendingQueues(context, parentId);
+  for (const { id } of await readChildren(context, parentId)) {
+    await runWithChildLock(context, id, async lock => {
+      if (lock.queuedWrites.length > 0) throw new Refusal('confirmation_pending');
+      await cancelChildPurchases(context, lock);
+      await removeChildFromWaitlists(context, lock);
+    });
+  }
+}
+
 /** Each step covers every child before the next begins, so a refusal comes before anything irreversible. */
 async function closeChildren(context: Context, caller: Caller): Promise<void> {
-  const children = await readQuery(
-    context.db.collection('children').where('parentId', '==', caller.uid),
-  );
+  // The desk may have moved a child to another family since the last sync.
+  const children = await detachRemovedChildren(context, await readChildren(context, caller.uid));
+  await closeDetachedChildren(context, caller.uid);
   await flushPendingQueues(context, caller.uid);
   for (const { id } of children) {
     await runWithChildLock(context, id, lock => cancelChildPurchases(context, lock));

@@ -9,9 +9,15 @@ import { updateActivityDocuments } from './activityWrites';
 /** What the previous owner entered does not pass to another family. */
 const RESET_CHILD_FIELDS = { notes: FieldValue.delete(), areNotesShared: false, isArchived: false };
 
+const DETACHED_PREFIX = 'detached_';
+
 /** The `parentId` of a child that the desk took out of the family of `ownerId`. No user has this uid. */
 export function getDetachedParentId(ownerId: string): string {
-  return `detached_${ownerId}`;
+  return DETACHED_PREFIX + ownerId;
+}
+
+export function isDetached({ parentId }: { parentId: string }): boolean {
+  return parentId.startsWith(DETACHED_PREFIX);
 }
 
 function getChildChanges(child: Child, parentId: string) {
@@ -36,7 +42,7 @@ async function attemptReassignment(
   // The previous and the next family are reconciled concurrently, and the other one came first.
   if (childSnapshot?.get('parentId') !== child.parentId) return;
 
-  // Any change to the queried documents also changes one of these, and fails its precondition.
+  // A concurrent change to the child's records also writes its activity or its queue, and fails a precondition.
   const batch = db.batch();
   batch.update(childSnapshot.ref, encodeFields(getChildChanges(child, parentId)), {
     lastUpdateTime: childSnapshot.updateTime,

@@ -1,11 +1,12 @@
 // Follows the desk when it moves a child from one CRM family to another.
 import type { Child } from '../../../../domain/family/child';
 import type { Context } from '../../context';
-import { readDocument, readQuery } from '../../database/reads';
-import type { CrmChild, CrmFamily } from '../../gateways/crm/schemas';
+import { readByIds, readDocument, readQuery } from '../../database/reads';
+import type { CrmChild } from '../../gateways/crm/schemas';
 import { detachChild, reassignChild } from './childOwnership';
+import { getImportedChildId } from './mergeFamily';
 
-/** Asks the CRM again, because the pull in hand can be older than the child's document. */
+/** Asks the CRM again, because the caller's pull can be older than the child's document. */
 async function isListedInOwnFamily({ db, crm }: Context, child: Child): Promise<boolean> {
   const familyId = (await readDocument(db.collection('users').doc(child.parentId)))?.crmId;
   if (!familyId) return false;
@@ -40,18 +41,32 @@ export async function claimChildren(
   return { claimedCount, retainedCrmIds };
 }
 
-/** Detaches those of a family's `children` that the CRM no longer lists in it. Returns the others. */
+/**
+ * Detaches those of a family's `children` that the CRM no longer lists in it, and returns the others.
+ * The CRM is not asked again about `listedChildren`.
+ */
 export async function detachRemovedChildren(
   context: Context,
   children: readonly Child[],
-  remote: CrmFamily,
+  listedChildren: readonly CrmChild[] = [],
 ): Promise<Child[]> {
   const remainingChildren: Child[] = [];
   for (const child of children) {
-    const isMissing = child.crmId && !remote.children.some(({ id }) => id === child.crmId);
+    const isMissing = child.crmId && !listedChildren.some(({ id }) => id === child.crmId);
     if (isMissing && !(await isListedInOwnFamily(context, child))) {
       await detachChild(context, child);
     } else remainingChildren.push(child);
   }
   return remainingChildren;
+}
+
+/** Returns the ids that importing `crmChildren` would use, but whose documents now stand for other CRM children. */
+export async function findTakenChildIds(
+  { db }: Context,
+  crmChildren: readonly CrmChild[],
+): Promise<string[]> {
+  const ids = crmChildren.map(({ id }) => getImportedChildId(id));
+  const isRelinked = ({ id, crmId }: Child) => !crmId || id !== getImportedChildId(crmId);
+  const documents = await readByIds(db.collection('children'), ids);
+  return documents.filter(isRelinked).map(({ id }) => id);
 }

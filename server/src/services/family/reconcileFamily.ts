@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, isSubset } from 'es-toolkit';
 import type { Timestamp } from 'firebase-admin/firestore';
 import { isFamilyOwner } from '../../../../domain/auth/user';
 import type { Context } from '../../context';
@@ -12,9 +12,9 @@ import { readByIds } from '../../database/reads';
 import type { FamilyLink } from '../../database/serverCollections';
 import type { CrmFamily } from '../../gateways/crm/schemas';
 import { addSyncMark } from '../sync/syncMarks';
-import { claimChildren, detachRemovedChildren } from './childTransfers';
+import { claimChildren, detachRemovedChildren, findTakenChildIds } from './childTransfers';
 import { updateJoinedAdults } from './joinedAdults';
-import { getImportedChildId, mergeFamily, type Family } from './mergeFamily';
+import { mergeFamily, type Family } from './mergeFamily';
 
 export interface LinkedFamily extends Family {
   link: FamilyLink;
@@ -30,33 +30,10 @@ async function chooseOwnerId(
   return candidates.sort((a, b) => (a.firstSignInAt ?? 0) - (b.firstSignInAt ?? 0))[0]?.id;
 }
 
-/**
- * Looks in other families for the children that are new to this one. Returns `crmFamily` without
- * those that stay there, and the document ids that importing the rest cannot use.
- */
-async function resolveNewChildren(
-  context: Context,
-  { owner, children }: Family,
-  crmFamily: CrmFamily,
-) {
-  const newChildren = crmFamily.children.filter(
-    ({ id }) => !children.some(({ crmId }) => crmId === id),
-  );
-  const { claimedCount, retainedCrmIds } = await claimChildren(context, owner.id, newChildren);
-  if (claimedCount > 0) throw new ConflictError(`The children of uid=${owner.id} have changed`);
-
-  const importIds = newChildren.map(({ id }) => getImportedChildId(id));
-  const takenDocuments = await readByIds(context.db.collection('children'), importIds);
-  return {
-    remote: {
-      ...crmFamily,
-      children: crmFamily.children.filter(({ id }) => !retainedCrmIds.includes(id)),
-    },
-    // A document that was just imported for the same CRM child must cause a conflict, not a second import.
-    takenChildIds: takenDocuments
-      .filter(({ id, crmId = '' }) => id !== getImportedChildId(crmId))
-      .map(({ id }) => id),
-  };
+/** A child that joins the family can bring a history of its own. */
+function isHistoryComplete(link: FamilyLink | undefined, remote: CrmFamily): boolean {
+  const listIds = ({ children }: CrmFamily) => children.map(({ id }) => id);
+  return link !== undefined && link.hasHistory && isSubset(listIds(link.base), listIds(remote));
 }
 
 async function attemptReconciliation(
@@ -81,21 +58,31 @@ async function attemptReconciliation(
   // A link that was written after this pull began holds a newer family than the pull does.
   const isPullStale = linkSnapshot.updateTime !== undefined && linkSnapshot.updateTime > pullTime;
   const storedChildren = childSnapshots.docs.map(snapshot => snapshot.data());
-  const local = { owner: storedOwner, children: storedChildren };
-  const { remote, takenChildIds } = await resolveNewChildren(
-    context,
-    local,
-    isPullStale && previousLink ? previousLink.base : pulledFamily,
+  const latest = isPullStale && previousLink ? previousLink.base : pulledFamily;
+  const newChildren = latest.children.filter(
+    ({ id }) => !storedChildren.some(({ crmId }) => crmId === id),
   );
-  const family = mergeFamily(local, previousLink?.base, remote, takenChildIds);
+  const { claimedCount, retainedCrmIds } = await claimChildren(context, ownerId, newChildren);
+  // The next attempt reads the family with the claimed children.
+  if (claimedCount > 0) throw new ConflictError(`The children of uid=${ownerId} have changed`);
+
+  const remote = {
+    ...latest,
+    children: latest.children.filter(({ id }) => !retainedCrmIds.includes(id)),
+  };
+  const family = mergeFamily(
+    { owner: storedOwner, children: storedChildren },
+    previousLink?.base,
+    remote,
+    await findTakenChildIds(context, newChildren),
+  );
 
   const batch = db.batch();
   const link: FamilyLink = {
     id: remote.id,
     ownerId,
-    joinedUserIds: [],
-    hasHistory: false,
-    ...previousLink,
+    joinedUserIds: previousLink?.joinedUserIds ?? [],
+    hasHistory: isHistoryComplete(previousLink, remote),
     base: remote,
   };
   link.joinedUserIds = await updateJoinedAdults(context, batch, family.owner, link, userIds);
@@ -115,7 +102,7 @@ async function attemptReconciliation(
     addSyncMark(context, batch, [ownerSnapshot.ref]);
     await commitOrConflict(batch);
   }
-  const children = await detachRemovedChildren(context, family.children, remote);
+  const children = await detachRemovedChildren(context, family.children, remote.children);
   return { owner: family.owner, children, link };
 }
 

@@ -4,12 +4,12 @@ import { readByIds, readDocument, readQuery } from '../../database/reads';
 import { detachChild } from './childOwnership';
 import { revokeAccess } from './familyAdults';
 
-/** For a family that the desk deleted or merged into another. Its adults become free to join that one. */
-export async function unlinkFamily(context: Context, familyId: string): Promise<void> {
+/** For a family that the desk deleted or merged into another. Returns the uids of its adults, who can now join that one. */
+export async function unlinkFamily(context: Context, familyId: string): Promise<string[]> {
   const { db } = context;
   const reference = db.collection('familyLinks').doc(familyId);
   const link = await readDocument(reference);
-  if (!link) return;
+  if (!link) return [];
 
   const children = await readQuery(db.collection('children').where('parentId', '==', link.ownerId));
   for (const child of children.filter(({ crmId }) => crmId)) await detachChild(context, child);
@@ -21,4 +21,5 @@ export async function unlinkFamily(context: Context, familyId: string): Promise<
   batch.update(db.collection('users').doc(link.ownerId), encodeFields({ crmId: null }));
   batch.delete(reference);
   await batch.commit();
+  return [link.ownerId, ...link.joinedUserIds];
 }

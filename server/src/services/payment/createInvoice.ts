@@ -8,6 +8,7 @@ import {
   isAwaitingPayment,
   type Invoice,
 } from '../../../../domain/payment/invoice';
+import { Refusal } from '../../../../domain/refusal';
 import type { Instant } from '../../../../domain/time';
 import type { Context } from '../../context';
 import type { Caller } from '../auth/access';
@@ -74,7 +75,10 @@ async function findOrAddInvoice(
   );
   if (existing) {
     const isHeld = getInvoiceState(existing, now) === 'held';
-    if (isHeld || hasSameTerms(existing, membershipPackage)) return existing;
+    // The child's previous family can have left an invoice, which this one cannot read.
+    const isOwn = existing.parentId === buyer.parentId;
+    if (isOwn && (isHeld || hasSameTerms(existing, membershipPackage))) return existing;
+    if (isHeld) throw new Refusal('payment_in_progress');
     addInvoiceUpdate(context, batch, existing.id, { status: 'cancelled' });
   }
 

@@ -18,7 +18,9 @@ export function requestPurchase(
   return runPurchase(context, input, caller, async (lock, purchase) => {
     const { id: packageId, title, price } = purchase.membershipPackage;
     const openRequests = await readOpenRequests(context, input.childId);
-    const existing = openRequests.find(request => request.packageId === packageId);
+    const existing = openRequests.find(
+      request => request.packageId === packageId && request.parentId === purchase.buyer.parentId,
+    );
     if (existing) return { requestId: existing.id };
 
     const reference = context.db.collection('purchaseRequests').doc();

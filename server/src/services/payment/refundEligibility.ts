@@ -22,7 +22,7 @@ export async function findRefundRefusal(
   // After account deletion, no record shows whether a class was used.
   if (!childLock || invoice.paidAt === null) return 'not_refundable';
 
-  // Nor does one once the desk has moved the child to another family.
+  // The desk moved the child, so the membership belongs to another family than the payment.
   if (childLock.record.child.parentId !== invoice.parentId) return 'not_refundable';
 
   // The lock's record omits memberships that ended long ago.

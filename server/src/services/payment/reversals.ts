@@ -52,11 +52,11 @@ export async function sendReversal(
   });
 }
 
-/** The family keeps its membership while Click is down. If it has used a class since, the refund is left to staff. */
+/** The family keeps its membership while Click is down. If it has stopped being refundable since, the refund is left to staff. */
 function confirmReversalIsDue(context: Context, dueAttempt: ClickAttempt): Promise<boolean> {
   return runWithAttemptLock(context, dueAttempt, async (lock, attempt) => {
     const isRefused =
-      attempt.state === 'paid' && (await findRefundRefusal(context, lock)) === 'class_used';
+      attempt.state === 'paid' && lock.childLock && (await findRefundRefusal(context, lock));
     if (!isRefused) return attempt.isReversalDue;
     lock.saveAttempt({ ...attempt, isReversalDue: false });
     addFlag(lock, attempt, 'reversal_failed');

@@ -14,6 +14,7 @@ import {
   setActivityDocuments,
   type ActivityCollection,
 } from '../family/activityWrites';
+import { isDetached } from '../family/childOwnership';
 import { buildClassNotice } from '../notice/notices';
 import { isTombstone } from '../payment/paidMembership';
 import type { BookingRow } from './crmRows';
@@ -99,7 +100,9 @@ function createBookingMirror(context: Context, now: Instant): Mirror<BookingRow,
     writeChanges: createChangeWriter(context, 'bookings'),
     window: createStartWindow(collection, now),
     mergeRow: (row, stored) => mergeBooking(row, stored, now),
-    retireDocument: stored => ({ ...stored, status: 'cancelled', isCancelledLate: false }),
+    // A detached child has no rows, although the CRM still holds its bookings.
+    retireDocument: stored =>
+      isDetached(stored) ? stored : { ...stored, status: 'cancelled', isCancelledLate: false },
     isAwaitingCrm: stored => stored.pendingAction !== null,
     buildNotices(stored, next, row) {
       const isRelevant = isUpcoming(

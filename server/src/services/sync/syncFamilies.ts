@@ -13,19 +13,22 @@ import type { IndexedFamily, SyncIndex } from './syncIndex';
 
 const FAMILY_CONCURRENCY = 5;
 
-/** Unlinks the families that two pulls in a row lack, and forgets those whose account is deleted. */
+/** Unlinks the families that two pulls in a row lack. Returns the uids of their adults. */
 async function unlinkMissingFamilies(
   context: Context,
   index: SyncIndex,
   listedIds: ReadonlySet<string>,
-): Promise<void> {
+): Promise<string[]> {
+  const freedUserIds: string[] = [];
   for (const [familyId, family] of Object.entries(index.families)) {
     if (listedIds.has(familyId)) continue;
-    if (family.fingerprint === MISSING_FINGERPRINT || !index.phones[family.ownerId]) {
-      await unlinkFamily(context, familyId);
+    const isAccountDeleted = !index.phones[family.ownerId];
+    if (family.fingerprint === MISSING_FINGERPRINT || isAccountDeleted) {
+      freedUserIds.push(...(await unlinkFamily(context, familyId)));
       delete index.families[familyId];
     } else family.fingerprint = MISSING_FINGERPRINT;
   }
+  return freedUserIds;
 }
 
 async function syncFamily(
@@ -68,12 +71,17 @@ export async function syncFamilies(
   const { index } = pull;
   const uidsByPhone = invert(index.phones);
   const listedIds = new Set(crmFamilies.map(({ id }) => id));
-  await unlinkMissingFamilies(context, index, listedIds);
+  const freedUserIds = await unlinkMissingFamilies(context, index, listedIds);
 
   await forEachAsync(
     crmFamilies,
     async crmFamily => {
       const userIds = crmFamily.phones.flatMap(phone => uidsByPhone[phone] ?? []);
+      const indexed = index.families[crmFamily.id];
+      if (indexed && userIds.some(id => freedUserIds.includes(id))) {
+        indexed.fingerprint = STALE_FINGERPRINT;
+      }
+
       // One family that the CRM rejects must not stop the others.
       const result = await catchGatewayError(syncFamily(context, crmFamily, userIds, pull));
       if (result instanceof GatewayError) {

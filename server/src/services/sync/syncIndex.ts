@@ -5,7 +5,7 @@ import type { User } from '../../../../domain/auth/user';
 import type { Context } from '../../context';
 import { MAX_BATCH_SIZE } from '../../database/database';
 import { readByIds, readQuery } from '../../database/reads';
-import { STALE_FINGERPRINT, type Fingerprints } from './fingerprints';
+import { MISSING_FINGERPRINT, STALE_FINGERPRINT, type Fingerprints } from './fingerprints';
 
 // A Firestore document holds less than 1 MiB.
 const CHUNK_BYTES = 900_000;
@@ -50,6 +50,14 @@ export interface OpenSyncIndex {
 function indexUsers(index: SyncIndex, users: readonly User[]): void {
   for (const user of users) {
     if (user.firstSignInAt !== null) index.phones[user.id] = user.phone;
+    // Indexed before its first pull, so that sync notices if the desk merges it away meanwhile.
+    if (user.crmId) {
+      index.families[user.crmId] ??= {
+        fingerprint: STALE_FINGERPRINT,
+        ownerId: user.id,
+        children: {},
+      };
+    }
   }
 }
 
@@ -72,7 +80,9 @@ async function absorbMarks(
   for (const userId of markedUserIds) delete index.phones[userId];
   indexUsers(index, await readByIds(context.db.collection('users'), [...markedUserIds]));
   for (const family of Object.values(index.families)) {
-    if (markedUserIds.has(family.ownerId)) family.fingerprint = STALE_FINGERPRINT;
+    if (markedUserIds.has(family.ownerId) && family.fingerprint !== MISSING_FINGERPRINT) {
+      family.fingerprint = STALE_FINGERPRINT;
+    }
   }
 }
 
