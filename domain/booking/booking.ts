@@ -1,7 +1,7 @@
 import type { ClassSummary } from '../schedule/session';
 import { addDays, getCenterDay, toInstant, type Instant } from '../time';
 
-/** Per child, cancelled ones included. It keeps the child's activity well under Firestore's 1 MiB. */
+/** Per child, cancelled ones included. It keeps the child's activity under Firestore's 1 MiB. */
 export const MAX_CURRENT_BOOKINGS = 500;
 
 const RECENT_BOOKING_DAYS = 14;

@@ -277,6 +277,18 @@ describe('a Click refund by staff', () => {
     expect((await readInvoice()).isFlagged).toBe(true);
   });
 
+  test('is left to staff if the child changes family while Click is down', async () => {
+    center.clickApi.fault = 'down';
+    await refundInvoice();
+    center.desk.addFamily().children.push(family.crmFamily.children.pop());
+    await center.sync();
+    center.clickApi.fault = 'none';
+
+    await retryReversals(center.context);
+
+    expect(center.clickApi.reversedPaydocIds).toEqual([]);
+  });
+
   test('is forbidden to a parent', async () => {
     expect(await refundInvoice(family)).toBe('forbidden');
   });
