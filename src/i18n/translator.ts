@@ -1,15 +1,13 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
-import { LANGUAGES, type Language } from '../../domain/language';
+import type { Language } from '../../domain/language';
 import { collectTexts } from './resources';
 
-export function createTranslator(currentLanguage: Language) {
+export function createTranslator(language: Language) {
   const translator = createInstance({
-    lng: currentLanguage,
-    resources: Object.fromEntries(
-      LANGUAGES.map(language => [language, { translation: collectTexts(language) }]),
-    ),
+    lng: language,
+    resources: { [language]: { translation: collectTexts(language) } },
     // React Native renders strings as text, so HTML escaping would only corrupt names such as G'ayrat.
     interpolation: { escapeValue: false },
     initAsync: false,
